@@ -1,0 +1,2 @@
+export { estimatePeriods, timeBeforeOvertime } from "./estimate";
+export { periodContaining } from "./periods";
