@@ -1,7 +1,7 @@
 import { dateOf } from "../utils/calendar";
+import { HOUR_SECONDS } from "../utils/hours";
 import { ZERO, compare, extraOf, fraction, plus, times, toNumber } from "./fraction";
 import { workDayAt } from "./paidTime";
-import { HOUR_SECONDS } from "./prices";
 
 const stackingExtra = (span) =>
   span.differentials.reduce((sum, { isExclusive, extra }) => (isExclusive ? sum : plus(sum, extra)), ZERO);

@@ -1,5 +1,4 @@
-import { toHundredths } from "./paidTime";
-import { HOUR_SECONDS } from "./prices";
+import { HOUR_SECONDS, toHundredths } from "../utils/hours";
 import { emptyTotals, sumTotals } from "./totals";
 
 function credit(totals, group, seconds, pay) {

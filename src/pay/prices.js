@@ -1,9 +1,5 @@
+import { HOUR_SECONDS } from "../utils/hours";
 import { fraction, reduced, roundHalfUp, times, toNumber } from "./fraction";
-
-export const HOUR_SECONDS = 3600;
-export const HUNDREDTH_SECONDS = 36;
-
-export const secondsOf = (hours) => Math.round(hours * 100) * HUNDREDTH_SECONDS;
 
 /** A group, a rule and an exact rate: each makes one line of a period. */
 class Price {

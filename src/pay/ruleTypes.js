@@ -58,7 +58,8 @@ const adjustment = (entry) => ({ kind: "adjustment", pays: [], options: [], ...e
  * `ruleWords.js` holds each type's wording.
  *
  * - `terms` are the fields that a rule must have, `options` those it may have, `pays` its ways to pay.
- * - `hours` bounds `thresholdHours`: whether 0 is allowed, and what it must stay below.
+ * - `hours` bounds `thresholdHours`: whether 0 is allowed, and what it must stay below (for a
+ *   period rule, the length of the job's period).
  * - Overtime: `span` is the count that it watches; `holdsOn` makes its test of a work day.
  * - Differentials: `matcher` makes its test of a local minute; `edges` are the clock times, besides
  *   midnight, at which that answer can change.
@@ -70,7 +71,7 @@ export const RULE_TYPES = {
     holdsOn: dayFilter,
   }),
   weeklyOT: overtime(WEEK, { hours: { below: 168 } }),
-  periodOT: overtime(PERIOD, { hours: { below: 744 } }),
+  periodOT: overtime(PERIOD, { hours: {} }),
   consecutiveDayOT: overtime(DAY, {
     terms: ["dayNumber", "thresholdHours"],
     options: ["acrossWeeks"],

@@ -1,6 +1,6 @@
 import { DAY_MINUTES, dateOf, dayOf, minuteOfClock } from "../utils/calendar";
+import { secondsOf } from "../utils/hours";
 import { compare, extraOf, fraction } from "./fraction";
-import { secondsOf } from "./prices";
 import { RULE_TYPES, isInForce, kindOf } from "./ruleTypes";
 
 export function rateOn(job, date) {

@@ -1,0 +1,12 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+const KEY = "hourtally.flags";
+
+/** Small facts about this device, which are not part of the records or of a backup. */
+export const NO_FLAGS = { disclaimerAcceptedAt: null, reminderRefused: false, lastJobId: null };
+
+export const readFlags = async () => ({ ...NO_FLAGS, ...JSON.parse(await AsyncStorage.getItem(KEY)) });
+
+export const writeFlags = (flags) => AsyncStorage.setItem(KEY, JSON.stringify(flags));
+
+export const clearFlags = () => AsyncStorage.removeItem(KEY);

@@ -1,0 +1,66 @@
+import currencyCodes from "currency-codes";
+
+import { parseScaled } from "./numbers";
+
+// ISO 4217 as bundled, not the device's Intl data, so a currency's decimals are the same everywhere.
+export const CURRENCIES = currencyCodes.data.map(({ code, currency, digits }) => ({
+  code,
+  name: currency,
+  digits,
+}));
+
+const DIGITS = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));
+
+export const isCurrency = (code) => DIGITS.has(code);
+
+export const currencyDigits = (currency) => DIGITS.get(currency);
+
+export const minorPerUnit = (currency) => 10 ** currencyDigits(currency);
+
+const formatters = new Map();
+
+function formatterFor(currency, mostDigits) {
+  const key = `${currency} ${mostDigits}`;
+  if (!formatters.has(key)) {
+    const digits = { minimumFractionDigits: currencyDigits(currency), maximumFractionDigits: mostDigits };
+    formatters.set(key, new Intl.NumberFormat("en-US", { style: "currency", currency, ...digits }));
+  }
+  return formatters.get(key);
+}
+
+/** "$1,234.50". `extraDigits` lets a fraction of the minor unit show, where there is one. */
+export function formatMoney(minor, currency, extraDigits = 0) {
+  const formatter = formatterFor(currency, currencyDigits(currency) + extraDigits);
+  return `${minor < 0 ? "−" : ""}${formatter.format(Math.abs(minor) / minorPerUnit(currency))}`;
+}
+
+export const formatMoneyChange = (minor, currency) =>
+  `${minor > 0 ? "+" : ""}${formatMoney(minor, currency)}`;
+
+export const formatRate = (minor, currency, extraDigits = 2) =>
+  `${formatMoney(minor, currency, extraDigits)}/h`;
+
+export const currencySymbol = (currency) => formatMoney(0, currency).replace(/[\d.\s]/g, "");
+
+/** "1234.50", for a form field or a spreadsheet; "" for no amount. */
+export const plainAmount = (minor, currency) =>
+  minor == null ? "" : (minor / minorPerUnit(currency)).toFixed(currencyDigits(currency));
+
+const SIGN = "[$£¥￥₹€₩₪₫₱₦₴₺₽฿円]";
+const SIGN_AT_EITHER_END = new RegExp(`^[A-Z]{0,2}${SIGN}|${SIGN}$`, "i");
+
+/** Reads a typed amount into minor units: `{ value }`, null when blank, or `{ error }`. */
+export function parseAmount(input, currency) {
+  const digits = currencyDigits(currency);
+  const number = input
+    .trim()
+    .replace(new RegExp(`^${currency}|${currency}$`, "i"), "")
+    .trim()
+    .replace(SIGN_AT_EITHER_END, "");
+  if (number.trim() === "" && input.trim() !== "") return { error: "Add the amount in digits." };
+  return parseScaled(
+    number,
+    digits,
+    `${currency} amounts have ${digits ? `at most ${digits}` : "no"} decimals.`,
+  );
+}

@@ -1,0 +1,60 @@
+const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}$/;
+const LONGEST_INPUT = 30;
+const NOT_A_NUMBER = "Use digits, with a point or comma for decimals.";
+
+/** Splits digits and separators into whole and decimal digits, or says why it cannot. */
+function splitNumber(text, decimals) {
+  const marks = text.match(/[.,]/g) ?? [];
+  const lastMark = marks.at(-1);
+  if (!lastMark) return { whole: text, part: "" };
+
+  const cut = text.lastIndexOf(lastMark);
+  const [before, after] = [text.slice(0, cut), text.slice(cut + 1)];
+  const isGrouped = (digits) => GROUPED.test(digits.replace(/\./g, ","));
+  if (marks.length === 1) {
+    const isUsualDecimal = decimals >= 3 && (lastMark === "." || decimals > 3);
+    if (!isGrouped(text) || isUsualDecimal) return { whole: before, part: after };
+    if (decimals === 0) return { whole: before + after, part: "" };
+    const fix = decimals >= 3 ? "use a point for decimals" : `use at most ${decimals} decimals`;
+    return { error: `“${text}” could be thousands or decimals. Type ${before}${after}, or ${fix}.` };
+  }
+  if (new Set(marks).size === 1) {
+    return isGrouped(text) ? { whole: text.replace(/\D/g, ""), part: "" } : { error: NOT_A_NUMBER };
+  }
+  if (before.includes(lastMark) || !isGrouped(before)) return { error: NOT_A_NUMBER };
+  return { whole: before.replace(/\D/g, ""), part: after };
+}
+
+/**
+ * Reads a number as people type it, exactly: `{ value }` counts its smallest decimal place, and is
+ * null for blank text. What is ambiguous or too precise gets `{ error }`, never a guess.
+ */
+export function parseScaled(input, decimals, tooPrecise) {
+  if (input.trim() === "") return { value: null };
+  if (input.length > LONGEST_INPUT) return { error: "That is too long to be a number." };
+  const text = input.trim().replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, "$1");
+  if (/^[-−(]/.test(text)) return { error: "This can't be negative." };
+  if (!/^[\d.,]+$/.test(text) || !/\d/.test(text)) return { error: NOT_A_NUMBER };
+
+  const { whole, part, error } = splitNumber(text, decimals);
+  if (error) return { error };
+  if (/[1-9]/.test(part.slice(decimals))) {
+    return { error: tooPrecise ?? (decimals ? `Use at most ${decimals} decimals.` : "Use a whole number.") };
+  }
+  return { value: Number(whole + part.slice(0, decimals).padEnd(decimals, "0")) };
+}
+
+export function parseDecimal(input, decimals) {
+  const { value, error } = parseScaled(input, decimals);
+  return error ? { error } : { value: value === null ? null : value / 10 ** decimals };
+}
+
+/** "1.5", "1,5", "×1.5" or "1.5x". */
+export const parseMultiplier = (input) => parseDecimal(input.replace(/^\s*[x×]|[x×]\s*$/i, ""), 4);
+
+export const plural = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
+
+export const ordinal = (count) => `${count}${{ 1: "st", 2: "nd", 3: "rd" }[count] ?? "th"}`;
+
+export const listInWords = (items) =>
+  items.length > 1 ? `${items.slice(0, -1).join(", ")} and ${items.at(-1)}` : items.join("");
