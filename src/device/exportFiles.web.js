@@ -1,0 +1,52 @@
+const REPORT_FRAME_ID = "printed-report";
+// A browser may start reading a download well after the click.
+const DOWNLOAD_GRACE_MS = 60_000;
+
+function download(fileName, blob) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement("a"), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+}
+
+const removeReportFrame = () => document.getElementById(REPORT_FRAME_ID)?.remove();
+
+// The frame stays until the next report, since some browsers return from print() before they print.
+function loadReportFrame(html) {
+  removeReportFrame();
+  const frame = Object.assign(document.createElement("iframe"), {
+    id: REPORT_FRAME_ID,
+    srcdoc: html,
+    sandbox: "allow-same-origin allow-modals",
+    style: "position: fixed; width: 0; height: 0; border: 0; visibility: hidden",
+  });
+  return new Promise((resolve) => {
+    frame.onload = () => resolve(frame);
+    document.body.append(frame);
+  });
+}
+
+export async function shareCsv({ fileName, text }) {
+  download(fileName, new Blob([text], { type: "text/csv;charset=utf-8" }));
+}
+
+/** Opens the print dialog, whose "Save as PDF" names the file after the page's title. */
+export async function sharePdf({ fileName, html }) {
+  const frame = await loadReportFrame(html);
+  const pageTitle = document.title;
+  document.title = fileName.replace(/\.pdf$/, "");
+  frame.contentWindow.print();
+  document.title = pageTitle;
+}
+
+export async function shareStream({ fileName, mimeType }, produce) {
+  // As blobs, the chunks leave the JavaScript heap, and the browser may keep them on disk.
+  const parts = [];
+  await produce(async (bytes) => {
+    parts.push(new Blob([bytes]));
+  });
+  download(fileName, new Blob(parts, { type: mimeType }));
+}
+
+export async function clearCachedFiles() {
+  removeReportFrame();
+}
