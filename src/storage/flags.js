@@ -3,10 +3,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 const KEY = "hourtally.flags";
 
 /** Small facts about this device, which are not part of the records or of a backup. */
-export const NO_FLAGS = { disclaimerAcceptedAt: null, reminderRefused: false, lastJobId: null };
+export const NO_FLAGS = {
+  disclaimerAcceptedAt: null,
+  reminderRefused: false,
+  lastJobId: null,
+  imagesUnsettled: false,
+};
 
 export const readFlags = async () => ({ ...NO_FLAGS, ...JSON.parse(await AsyncStorage.getItem(KEY)) });
 
 export const writeFlags = (flags) => AsyncStorage.setItem(KEY, JSON.stringify(flags));
 
-export const clearFlags = () => AsyncStorage.removeItem(KEY);
+export const clearFlags = () => AsyncStorage.clear();

@@ -1,0 +1,19 @@
+import { validateBonus } from "../pay/validation";
+import { jobById } from "./appStore";
+import { confirmClosedChanges } from "./closedPeriods";
+import { assertValid, commit, repository } from "./records";
+
+export async function saveBonus(bonus) {
+  assertValid(validateBonus(bonus, jobById(bonus.jobId).currency));
+  const old = await repository().get("bonuses", bonus.id);
+  if (!(await confirmClosedChanges("bonuses", old, bonus))) return false;
+  await commit((tx) => tx.put("bonuses", bonus));
+  return true;
+}
+
+/** Resolves to a function that undoes the deletion, or to false if the user says no. */
+export async function deleteBonus(bonus) {
+  if (!(await confirmClosedChanges("bonuses", bonus, null))) return false;
+  await commit((tx) => tx.delete("bonuses", bonus.id));
+  return () => saveBonus(bonus);
+}

@@ -1,0 +1,53 @@
+import { deviceRegion } from "../device/region";
+import { claimRecords } from "../device/singleInstance";
+import { openRepository } from "../storage/database";
+import { readFlags } from "../storage/flags";
+import { NewerFormatError } from "../storage/sqlRepository";
+import { setClockStyle } from "../utils/dates";
+import { appState, useAppStore } from "./appStore";
+import { settleImages } from "./images";
+import { commit, reloadRecords, setFlags } from "./records";
+import { syncReminder } from "./reminder";
+
+const OTHER_TAB = {
+  title: "Open in another tab",
+  message: "Only one tab can use your records at a time. Close the other one, then try again.",
+};
+
+const NEWER_FORMAT = {
+  title: "Update the app",
+  message:
+    "Your records were saved by a newer version of the app. They are untouched, and will open after an update.",
+};
+
+const wontOpen = (error) => ({
+  title: "Your records won't open",
+  message: `Nothing has been changed or deleted. Free some storage or restart the device, then try again. (${error.message})`,
+});
+
+export async function openApp() {
+  useAppStore.setState({ failure: null });
+  try {
+    if (!(await claimRecords())) return useAppStore.setState({ failure: OTHER_TAB });
+    setClockStyle(deviceRegion().uses24hourClock);
+    useAppStore.setState({ repository: await openRepository(), flags: await readFlags() });
+    if (appState().flags.imagesUnsettled) await settleImages();
+    await reloadRecords();
+  } catch (error) {
+    useAppStore.setState({ failure: error instanceof NewerFormatError ? NEWER_FORMAT : wontOpen(error) });
+  }
+}
+
+/** The settings are saved now, so that a later change of the phone's region cannot reprice anything. */
+export async function acceptDisclaimer() {
+  await commit((tx) => tx.put("settings", appState().settings));
+  await setFlags({ disclaimerAcceptedAt: Date.now() });
+}
+
+export const tick = () => useAppStore.setState({ now: Date.now() });
+
+/** The date, and the permission to remind, may have changed while the app was away. */
+export async function resume() {
+  tick();
+  await syncReminder();
+}
