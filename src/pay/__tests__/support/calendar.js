@@ -1,0 +1,40 @@
+import moment from "moment-timezone";
+
+// A "day" here is a count of days since 1970-01-01, and a "minute" a count of minutes since then.
+
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 1440;
+const DAY_MS = DAY_MINUTES * MINUTE_MS;
+
+export const dayOf = (date) => Date.parse(`${date}T00:00Z`) / DAY_MS;
+export const dateOf = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const weekdayOf = (day) => (day + 4) % 7;
+export const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
+
+export const clockOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+export const timeOf = (clock) => new Date(clock * MINUTE_MS).toISOString().slice(11, 16);
+
+/** What a calendar and a clock on the wall show in `timezone` during that minute. */
+export function wallClock(minute, timezone) {
+  const local = minute - moment.tz.zone(timezone).utcOffset(minute * MINUTE_MS);
+  return { day: Math.floor(local / DAY_MINUTES), clock: local % DAY_MINUTES };
+}
+
+function opensPeriod(job, day) {
+  const daysFromAnchor = day - dayOf(job.anchorDate);
+  const date = moment.utc(day * DAY_MS);
+  return {
+    weekly: daysFromAnchor % 7 === 0,
+    biweekly: daysFromAnchor % 14 === 0,
+    semimonthly: date.date() === 1 || date.date() === 16,
+    monthly: date.date() === Math.min(Number(job.anchorDate.slice(8)), date.daysInMonth()),
+  }[job.payFrequency];
+}
+
+/** Finds a date's pay period by stepping a day at a time in each direction. */
+export function referencePeriod(job, date) {
+  let [first, last] = [dayOf(date), dayOf(date)];
+  while (!opensPeriod(job, first)) first -= 1;
+  while (!opensPeriod(job, last + 1)) last += 1;
+  return { start: dateOf(first), end: dateOf(last) };
+}
