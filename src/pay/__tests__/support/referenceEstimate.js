@@ -50,6 +50,7 @@ function estimatePeriod(period, inPeriod, { rules, settings, bonuses }, context)
     bonus: sum(shifts.map(({ bonus }) => bonus)) + sum(datedBonuses.map(({ amountMinor }) => amountMinor)),
     shifts,
     lines: [...lines.values()],
+    laidOutShifts: inPeriod,
   });
 }
 

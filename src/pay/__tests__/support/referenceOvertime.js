@@ -57,6 +57,7 @@ export function markOvertime(worked, weekStart) {
         counts.day.ticks += 1;
         if (spans.find((span) => span !== "period") !== "day") counts.week.ticks += 1;
         if (spans[0] !== "day" && spans[0] !== "week") counts.period.ticks += 1;
+        minute.coveringRules = covering;
       }
     }
   }
