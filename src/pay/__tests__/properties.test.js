@@ -5,8 +5,9 @@ import { dateOf, dayOf, minuteOf, referencePeriod, wallClock } from "./support/c
 import { randomInput } from "./support/randomInput";
 import { between, listOf } from "./support/randomValues";
 import { HOUR_FIELDS, MONEY_FIELDS, referenceEstimates, sum } from "./support/referenceEstimate";
+import { notReached, SITUATIONS } from "./support/situations";
 
-// For a longer search: PAY_SEED=7 PAY_RUNS=5000 npx jest properties --testTimeout=0
+// For a longer search: PAY_SEED=7 PAY_RUNS=5000 npx jest properties
 const seed = Number(process.env.PAY_SEED ?? 20260601);
 const numRuns = Number(process.env.PAY_RUNS ?? 300);
 
@@ -26,9 +27,13 @@ const figures = (estimates) => ({ totals: estimates.map(totals), shares: shares(
 const startDay = (shift, job) => wallClock(minuteOf(shift.start), job.timezone).day;
 
 test("every total and every shift's share is the minute-by-minute reference's", () => {
+  let untried = SITUATIONS;
   forAll(randomInput, (input) => {
-    expect(figures(estimatePeriods(input))).toEqual(figures(referenceEstimates(input)));
+    const reference = referenceEstimates(input);
+    untried = notReached(untried, input.job, reference);
+    expect(figures(estimatePeriods(input))).toEqual(figures(reference));
   });
+  expect(untried.map(([name]) => name)).toEqual([]);
 });
 
 test("a date's period is the one found by stepping through the calendar", () => {

@@ -1,29 +1,15 @@
-import edges from "./cases/edges.json";
-import published from "./cases/published.json";
+import { PAY_CASES } from "../../../test/payCases";
 import { referencePeriod } from "./support/calendar";
 import { HOUR_FIELDS, MONEY_FIELDS, referenceEstimates } from "./support/referenceEstimate";
 
-const instant = (text) => (text == null ? null : Date.parse(text));
+test.each(PAY_CASES)("the reference works out $id", (payCase) => {
+  const period = referencePeriod(payCase.job, payCase.periodOf);
+  const [estimate] = referenceEstimates({ ...payCase, periods: [period] });
 
-describe("the minute-by-minute reference", () => {
-  test.each([...published, ...edges])("$id: $about", ({ shifts, periodOf, expect: expected, ...terms }) => {
-    const period = referencePeriod(terms.job, periodOf);
-    const [estimate] = referenceEstimates({
-      ...terms,
-      periods: [period],
-      shifts: shifts.map((shift) => ({
-        ...shift,
-        start: instant(shift.start),
-        end: instant(shift.end),
-        breakStart: instant(shift.breakStart),
-      })),
-    });
-
-    expect({
-      periodStart: period.start,
-      periodEnd: period.end,
-      ...Object.fromEntries(HOUR_FIELDS.map((field) => [field, Number(estimate[field].toFixed(4))])),
-      ...Object.fromEntries(MONEY_FIELDS.map((field) => [field, estimate[field]])),
-    }).toEqual(expected);
-  });
+  expect({
+    periodStart: period.start,
+    periodEnd: period.end,
+    ...Object.fromEntries(HOUR_FIELDS.map((field) => [field, Number(estimate[field].toFixed(4))])),
+    ...Object.fromEntries(MONEY_FIELDS.map((field) => [field, estimate[field]])),
+  }).toEqual(payCase.expect);
 });

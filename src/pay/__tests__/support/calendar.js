@@ -14,9 +14,12 @@ export const minuteOf = (instant) => Math.floor(instant / MINUTE_MS);
 export const clockOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 export const timeOf = (clock) => new Date(clock * MINUTE_MS).toISOString().slice(11, 16);
 
+const zones = {};
+
 /** What a calendar and a clock on the wall show in `timezone` during that minute. */
 export function wallClock(minute, timezone) {
-  const local = minute - moment.tz.zone(timezone).utcOffset(minute * MINUTE_MS);
+  zones[timezone] ??= moment.tz.zone(timezone);
+  const local = minute - zones[timezone].utcOffset(minute * MINUTE_MS);
   return { day: Math.floor(local / DAY_MINUTES), clock: local % DAY_MINUTES };
 }
 

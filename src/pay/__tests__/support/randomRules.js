@@ -55,7 +55,7 @@ function termsByType(focus, scale, hourly) {
     weeklyOT: overtime({ thresholdHours: hours([8, 16, 20, 40], 40) }),
     periodOT: overtime({ thresholdHours: hours([8, 16, 20, 40, 80], 50) }),
     consecutiveDayOT: overtime({
-      dayNumber: oneOf(2, 2, 3, 3, 4, 5, 6, 7),
+      dayNumber: between(2, 7),
       thresholdHours: hours([0, 0, 8], 8),
       acrossWeeks: sometimes(60, oneOf(true, true, false)),
     }),

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { DAY_MINUTES, MINUTE_MS } from "./calendar";
+import { dateOf, DAY_MINUTES, MINUTE_MS } from "./calendar";
 import { amount, between, hourlyRate, listOf, oneOf, sometimes, TAGS, weighted } from "./randomValues";
 
 const length = weighted(
@@ -32,16 +32,19 @@ const options = (scale) =>
     cashTipsMinor: sometimes(20, amount(scale, [0], 20_000)),
     bonusMinor: sometimes(25, amount(scale, [5000], 50_000)),
     bonusDiscretionary: sometimes(40, fc.boolean()),
+    pinned: sometimes(5, fc.constant(true)),
     running: sometimes(2, fc.constant(true)),
   });
 
-function toShift({ minute, length, startSeconds, endSeconds, breakAfter, running, ...shift }, index) {
+function toShift({ minute, length, startSeconds, endSeconds, breakAfter, pinned, running, ...shift }, index) {
   const start = minute * MINUTE_MS + startSeconds * 1000;
   return {
     ...shift,
     id: `shift-${index}`,
     start,
     end: running ? null : (minute + length) * MINUTE_MS + endSeconds * 1000,
+    // The date in UTC stands in for one from a time zone that the job used to have.
+    periodDate: pinned && dateOf(Math.floor(minute / DAY_MINUTES)),
     breakMinutes: Math.min(shift.breakMinutes, length - 1),
     breakStart: breakAfter == null ? breakAfter : start + breakAfter * MINUTE_MS,
   };
@@ -66,7 +69,7 @@ export function randomShifts(focus, scale) {
       .tuple(shift, day, startClock)
       .map(([s, d, clock]) => ({ ...s, minute: midnight + d * DAY_MINUTES + clock }));
   const run = fc
-    .tuple(between(-8, 0), listOf(onDay(fc.constant(0)), 0, 11))
+    .tuple(between(-8, 0), listOf(onDay(fc.constant(0)), 2, 13))
     .map(([first, days]) => days.map((s, i) => ({ ...s, minute: s.minute + (first + i) * DAY_MINUTES })));
   const scattered = listOf(onDay(weighted([2, between(-4, 4)], [1, between(-32, 32)])), 0, 8);
 

@@ -15,7 +15,7 @@ export const weighted = (...pairs) =>
 export const sometimes = (percent, value) =>
   weighted([100 - percent, oneOf(undefined, null)], [percent, value]);
 
-export const TAGS = ["Charge", "Call-back"];
+export const TAGS = ["Charge", "Call-back", "CHARGE"];
 
 function clockChangesIn2026(timezone) {
   const changes = moment.tz.zone(timezone).untils.filter((at) => new Date(at).getUTCFullYear() === 2026);

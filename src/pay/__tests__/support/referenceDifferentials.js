@@ -1,5 +1,5 @@
 import { clockOf, dayOf, weekdayOf } from "./calendar";
-import { countTicks, ticksIn } from "./referencePaidTime";
+import { countTicks, hasTag, ticksIn } from "./referencePaidTime";
 
 function windowTest(rule) {
   const [opens, closes] = [clockOf(rule.windowStart), clockOf(rule.windowEnd)];
@@ -18,7 +18,7 @@ const MINUTE_TESTS = {
     const days = rule.dates.map(dayOf);
     return (minute) => days.includes(minute.day);
   },
-  tagDiff: (rule, shift) => () => (shift.tags ?? []).includes(rule.tag),
+  tagDiff: (rule, shift) => () => hasTag(shift, rule.tag),
 };
 
 function coveredMinutes(rule, { shift, minutes, opening }) {

@@ -5,6 +5,7 @@ export const TICKS_PER_MINUTE = 5;
 export const TICKS_PER_HOUR = 300;
 export const ticksIn = (hours) => Math.round(hours * TICKS_PER_HOUR);
 export const countTicks = (minutes) => minutes.reduce((sum, minute) => sum + minute.ticks, 0);
+export const hasTag = ({ tags }, tag) => (tags ?? []).some((own) => own.toLowerCase() === tag.toLowerCase());
 
 function rateOn(date, job) {
   const raises = (job.rateChanges ?? []).filter((change) => change.from <= date);

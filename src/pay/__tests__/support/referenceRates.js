@@ -1,23 +1,28 @@
 import { exceeds, fraction, minus, over, plus, times, total, ZERO } from "./fractions";
 import { byExtra, extraOf } from "./referenceExtras";
 import { weekOf } from "./referenceOvertime";
-import { countTicks, ticksIn, TICKS_PER_HOUR } from "./referencePaidTime";
+import { countTicks, hasTag, ticksIn, TICKS_PER_HOUR } from "./referencePaidTime";
 
 const hoursIn = (ticks) => fraction(ticks, TICKS_PER_HOUR);
 
-/** Counts a shift's ticks by what decides their pay, so that fractions are not needed for each tick. */
-export function tallyTicks({ minutes, rules }, weekStart) {
-  const tallies = new Map();
+const sameRules = (a, b) => a.length === b.length && a.every((rule, index) => rule === b[index]);
+
+/** Counts runs of ticks that are paid alike, so that fractions are not needed for each tick. */
+export function tallyTicks({ minutes }, weekStart) {
+  const tallies = [];
   for (const { workDay, differentials, overtime } of minutes) {
     const week = weekOf(workDay, weekStart);
-    const minuteKey = `${week} ${differentials.map((rule) => rules.indexOf(rule))}`;
     for (const overtimeRule of overtime) {
-      const key = `${minuteKey} ${rules.indexOf(overtimeRule)}`;
-      if (!tallies.has(key)) tallies.set(key, { week, differentials, overtimeRule, ticks: 0 });
-      tallies.get(key).ticks += 1;
+      const last = tallies.at(-1);
+      const isSame =
+        last?.week === week &&
+        last.overtimeRule === overtimeRule &&
+        sameRules(last.differentials, differentials);
+      if (isSame) last.ticks += 1;
+      else tallies.push({ week, differentials, overtimeRule, ticks: 1 });
     }
   }
-  return [...tallies.values()];
+  return tallies;
 }
 
 const stacking = (tally) => tally.differentials.filter((rule) => !rule.exclusive);
@@ -54,7 +59,7 @@ function overtimeExtra(tally, laidOut, { job, worked, weekStart }) {
 
 function topUps({ shift, rules, minutes, rate }) {
   const [rule] = rules
-    .filter(({ type, tag }) => type === "minimumPay" && (tag == null || shift.tags?.includes(tag)))
+    .filter(({ type, tag }) => type === "minimumPay" && (tag == null || hasTag(shift, tag)))
     .sort((a, b) => b.thresholdHours - a.thresholdHours);
   const ticks = rule ? ticksIn(rule.thresholdHours) - countTicks(minutes) : 0;
   return ticks > 0 ? [{ group: "diffPay", rule, rate: fraction(rate), ticks }] : [];

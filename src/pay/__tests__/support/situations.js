@@ -1,14 +1,6 @@
-// The property tests prove little unless their random inputs reach the hard corners.
-import fc from "fast-check";
-
-import { DAY_MINUTES, minuteOf, wallClock } from "./support/calendar";
-import { exceeds, fraction } from "./support/fractions";
-import { randomInput } from "./support/randomInput";
-import { referenceEstimates } from "./support/referenceEstimate";
-import { extraOf } from "./support/referenceExtras";
-
-const SAMPLES = 300;
-const AT_LEAST = 3;
+import { DAY_MINUTES, minuteOf, wallClock } from "./calendar";
+import { exceeds, fraction } from "./fractions";
+import { extraOf } from "./referenceExtras";
 
 const anyLine = (test) => (run) => run.lines.some((line) => test(line, run));
 const anyShift = (test) => (run) => run.shifts.some((laidOut) => test(laidOut, run));
@@ -30,7 +22,8 @@ function utcOffset(instant, { timezone }) {
 const PAYING_TYPES =
   "dailyOT weeklyOT periodOT consecutiveDayOT timeDiff dayDiff dateDiff tagDiff minimumPay".split(" ");
 
-const SITUATIONS = [
+/** The hard corners that random inputs must reach for a comparison to prove much. */
+export const SITUATIONS = [
   ...PAYING_TYPES.map((type) => [`pay from ${type}`, anyLine(({ rule }) => rule?.type === type)]),
   ...["majority", "start"].map((kind) => [
     `${kind} coverage`,
@@ -50,7 +43,10 @@ const SITUATIONS = [
   ],
   ["a work day that steps back", anyMinute((minute, _, before) => minute.workDay < before?.workDay)],
   ["a threshold inside a minute", anyMinute(({ overtime }) => overtime && overtime[0] !== overtime.at(-1))],
-  ["tied overtime rules", anyShift(({ minutes, rate }) => hasTie(minutes.at(-1)?.coveringRules ?? [], rate))],
+  [
+    "tied overtime rules",
+    anyShift(({ minutes, rate }) => hasTie(minutes.at(-1)?.covering?.map(({ rule }) => rule) ?? [], rate)),
+  ],
   [
     "tied exclusive differentials",
     anyShift(({ tallies = [], rate }) => tallies.some((tally) => hasTie(exclusives(tally), rate))),
@@ -63,15 +59,9 @@ const SITUATIONS = [
   ],
 ];
 
-const runs = fc.sample(randomInput, { seed: 20260601, numRuns: SAMPLES }).map((input) => {
-  const estimates = referenceEstimates(input);
-  return {
-    job: input.job,
-    lines: estimates.flatMap(({ lines }) => lines),
-    shifts: estimates.flatMap(({ laidOutShifts }) => laidOutShifts),
-  };
-});
-
-test.each(SITUATIONS)("random inputs reach %s", (_, happensIn) => {
-  expect(runs.filter(happensIn).length).toBeGreaterThanOrEqual(AT_LEAST);
-});
+/** Those of `situations` that do not arise in the reference's estimates for this job. */
+export function notReached(situations, job, estimates) {
+  const lines = estimates.flatMap((estimate) => estimate.lines);
+  const shifts = estimates.flatMap((estimate) => estimate.laidOutShifts);
+  return situations.filter(([, arises]) => !arises({ job, lines, shifts }));
+}
