@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { estimatePeriods, periodContaining } from "..";
 import { dateOf, dayOf, minuteOf, referencePeriod, wallClock } from "./support/calendar";

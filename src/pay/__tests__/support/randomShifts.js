@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { dateOf, DAY_MINUTES, MINUTE_MS } from "./calendar";
 import { amount, between, hourlyRate, listOf, oneOf, sometimes, TAGS, weighted } from "./randomValues";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import moment from "moment-timezone";
 
 import { dateOf, DAY_MINUTES, minuteOf, timeOf, wallClock } from "./calendar";
