@@ -1,5 +1,35 @@
-import { Text } from "react-native";
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+
+import FailureNotice from "./src/components/ui/FailureNotice";
+import AppFrame from "./src/navigation/AppFrame";
+import MainStack from "./src/navigation/MainStack";
+import FirstRunScreen from "./src/screens/FirstRunScreen";
+import { useAppStore } from "./src/store/appStore";
+import { openApp } from "./src/store/session";
+
+const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
+
+SplashScreen.preventAutoHideAsync();
 
 export default function App() {
-  return <Text>Hourtally</Text>;
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const failure = useAppStore((state) => state.failure);
+  const isOpen = useAppStore((state) => state.settings !== null);
+  const hasAccepted = useAppStore((state) => state.flags.disclaimerAcceptedAt !== null);
+  const isReady = Boolean((hasFonts || fontError) && (isOpen || failure));
+
+  useEffect(() => void openApp(), []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (failure) return <FailureNotice {...failure} action={{ title: "Try again", onPress: openApp }} />;
+  return <AppFrame>{hasAccepted ? <MainStack /> : <FirstRunScreen />}</AppFrame>;
 }

@@ -52,6 +52,9 @@ export const corner = { sm: 8, md: 12, field: 14, button: 18, card: 20, hero: 24
 
 export const TOUCH_TARGET = 44;
 
+/** On anything wider than a phone, the app keeps to a column. */
+export const APP_WIDTH = 560;
+
 export const fonts = {
   regular: "Inter_400Regular",
   medium: "Inter_600SemiBold",

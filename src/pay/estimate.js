@@ -13,7 +13,8 @@ import { addSegment, describeWeeks, detailOf } from "./timeline";
 // A work day can be the date before a shift's start, and a shift with a long break ends days after it.
 const SPARE_DAYS = 2;
 
-const byStart = (a, b) => a.start - b.start || (b.leave ? 1 : 0) - (a.leave ? 1 : 0) || a.end - b.end;
+const byStart = (a, b) =>
+  a.start - b.start || (b.leave ? 1 : 0) - (a.leave ? 1 : 0) || a.end - b.end || (a.id < b.id ? -1 : 1);
 
 /** Opens a book for each period, and returns them with a look-up by day. */
 function openBooks(periods, context) {

@@ -1,4 +1,4 @@
-import { DAY_MINUTES, dateOf, dayOf, minuteOfClock } from "../utils/calendar";
+import { DAY_MINUTES, LAST_DATE, dateOf, dayOf, earlier, later, minuteOfClock } from "../utils/calendar";
 import { secondsOf } from "../utils/hours";
 import { compare, extraOf, fraction } from "./fraction";
 import { RULE_TYPES, isInForce, kindOf } from "./ruleTypes";
@@ -10,6 +10,10 @@ export function rateOn(job, date) {
   }
   return latest.rateMinor;
 }
+
+/** The rate to describe a rule with: today's, or that of the nearest day on which it is in force. */
+export const rateForRule = (job, { from, to }, today) =>
+  rateOn(job, earlier(later(today, from ?? today), to ?? LAST_DATE));
 
 export const weekStartOf = (job, settings) => job.weekStart ?? settings.weekStart;
 

@@ -33,7 +33,7 @@ export function detailOf(work, topUp) {
     breakMinutes: work.breakMinutes,
     seconds: work.seconds,
     autoBreak: work.autoBreak,
-    punchRounding: work.terms.punchRounding,
+    punchRounding: work.shift.leave ? null : work.terms.punchRounding,
     segments: work.segments,
     perShift: work.perShift.map(({ rule }) => rule),
     missed: work.missed,

@@ -35,3 +35,9 @@ export const todayFor = (job) => localDate(Date.now(), job.timezone);
 export const useJob = (id) => useAppStore((state) => state.jobs.find((job) => job.id === id));
 
 export const useToday = (timezone) => useAppStore((state) => localDate(state.now, timezone));
+
+/** The job last worked at, or else the first that is not archived. */
+export function usualJobId({ jobs, flags } = appState()) {
+  const active = jobs.filter((job) => !job.archived);
+  return (active.find(({ id }) => id === flags.lastJobId) ?? active[0])?.id;
+}

@@ -1,7 +1,8 @@
+import { LONGEST_PERIOD_DAYS } from "../pay/periods";
 import { statementsOf } from "../pay/statements";
 import { addDays, earlier, later } from "../utils/calendar";
 import { jobById, todayFor } from "./appStore";
-import { loadEdgeDate, loadLedger } from "./ledgers";
+import { loadEdgeDate, loadLedger, loadPeriodAt } from "./ledgers";
 
 const PAGE_DAYS = 14;
 
@@ -38,18 +39,27 @@ export async function loadPeriodPage(jobIds, { before = null, from = null } = {}
   return { statements: statements.sort(newestFirst), from: pageFrom, hasMore };
 }
 
-/** The job's periods that end in a year, from its first record up to today, each with the one before. */
-export async function loadYear(jobId, year) {
+const yearOf = (date) => Number(date.slice(0, 4));
+
+/**
+ * The job's periods that end in a year, each with the one before. They run from its first record to
+ * the current period, whose year is the default, or to the last record of an archived job.
+ */
+export async function loadYear(jobId, chosenYear) {
   const job = jobById(jobId);
   if (!job) return null;
   const today = todayFor(job);
-  const first = earlier((await loadEdgeDate(jobId)) ?? today, today);
-  const from = later(first, addDays(`${year}-01-01`, -32));
-  const to = earlier(today, `${year}-12-31`);
+  const last = earlier((job.archived && (await loadEdgeDate(jobId, { latest: true }))) || today, today);
+  const first = earlier((await loadEdgeDate(jobId)) ?? last, last);
+  const [firstYear, lastYear] = await Promise.all(
+    [first, last].map(async (date) => yearOf((await loadPeriodAt(job, date)).end)),
+  );
+  const year = Math.max(firstYear, Math.min(chosenYear ?? lastYear, lastYear));
 
-  const ledger = from <= to ? await loadLedger(jobId, from, to) : null;
-  const periods = (ledger ? statementsOf(ledger) : [])
+  const from = later(first, addDays(`${year}-01-01`, -LONGEST_PERIOD_DAYS));
+  const ledger = await loadLedger(jobId, from, earlier(last, `${year}-12-31`));
+  const periods = statementsOf(ledger)
     .map((statement, index, all) => ({ statement, previous: all[index - 1] ?? null }))
-    .filter(({ statement }) => statement.end.startsWith(String(year)));
-  return { year, periods, hasEarlier: first < `${year}-01-01` };
+    .filter(({ statement }) => yearOf(statement.end) === year);
+  return { year, periods, hasEarlier: year > firstYear, hasLater: year < lastYear };
 }

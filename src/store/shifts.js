@@ -1,5 +1,6 @@
 import { newId } from "../device/ids";
-import { LONGEST_SHIFT_MS, validateShift } from "../pay/validation";
+import { finishedShift } from "../pay/clockRun";
+import { LONGEST_SHIFT_MS, hasErrors, validateShift } from "../pay/validation";
 import { dropSeconds } from "../utils/calendar";
 import { formatDay, formatTimes } from "../utils/dates";
 import { localDate } from "../utils/zones";
@@ -26,10 +27,10 @@ export const blankShift = (jobId) => ({
   status: "complete",
 });
 
-export const loadShift = (id) => repository().get("shifts", id);
+const loadShift = (id) => repository().get("shifts", id);
 
 /** The job's latest worked shift, which a new one starts from. */
-export async function loadLastShift(jobId) {
+async function loadLastShift(jobId) {
   const query = {
     where: { jobId, leave: false, status: "complete" },
     orderBy: "start",
@@ -60,7 +61,7 @@ export async function findShiftErrors(reader, shift) {
   const job = jobById(jobId);
   if (!job) return { jobId: "That job no longer exists." };
   const errors = validateShift(shift, job.currency);
-  if (Object.keys(errors).length > 0) return errors;
+  if (hasErrors(errors)) return errors;
 
   if (shift.leave) {
     const sameDay = await reader.list("shifts", { where: { jobId, periodDate, leave: true } });
@@ -73,6 +74,19 @@ export async function findShiftErrors(reader, shift) {
   if (!clash) return {};
   const what = clash.status === "open" ? "the shift on the clock" : "another shift at this job";
   return { start: `This overlaps ${what}: ${describeShift(clash)}.` };
+}
+
+/** What the editor opens with: a saved shift, a stopped run with its problem, or a new shift with each job's last. */
+export async function loadShiftToEdit(shiftId, jobId) {
+  const { clock, jobs } = appState();
+  if (!shiftId) {
+    const last = await Promise.all(jobs.map(async ({ id }) => [id, await loadLastShift(id)]));
+    return { shift: blankShift(jobId), lastShifts: Object.fromEntries(last) };
+  }
+  if (clock?.shiftId !== shiftId) return { shift: await loadShift(shiftId) };
+  const shift = finishedShift(clock, clock.stoppedAt);
+  const [problem] = Object.values(await findShiftErrors(repository(), shift));
+  return { shift, runProblem: problem ?? "It has not been saved." };
 }
 
 /** Warns of an overlap with another job, unless the shift already had these times. */

@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { palette } from "../../constants/tokens";
+import { FREQUENCIES } from "../../pay/periods";
+import { rateOn } from "../../pay/terms";
+import { useToday } from "../../store/appStore";
+import { formatRate } from "../../utils/money";
+import ListRow from "../ui/ListRow";
+import Panel from "../ui/Panel";
+
+export default function JobRow({ job }) {
+  const navigation = useNavigation();
+  const today = useToday(job.timezone);
+  return (
+    <Panel tight>
+      <ListRow
+        icon="briefcase"
+        tone={{ ink: palette.onDark, ground: job.color }}
+        title={job.name}
+        detail={FREQUENCIES[job.payFrequency].label}
+        value={formatRate(rateOn(job, today), job.currency)}
+        onPress={() => navigation.navigate("JobEditor", { jobId: job.id })}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,28 @@
+import { validateRaise } from "../../pay/validation";
+import { parseAmount } from "../../utils/money";
+import ActionButton from "../ui/ActionButton";
+import AmountField from "../ui/AmountField";
+import BottomSheet from "../ui/BottomSheet";
+import { parseFields, useForm } from "../ui/useForm";
+import WhenField from "../ui/WhenField";
+
+export default function RaiseSheet({ currency, today, onAdd, onClose }) {
+  const form = useForm(
+    () => ({ from: today, rateMinor: "" }),
+    (values) => {
+      const { parsed, errors } = parseFields(values, { rateMinor: (text) => parseAmount(text, currency) });
+      const record = { ...values, ...parsed };
+      return { record, errors: { ...validateRaise(record, currency), ...errors } };
+    },
+  );
+  return (
+    <BottomSheet title="New rate" onClose={onClose}>
+      <WhenField label="First day at this rate" {...form.field("from")} />
+      <AmountField label="New hourly rate" currency={currency} suffix="/h" {...form.field("rateMinor")} />
+      <ActionButton
+        title="Add this rate"
+        onPress={() => (form.isValid ? onAdd(form.record) : form.reveal())}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { StyleSheet } from "react-native";
+
+import { corner, palette, space } from "../../constants/tokens";
+import { FREQUENCIES, periodContaining } from "../../pay/periods";
+import { addDays } from "../../utils/calendar";
+import { formatDay } from "../../utils/dates";
+import { zoneNames } from "../../utils/zones";
+import Panel from "../ui/Panel";
+import SearchField from "../ui/SearchField";
+import SelectField from "../ui/SelectField";
+import Stack from "../ui/Stack";
+import Txt from "../ui/Txt";
+import WhenField from "../ui/WhenField";
+
+const PERIODS_SHOWN = 3;
+
+const FREQUENCY_OPTIONS = Object.entries(FREQUENCIES).map(([value, { label }]) => ({ value, label }));
+
+const zoneLabel = (name) => name.replace(/_/g, " ");
+
+const listZones = () => zoneNames().map((value) => ({ value, label: zoneLabel(value) }));
+
+function comingPeriods(job, today) {
+  const periods = [periodContaining(job, today)];
+  while (periods.length < PERIODS_SHOWN) periods.push(periodContaining(job, addDays(periods.at(-1).end, 1)));
+  return periods;
+}
+
+export default function ScheduleFields({ form, today }) {
+  const { values, errors } = form;
+  const needsAnchor = values.payFrequency !== "semimonthly";
+  return (
+    <Panel title="Pay schedule">
+      <SelectField
+        label="Pay frequency"
+        options={FREQUENCY_OPTIONS}
+        hint={needsAnchor ? null : "The 1st to the 15th, and the 16th to the month's end."}
+        {...form.field("payFrequency")}
+      />
+      {(needsAnchor || errors.anchorDate) && (
+        <WhenField
+          label="First day of a pay period"
+          hint="Any period will do: see a paystub. This is not the payday."
+          {...form.field("anchorDate")}
+        />
+      )}
+      {!errors.anchorDate && (
+        <Stack testID="coming periods" gap={space.xs} style={styles.coming}>
+          <Txt variant="label" color={palette.blue}>
+            This period and the next
+          </Txt>
+          {comingPeriods(values, today).map(({ start, end }) => (
+            <Txt key={start} figures>{`${formatDay(start)} – ${formatDay(end)}`}</Txt>
+          ))}
+        </Stack>
+      )}
+      <SearchField
+        label="Time zone"
+        text={zoneLabel(values.timezone)}
+        listOptions={listZones}
+        {...form.field("timezone")}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  coming: { padding: space.md, borderRadius: corner.field, backgroundColor: palette.tint },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet } from "react-native";
+
+import Dot from "../ui/Dot";
+import Inline from "../ui/Inline";
+import Txt from "../ui/Txt";
+
+/** A label at the left and its figure at the right, after a dot if it has a pay group's colour. */
+export default function FigureLine({ label, value, dot, color, strong = false }) {
+  return (
+    <Inline>
+      {dot ? <Dot color={dot} /> : null}
+      <Inline spread wrap style={styles.figures}>
+        <Txt variant={strong ? "strong" : "small"} color={color} style={styles.label}>
+          {label}
+        </Txt>
+        <Txt variant={strong ? "heading" : "strong"} color={color} figures>
+          {value}
+        </Txt>
+      </Inline>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+});

@@ -1,0 +1,80 @@
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+
+import { corner, palette, space } from "../../constants/tokens";
+import { formatMoney } from "../../utils/money";
+import Dot from "../ui/Dot";
+import Inline from "../ui/Inline";
+import Txt from "../ui/Txt";
+import { groupsWithPay } from "./groupLooks";
+
+const LONGEST_HERO_AMOUNT = 10;
+
+/** On a navy card: the gross, a bar of how it divides, and a tile for each part. */
+export default function GrossSplit({ totals, currency }) {
+  const { fontScale } = useWindowDimensions();
+  const gross = formatMoney(totals.grossEstimate, currency);
+  const groups = groupsWithPay(totals);
+  const shares = groups.map(
+    ({ label, pay }) => `${label} ${Math.round((totals[pay] / totals.grossEstimate) * 100)}%`,
+  );
+  return (
+    <>
+      <View>
+        <Txt variant="label" color={palette.onDarkSoft}>
+          Estimated gross
+        </Txt>
+        <Txt
+          testID="gross"
+          variant={gross.length > LONGEST_HERO_AMOUNT ? "figure" : "hero"}
+          color={palette.onDark}
+          figures
+          maxFontSizeMultiplier={1.1}
+        >
+          {gross}
+        </Txt>
+      </View>
+      <View role="img" aria-label={shares.join(", ") || "No pay yet"} style={styles.bar}>
+        {groups.map(({ key, pay, tone }) => (
+          <View
+            key={key}
+            style={[
+              styles.part,
+              { flexGrow: (100 * totals[pay]) / totals.grossEstimate, backgroundColor: tone.bright },
+            ]}
+          />
+        ))}
+      </View>
+      {groups.length > 0 && (
+        <View style={styles.tiles}>
+          {groups.map(({ key, label, pay, tone }) => (
+            <View key={key} style={[styles.tile, { minWidth: 92 * fontScale }]}>
+              <Inline gap={6}>
+                <Dot color={tone.bright} />
+                <Txt variant="caption" color={palette.onDarkSoft}>
+                  {label}
+                </Txt>
+              </Inline>
+              <Txt variant="strong" color={palette.onDark} figures>
+                {formatMoney(totals[pay], currency)}
+              </Txt>
+            </View>
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    gap: 2,
+    height: 10,
+    overflow: "hidden",
+    borderRadius: corner.round,
+    backgroundColor: palette.glass,
+  },
+  part: { minWidth: 4 },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: { flexGrow: 1, gap: 2, padding: space.sm, borderRadius: corner.md, backgroundColor: palette.glass },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+
+import { palette, space } from "../../constants/tokens";
+import { formatHours, isWholeHundredths } from "../../utils/hours";
+import { formatMoney } from "../../utils/money";
+import Fold from "../ui/Fold";
+import Panel from "../ui/Panel";
+import Txt from "../ui/Txt";
+import FigureLine from "./FigureLine";
+import { linesOfGroup } from "./groupLines";
+import { GROUPS } from "./groupLooks";
+import PayLine from "./PayLine";
+
+/** A period's pay groups, each of which opens into its lines. */
+export default function PayBreakdown({ statement }) {
+  const money = (minor) => formatMoney(minor, statement.job.currency);
+  const groups = GROUPS.filter(({ key }) => key !== "leave" || statement.leaveSeconds > 0);
+  return (
+    <Panel title="Breakdown" tight>
+      {groups.map(({ key, label, icon, tone, pay, seconds }) => {
+        const lines = linesOfGroup(key, statement);
+        const showsMinutes = statement.lines.some(
+          (line) => line.group === key && !isWholeHundredths(line.seconds),
+        );
+        return (
+          <Fold
+            key={key}
+            testID={`group ${key}`}
+            divided
+            gap={space.sm}
+            icon={icon}
+            tone={tone}
+            title={label}
+            detail={seconds && formatHours(statement[seconds])}
+            value={money(statement[pay])}
+          >
+            {lines.map((line, index) => (
+              <PayLine key={index} {...line} />
+            ))}
+            {lines.length === 0 && <Txt variant="small">None in this period.</Txt>}
+            {showsMinutes && (
+              <Txt variant="small">
+                A time with a colon is hours and minutes: 7:20 h is 7 + 20 ÷ 60 hours.
+              </Txt>
+            )}
+          </Fold>
+        );
+      })}
+      <View style={styles.total}>
+        <FigureLine strong label="Estimated gross" value={money(statement.grossEstimate)} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: palette.border },
+});

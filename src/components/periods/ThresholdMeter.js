@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+
+import { corner, groupTones, palette, space } from "../../constants/tokens";
+import { formatHours } from "../../utils/hours";
+import Stack from "../ui/Stack";
+import Txt from "../ui/Txt";
+
+/** A count of seconds against its overtime threshold. The words say all that the bar shows. */
+export default function ThresholdMeter({ name, counted, threshold, carriedIn = 0 }) {
+  const carried = Math.min(carriedIn, threshold);
+  const parts = [
+    [palette.outline, carried],
+    [groupTones.regular.ink, Math.min(counted, threshold) - carried],
+    [groupTones.overtime.ink, Math.max(0, counted - threshold)],
+  ];
+  const gap =
+    counted > threshold
+      ? `${formatHours(counted - threshold)} over`
+      : `${formatHours(threshold - counted)} to go`;
+  return (
+    <Stack gap={space.xs}>
+      <View style={styles.track}>
+        {parts.map(([color, seconds]) => (
+          <View
+            key={color}
+            style={{ width: `${(100 * seconds) / Math.max(counted, threshold)}%`, backgroundColor: color }}
+          />
+        ))}
+      </View>
+      <Txt variant="small" color={palette.text}>
+        {`${name}: ${formatHours(counted)} of ${formatHours(threshold)}, ${gap}.`}
+      </Txt>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: "row",
+    height: 8,
+    overflow: "hidden",
+    borderRadius: corner.round,
+    backgroundColor: palette.border,
+  },
+});

@@ -1,0 +1,46 @@
+import { palette, space } from "../../constants/tokens";
+import { paidSeconds, sumTotals } from "../../pay/totals";
+import { formatDateAs, formatRange } from "../../utils/dates";
+import { formatHours } from "../../utils/hours";
+import { formatMoney } from "../../utils/money";
+import { plural } from "../../utils/numbers";
+import HeroPanel from "../ui/HeroPanel";
+import Inline from "../ui/Inline";
+import Panel from "../ui/Panel";
+import Txt from "../ui/Txt";
+import BarChart from "./BarChart";
+import GrossSplit from "./GrossSplit";
+import { groupsWithPay } from "./groupLooks";
+
+const toColumn = (statement) => ({
+  key: statement.start,
+  parts: groupsWithPay(statement).map(({ pay, tone }) => ({ color: tone.ink, amount: statement[pay] })),
+});
+
+/** The year's total over a bar for each of its periods. */
+export default function YearSummary({ year, statements, currency }) {
+  const total = sumTotals(statements);
+  const highest = statements.reduce((a, b) => (b.grossEstimate > a.grossEstimate ? b : a));
+  const peak = `Highest: ${formatMoney(highest.grossEstimate, currency)}, ${formatRange(highest)}`;
+  return (
+    <>
+      <HeroPanel testID="year total">
+        <Txt variant="small" color={palette.onDark}>
+          {`${plural(statements.length, "period")} ending in ${year} · ${formatHours(paidSeconds(total))}`}
+        </Txt>
+        <GrossSplit totals={total} currency={currency} />
+      </HeroPanel>
+      <Panel title="Gross by period" style={{ gap: space.sm }}>
+        <Txt variant="small">{peak}</Txt>
+        <BarChart
+          columns={statements.map(toColumn)}
+          description={`Gross of each period, as listed below. ${peak}`}
+        />
+        <Inline aria-hidden spread>
+          <Txt variant="caption">{formatDateAs(statements[0].start, "MMM D")}</Txt>
+          <Txt variant="caption">{formatDateAs(statements.at(-1).end, "MMM D")}</Txt>
+        </Inline>
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { groupTones } from "../../constants/tokens";
+import { PAY_GROUPS } from "../../pay/totals";
+
+const ICONS = {
+  regular: "time-outline",
+  overtime: "flash-outline",
+  differential: "moon-outline",
+  leave: "sunny-outline",
+  tips: "cash-outline",
+  bonus: "gift-outline",
+};
+
+/** The pay groups, each with the icon and colour that it has on every screen. */
+export const GROUPS = PAY_GROUPS.map((group) => ({
+  ...group,
+  icon: ICONS[group.key],
+  tone: groupTones[group.key],
+}));
+
+export const GROUP_BY_KEY = Object.fromEntries(GROUPS.map((group) => [group.key, group]));
+
+export const groupsWithPay = (totals) => GROUPS.filter(({ pay }) => totals[pay] > 0);

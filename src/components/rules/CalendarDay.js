@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native";
+
+import { corner, palette } from "../../constants/tokens";
+import { formatDate } from "../../utils/dates";
+import Tappable from "../ui/Tappable";
+import Txt from "../ui/Txt";
+
+export default function CalendarDay({ date, marking, onPress }) {
+  const isPicked = Boolean(marking?.selected);
+  return (
+    <Tappable
+      role="checkbox"
+      label={formatDate(date.dateString)}
+      aria-checked={isPicked}
+      onPress={() => onPress(date)}
+      style={[styles.day, isPicked && styles.picked]}
+    >
+      <Txt variant="strong" color={isPicked ? palette.onDark : palette.text} maxFontSizeMultiplier={1.3}>
+        {date.day}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    alignSelf: "stretch",
+    minWidth: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.md,
+  },
+  picked: { backgroundColor: palette.blue },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet } from "react-native";
+
+import { palette, space } from "../../constants/tokens";
+import { ruleWarnings } from "../../pay/ruleWarnings";
+import { ruleName, ruleSentence } from "../../pay/ruleWords";
+import { rateForRule } from "../../pay/terms";
+import { switchRule } from "../../store/rules";
+import Icon from "../ui/Icon";
+import Inline from "../ui/Inline";
+import Notice from "../ui/Notice";
+import Stack from "../ui/Stack";
+import Tappable from "../ui/Tappable";
+import Toggle from "../ui/Toggle";
+import Txt from "../ui/Txt";
+import { useAction } from "../ui/useAction";
+
+/** A rule in a job's list: its sentence, which opens it, and unless it `hasEnded` its switch. */
+export default function RuleRow({ rule, rules, job, today, hasEnded = false, onEdit }) {
+  const run = useAction();
+  const name = ruleName(rule);
+  const rate = rateForRule(job, rule, today);
+  const warnings = rule.enabled && !hasEnded ? ruleWarnings(rule, rules, rate) : [];
+  return (
+    <Stack style={styles.rule}>
+      <Inline gap={space.md}>
+        <Tappable onPress={() => onEdit(rule)} style={styles.words}>
+          <Inline gap={space.xs}>
+            <Txt variant="strong" color={rule.enabled ? palette.text : palette.textSoft} style={styles.name}>
+              {rule.enabled ? name : `${name} (off)`}
+            </Txt>
+            <Icon name="create-outline" size={15} />
+          </Inline>
+          <Txt variant="small">{ruleSentence(rule, job, rate)}</Txt>
+        </Tappable>
+        {!hasEnded && (
+          <Toggle
+            bare
+            label={`Use ${name}`}
+            value={rule.enabled}
+            onChange={(on) => run(() => switchRule(rule, on))}
+          />
+        )}
+      </Inline>
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning">
+          {warning}
+        </Notice>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.field },
+  words: { flex: 1, gap: 2 },
+  name: { flexShrink: 1 },
+});

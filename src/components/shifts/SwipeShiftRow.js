@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { palette, space } from "../../constants/tokens";
+import { deleteShift } from "../../store/shifts";
+import Icon from "../ui/Icon";
+import ListRow from "../ui/ListRow";
+import { offerUndo } from "../ui/toasts";
+import Txt from "../ui/Txt";
+import { useAction } from "../ui/useAction";
+import ShiftMarks from "./ShiftMarks";
+import { shiftRowText } from "./shiftRowText";
+
+const ACTION_WIDTH = 110;
+const SCREEN_READER_ACTIONS = [{ name: "delete", label: "Delete shift" }];
+
+const renderDelete = () => (
+  <View aria-hidden style={styles.delete}>
+    <Icon name="trash-outline" color={palette.onDark} />
+    <Txt variant="caption" color={palette.onDark}>
+      Delete
+    </Txt>
+  </View>
+);
+
+/** A row of the Shifts list. A tap edits the shift; a swipe to the left deletes it, with undo. */
+export default function SwipeShiftRow({ totals, job }) {
+  const navigation = useNavigation();
+  const run = useAction();
+  const swipeable = useRef(null);
+  // In the browser, letting go of a drag also counts as a click.
+  const isDragging = useRef(false);
+
+  const remove = async () => {
+    await run(async () => {
+      const undo = await deleteShift(totals.shift);
+      if (undo) offerUndo("Shift deleted", undo);
+    });
+    swipeable.current?.close();
+  };
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      renderRightActions={renderDelete}
+      rightThreshold={ACTION_WIDTH * 0.8}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isDragging.current = true)}
+      onSwipeableClose={() => (isDragging.current = false)}
+      onSwipeableOpen={remove}
+      childrenContainerStyle={styles.row}
+    >
+      <ListRow
+        divided
+        testID="shift row"
+        {...shiftRowText(totals, job)}
+        accessibilityActions={SCREEN_READER_ACTIONS}
+        onAccessibilityAction={remove}
+        onPress={() => isDragging.current || navigation.navigate("ShiftEditor", { shiftId: totals.shift.id })}
+      >
+        <ShiftMarks totals={totals} />
+      </ListRow>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, backgroundColor: palette.card },
+  delete: {
+    width: ACTION_WIDTH,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: palette.red,
+  },
+});

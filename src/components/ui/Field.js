@@ -1,0 +1,45 @@
+import { StyleSheet } from "react-native";
+
+import { corner, palette, space, typeScale } from "../../constants/tokens";
+import Icon from "./Icon";
+import Inline from "./Inline";
+import Stack from "./Stack";
+import Txt from "./Txt";
+
+/** A control under its label, with its error or else its hint beneath. */
+export default function Field({ label, hint, error, children }) {
+  return (
+    <Stack gap={6}>
+      {label ? <Txt variant="label">{label}</Txt> : null}
+      {children}
+      {error ? (
+        <Inline role="alert" gap={space.xs} style={styles.error}>
+          <Icon name="alert-circle" size={17} color={palette.red} />
+          <Txt variant="small" color={palette.red} style={styles.errorText}>
+            {error}
+          </Txt>
+        </Inline>
+      ) : null}
+      {hint && !error ? <Txt variant="small">{hint}</Txt> : null}
+    </Stack>
+  );
+}
+
+/** The tinted box and the lettering that every control shares. */
+export const controlStyles = StyleSheet.create({
+  box: {
+    minHeight: 50,
+    paddingHorizontal: space.md,
+    borderRadius: corner.field,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.field,
+  },
+  invalid: { borderColor: palette.red },
+  text: { fontFamily: typeScale.strong.fontFamily, fontSize: 16, color: palette.text },
+});
+
+const styles = StyleSheet.create({
+  error: { alignItems: "flex-start" },
+  errorText: { flex: 1 },
+});

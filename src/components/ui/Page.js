@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { palette, space } from "../../constants/tokens";
+import TopBar from "./TopBar";
+
+// Leaves room under a focused field for its error.
+const FIELD_CLEARANCE = 56;
+
+/**
+ * A screen: its bar, its scrolling content, and a `footer` that rides above the keyboard. A screen
+ * that brings its own list sets `scrolls` to false.
+ */
+export default function Page({ footer, scrolls = true, children, ...bar }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const clearance = space.xxl + (footer || bar.isTab ? 0 : insets.bottom);
+  return (
+    <View style={styles.page}>
+      {bar.title ? <TopBar {...bar} /> : <View style={{ height: insets.top }} />}
+      {scrolls ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        children
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page },
+  content: { gap: space.lg, paddingHorizontal: space.edge, paddingTop: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.edge,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    backgroundColor: palette.card,
+  },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+
+import { corner, depth, palette, space } from "../../constants/tokens";
+import Txt from "./Txt";
+
+/** A white card. `tight` suits a run of rows, which bring their own spacing. */
+export default function Panel({ title, tight = false, style, children, ...props }) {
+  return (
+    <View {...props} style={[styles.panel, tight && styles.tight, style]}>
+      {title ? (
+        <Txt variant="heading" role="heading" aria-level={2} style={tight && styles.tightTitle}>
+          {title}
+        </Txt>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: space.lg,
+    padding: space.lg,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    ...depth.card,
+  },
+  tight: { gap: 0, paddingVertical: space.sm },
+  tightTitle: { paddingVertical: space.sm },
+});

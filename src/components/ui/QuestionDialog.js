@@ -1,0 +1,100 @@
+import { useEffect, useRef, useState } from "react";
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { corner, palette, space } from "../../constants/tokens";
+import { dateRule, errorsOf } from "../../pay/validation";
+import ActionButton from "./ActionButton";
+import SelectField from "./SelectField";
+import Stack from "./Stack";
+import TextField from "./TextField";
+import Txt from "./Txt";
+import WhenField from "./WhenField";
+import { WEEKDAY_OPTIONS } from "./weekdayOptions";
+
+const INPUTS = {
+  date: { Control: WhenField, accepts: (value) => !errorsOf({ value: dateRule }, { value }).value },
+  weekday: { Control: SelectField, props: { options: WEEKDAY_OPTIONS }, accepts: () => true },
+  text: {
+    Control: TextField,
+    props: { autoCapitalize: "characters", autoCorrect: false },
+    accepts: (value, { expected }) => value.trim().toUpperCase() === expected,
+  },
+};
+
+/**
+ * The store's open question, on every platform. It is an overlay and not a Modal, because iOS drops
+ * a modal that opens while another is closing, and questions often follow one another.
+ */
+export default function QuestionDialog({ question }) {
+  const { title, message, input, choices, cancelLabel = "Cancel", answer } = question;
+  const { Control, props, accepts } = INPUTS[input?.kind] ?? {};
+  const [value, setValue] = useState(input?.initial);
+  const insets = useSafeAreaInsets();
+  const dialog = useRef(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS === "web") return dialog.current.focus();
+    const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
+      answer(null);
+      return true;
+    });
+    return () => backButton.remove();
+  }, [answer]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View
+        ref={dialog}
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        style={[
+          styles.dialog,
+          { marginTop: insets.top + space.edge, marginBottom: insets.bottom + space.edge },
+        ]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Txt variant="title" role="heading" aria-level={2}>
+            {title}
+          </Txt>
+          <Txt color={palette.textSoft}>{message}</Txt>
+          {Control ? <Control label={input.label} value={value} onChange={setValue} {...props} /> : null}
+          <Stack>
+            {choices.map(({ key, label, variant }, index) => (
+              <ActionButton
+                key={key}
+                title={label}
+                variant={variant}
+                disabled={index === 0 && Boolean(input) && !accepts(value, input)}
+                onPress={() => answer({ choice: key, value })}
+              />
+            ))}
+            <ActionButton title={cancelLabel} variant="secondary" onPress={() => answer(null)} />
+          </Stack>
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "center",
+    paddingHorizontal: space.edge,
+    backgroundColor: palette.scrim,
+  },
+  dialog: {
+    flexShrink: 1,
+    borderRadius: corner.hero,
+    backgroundColor: palette.card,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  content: { gap: space.lg, padding: space.edge },
+});

@@ -1,0 +1,31 @@
+import { AccessibilityInfo } from "react-native";
+import Toast from "react-native-toast-message";
+
+// As SQLite, the file system and the browser each say it.
+const STORAGE_FULL = /disk is full|SQLITE_FULL|no space|not enough space|ENOSPC|quota/i;
+
+function show(message, options) {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({ type: "message", text1: message, position: "bottom", visibilityTime: 7000, ...options });
+}
+
+export function showError(error) {
+  const isFull = STORAGE_FULL.test(`${error.name} ${error.message}`);
+  const message = isFull
+    ? "Storage is full, so nothing was saved. Free some space and try again."
+    : error.message;
+  // At the top, where the keyboard cannot cover it.
+  show(message, { position: "top", props: { isError: true } });
+}
+
+export const showDone = (message) => show(message, { visibilityTime: 3000 });
+
+export function offerUndo(message, undo) {
+  const onUndo = () => {
+    Toast.hide();
+    undo().catch(showError);
+  };
+  show(message, { props: { onUndo } });
+}
+
+export const hideToast = () => Toast.hide();

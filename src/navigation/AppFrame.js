@@ -1,0 +1,57 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import CrashGuard from "../components/ui/CrashGuard";
+import QuestionDialog from "../components/ui/QuestionDialog";
+import ToastHost from "../components/ui/ToastHost";
+import { showError } from "../components/ui/toasts";
+import { APP_WIDTH, palette } from "../constants/tokens";
+import { useAppStore } from "../store/appStore";
+import { resume, tick } from "../store/session";
+import { MINUTE_MS } from "../utils/calendar";
+
+/** Keeps the store's time current: on each new minute, and on coming back to the front. */
+function useCurrentTime() {
+  const now = useAppStore((state) => state.now);
+  useEffect(() => {
+    const timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [now]);
+
+  useEffect(() => {
+    const wake = () => resume().catch(showError);
+    wake();
+    const listener = AppState.addEventListener("change", (state) => state === "active" && wake());
+    return () => listener.remove();
+  }, []);
+}
+
+/** What surrounds every screen: gestures, the keyboard, safe areas, questions and toasts. */
+export default function AppFrame({ children }) {
+  const question = useAppStore((state) => state.question);
+  useCurrentTime();
+  return (
+    <GestureHandlerRootView style={styles.backdrop}>
+      <SafeAreaProvider style={styles.column}>
+        <KeyboardProvider>
+          <StatusBar style="dark" />
+          <View aria-hidden={question !== null} inert={question !== null} style={styles.screens}>
+            <CrashGuard>{children}</CrashGuard>
+          </View>
+          {question && <QuestionDialog key={question.title} question={question} />}
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: "center", backgroundColor: palette.border },
+  column: { width: "100%", maxWidth: APP_WIDTH, overflow: "hidden" },
+  screens: { flex: 1 },
+});

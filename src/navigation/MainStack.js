@@ -1,0 +1,37 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+
+import { APP_NAME } from "../constants/disclaimer";
+import { palette } from "../constants/tokens";
+import AppSettingsScreen from "../screens/AppSettingsScreen";
+import BonusEditorScreen from "../screens/BonusEditorScreen";
+import JobEditorScreen from "../screens/JobEditorScreen";
+import PastPeriodsScreen from "../screens/PastPeriodsScreen";
+import PeriodDetailScreen from "../screens/PeriodDetailScreen";
+import RuleEditorScreen from "../screens/RuleEditorScreen";
+import ShiftEditorScreen from "../screens/ShiftEditorScreen";
+import MainTabs from "./MainTabs";
+
+const Stack = createStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+// Without `flex`, a screen in the browser grows with its content and never scrolls.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+export default function MainStack() {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => APP_NAME }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="JobEditor" component={JobEditorScreen} />
+        <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+        <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+        <Stack.Screen name="BonusEditor" component={BonusEditorScreen} />
+        <Stack.Screen name="PeriodDetail" component={PeriodDetailScreen} />
+        <Stack.Screen name="PastPeriods" component={PastPeriodsScreen} />
+        <Stack.Screen name="Settings" component={AppSettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

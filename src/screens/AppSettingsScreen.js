@@ -1,0 +1,62 @@
+import AboutPanels from "../components/settings/AboutPanels";
+import ReminderSetting from "../components/settings/ReminderSetting";
+import ActionButton from "../components/ui/ActionButton";
+import Page from "../components/ui/Page";
+import Panel from "../components/ui/Panel";
+import SearchField from "../components/ui/SearchField";
+import SelectField from "../components/ui/SelectField";
+import { useAction } from "../components/ui/useAction";
+import { WEEKDAY_OPTIONS } from "../components/ui/weekdayOptions";
+import { APP_NAME } from "../constants/disclaimer";
+import { useAppStore } from "../store/appStore";
+import { deleteAllData, setCurrency, setPaySetting } from "../store/settings";
+import { CURRENCIES } from "../utils/money";
+
+const ROUNDINGS = [
+  { value: "none", label: "None" },
+  { value: "hundredth", label: "Nearest 0.01 h" },
+];
+
+const listCurrencies = () => CURRENCIES.map(({ code, name }) => ({ value: code, label: code, detail: name }));
+
+export default function AppSettingsScreen() {
+  const run = useAction();
+  const settings = useAppStore((state) => state.settings);
+  const paySetting = (name) => ({
+    value: settings[name],
+    onChange: (value) => run(() => setPaySetting({ [name]: value })),
+  });
+  return (
+    <Page tag={APP_NAME} title="Settings">
+      <Panel title="Pay">
+        <SearchField
+          label="Currency"
+          text={settings.currency}
+          hint="For new jobs."
+          listOptions={listCurrencies}
+          onChange={(code) => run(() => setCurrency(code))}
+        />
+        <SelectField
+          label="Week starts on"
+          options={WEEKDAY_OPTIONS}
+          hint="For weekly overtime, unless a job has its own."
+          {...paySetting("weekStart")}
+        />
+        <SelectField
+          label="Rounding of hours"
+          options={ROUNDINGS}
+          hint="At 0.01 h, a shift of 7:20 is paid as 7.33 h."
+          {...paySetting("rounding")}
+        />
+      </Panel>
+      <ReminderSetting />
+      <AboutPanels />
+      <ActionButton
+        title="Delete all data"
+        icon="trash-outline"
+        variant="dangerOutline"
+        onPress={() => run(deleteAllData)}
+      />
+    </Page>
+  );
+}

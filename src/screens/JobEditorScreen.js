@@ -1,0 +1,88 @@
+import { dequal } from "dequal";
+import { useState } from "react";
+
+import ColorField from "../components/jobs/ColorField";
+import JobActions from "../components/jobs/JobActions";
+import { readJobValues, toJobValues } from "../components/jobs/jobForm";
+import PayOptions from "../components/jobs/PayOptions";
+import RaiseList from "../components/jobs/RaiseList";
+import ScheduleFields from "../components/jobs/ScheduleFields";
+import RuleList from "../components/rules/RuleList";
+import TermsPreview from "../components/rules/TermsPreview";
+import { useTermsPreview } from "../components/rules/useTermsPreview";
+import ActionButton from "../components/ui/ActionButton";
+import AmountField from "../components/ui/AmountField";
+import Page from "../components/ui/Page";
+import Panel from "../components/ui/Panel";
+import TextField from "../components/ui/TextField";
+import { showError } from "../components/ui/toasts";
+import { useEditor } from "../components/ui/useEditor";
+import { useForm } from "../components/ui/useForm";
+import { payFieldsOf } from "../pay/history";
+import { jobById, rulesOf, useAppStore, useToday } from "../store/appStore";
+import { blankJob, saveJob, setDraftJob } from "../store/jobs";
+
+export default function JobEditorScreen({ navigation, route }) {
+  const [original] = useState(() => jobById(route.params?.jobId) ?? blankJob());
+  const isNew = !route.params?.jobId;
+  const form = useForm(() => toJobValues(original), readJobValues);
+  const { record, errors } = form;
+  const today = useToday(record.timezone);
+
+  const draft = useAppStore((state) => (state.draft?.job.id === original.id ? state.draft : null));
+  const savedRules = rulesOf(
+    original.id,
+    useAppStore((state) => state.rules),
+  );
+  const rules = isNew ? (draft?.rules ?? []) : savedRules;
+  const editor = useEditor(form, form.isChanged || (isNew && rules.length > 0));
+
+  // A new job has no saved rate, so its "before" is the typed rate with no options.
+  const hasPay = !errors.baseRateMinor && !errors.overtimeMinRateMinor;
+  const { baseRateMinor, rateChanges, timezone } = record;
+  const before = isNew ? { ...original, baseRateMinor, rateChanges, timezone } : original;
+  const after = { ...before, ...payFieldsOf(record) };
+  const preview = useTermsPreview(
+    { job: before, rules },
+    hasPay && !dequal(before, after) ? { job: after, rules } : null,
+  );
+
+  const openRule = (rule) => {
+    if (isNew && !hasPay) {
+      form.reveal();
+      return showError(new Error("Enter the hourly rate first, so that rules can show real amounts."));
+    }
+    if (isNew) setDraftJob(record);
+    navigation.navigate("RuleEditor", { jobId: original.id, ruleId: rule?.id });
+  };
+
+  return (
+    <Page
+      tag="Jobs"
+      title={isNew ? "New job" : "Edit job"}
+      footer={<ActionButton title="Save job" icon="checkmark" onPress={() => editor.save(saveJob)} />}
+    >
+      <Panel>
+        <TextField
+          label="Job name"
+          placeholder="Employer or role"
+          autoCapitalize="words"
+          {...form.field("name")}
+        />
+        <AmountField
+          label={rateChanges.length > 0 ? "Starting hourly rate" : "Hourly rate"}
+          currency={record.currency}
+          suffix="/h"
+          {...form.field("baseRateMinor")}
+        />
+        <RaiseList currency={record.currency} today={today} {...form.field("rateChanges")} />
+        <ColorField {...form.field("color")} />
+      </Panel>
+      <ScheduleFields form={form} today={today} />
+      <RuleList job={hasPay ? record : (draft?.job ?? original)} rules={rules} onOpen={openRule} />
+      <PayOptions form={form} />
+      {preview && <TermsPreview preview={preview} job={record} />}
+      {!isNew && <JobActions job={original} editor={editor} />}
+    </Page>
+  );
+}
