@@ -1,0 +1,57 @@
+// Filters over a grey picture, `{ pixels, width, height }` with one byte for each pixel.
+
+/** Replaces each pixel by the lightest (or darkest) within `reach` steps, doubling the span each round. */
+function spread(source, step, reach, lightest) {
+  const pixels = source.slice();
+  for (let covered = 0; covered < reach;) {
+    const stride = Math.min(covered + 1, reach - covered);
+    const offset = stride * step;
+    const sign = lightest ? 1 : -1;
+    for (let i = 0; i < pixels.length - offset; i++) {
+      if ((pixels[i + offset] - pixels[i]) * sign > 0) pixels[i] = pixels[i + offset];
+    }
+    for (let i = pixels.length - 1; i >= offset; i--) {
+      if ((pixels[i - offset] - pixels[i]) * sign > 0) pixels[i] = pixels[i - offset];
+    }
+    covered += stride;
+  }
+  return pixels;
+}
+
+const eraseDarkRuns = (pixels, step, reach) => spread(spread(pixels, step, reach, true), step, reach, false);
+const eraseLightRuns = (pixels, step, reach) => spread(spread(pixels, step, reach, false), step, reach, true);
+
+/** Turns light text on a dark band, as in many table headings, into dark text on a light one. */
+export function invertDarkBands({ pixels, width }, letterSize) {
+  const stroke = Math.round(letterSize / 7);
+  const filled = eraseLightRuns(pixels, 1, stroke);
+  const bands = eraseDarkRuns(eraseDarkRuns(filled, width, Math.round(letterSize * 0.6)), 1, letterSize * 3);
+  const paper = pixels.filter((_, i) => i % 997 === 0).sort();
+  const darkBelow = paper[Math.floor(paper.length * 0.9)] * 0.55;
+  for (let i = 0; i < pixels.length; i++) {
+    if (bands[i] < darkBelow) pixels[i] = 255 - Math.max(0, pixels[i] - bands[i]) * (255 / (255 - bands[i]));
+  }
+}
+
+/** Whatever runs on for longer than a letter is a rule, a tint or a shadow, and is divided out. */
+export function keepOnlyLetters({ pixels, width }, letterSize) {
+  const across = eraseDarkRuns(pixels, 1, Math.round(letterSize * 1.3));
+  const down = eraseDarkRuns(pixels, width, letterSize);
+  for (let i = 0; i < pixels.length; i++) {
+    pixels[i] = (255 * (pixels[i] + 8)) / (Math.min(across[i], down[i]) + 8);
+  }
+}
+
+/** The angle in radians at which the ink falls into the sharpest rows. */
+export function measureTilt({ pixels, width, height }) {
+  const ink = [];
+  for (let i = 0; i < pixels.length; i++) if (pixels[i] < 190) ink.push(i);
+  let best = { slope: 0, sharpness: 0 };
+  for (let slope = -0.24; slope <= 0.24; slope += 0.004) {
+    const rows = new Uint32Array(height + 2 * width);
+    for (const i of ink) rows[Math.round(Math.floor(i / width) - slope * (i % width)) + width]++;
+    const sharpness = rows.reduce((sum, count, row) => sum + (count - (rows[row - 2] ?? 0)) ** 2, 0);
+    if (sharpness > best.sharpness) best = { slope, sharpness };
+  }
+  return Math.atan(best.slope);
+}

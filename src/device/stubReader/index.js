@@ -1,0 +1,2 @@
+export { discardScan, readStub } from "./readStub";
+export { default as StubReaderHost } from "./StubReaderHost";

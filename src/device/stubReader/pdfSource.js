@@ -1,0 +1,34 @@
+import { randomUUID } from "expo-crypto";
+import { File, Paths } from "expo-file-system";
+
+import { openPdfChannel } from "./pdfChannel";
+
+// Requests reach the web view as injected script, so a large file goes in pieces.
+const BASE64_PIECE = 1024 * 1024;
+
+/** Reads a PDF through the web view that StubReaderHost shows. `countPages` comes first. */
+export function openPdf(uri) {
+  const channel = openPdfChannel();
+  return {
+    async countPages() {
+      const base64 = await new File(uri).base64();
+      for (let start = 0; start < base64.length; start += BASE64_PIECE) {
+        await channel.ask({ type: "append", base64: base64.slice(start, start + BASE64_PIECE) });
+      }
+      return channel.ask({ type: "open" });
+    },
+    readWords: (pageNumber) => channel.ask({ type: "words", pageNumber }),
+    async renderPage(pageNumber) {
+      const dataUrl = await channel.ask({ type: "render", pageNumber });
+      const file = new File(Paths.cache, `stub-page-${randomUUID()}.jpg`);
+      try {
+        file.write(dataUrl.slice(dataUrl.indexOf(",") + 1), { encoding: "base64" });
+      } catch (error) {
+        if (file.exists) file.delete();
+        throw error;
+      }
+      return file.uri;
+    },
+    close: channel.close,
+  };
+}

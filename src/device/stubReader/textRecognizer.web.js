@@ -1,0 +1,65 @@
+import { importReaderAsset, readerAssetUrl } from "./browserAssets";
+import { drawForRecognition } from "./pageCleanup";
+
+const LSTM_ONLY = 1;
+const [ONE_BLOCK, SPARSE_TEXT] = ["6", "11"];
+const [OTSU, SAUVOLA] = ["0", "2"];
+
+// The passes differ as much as they can, so that they seldom make the same mistake.
+const PASSES = [
+  { width: 2600, clean: true, layout: SPARSE_TEXT, threshold: OTSU },
+  { width: 2100, clean: true, layout: ONE_BLOCK, threshold: OTSU },
+  { width: 2400, clean: false, layout: SPARSE_TEXT, threshold: SAUVOLA },
+];
+
+async function startWorker() {
+  const { default: tesseract } = await importReaderAsset("tesseract.js");
+  return new Promise((resolve, reject) => {
+    const options = {
+      // Each of these paths defaults to a CDN.
+      workerPath: readerAssetUrl("tesseract-worker.js"),
+      corePath: readerAssetUrl("core"),
+      langPath: readerAssetUrl("lang"),
+      workerBlobURL: false,
+      cacheMethod: "none",
+      // A language file that fails to load is reported only here.
+      errorHandler: reject,
+    };
+    tesseract.createWorker("eng", LSTM_ONLY, options).then(resolve, reject);
+  });
+}
+
+const toWord = ({ text, confidence, bbox }) => ({
+  text,
+  confidence: confidence / 100,
+  x: bbox.x0,
+  y: bbox.y0,
+  width: bbox.x1 - bbox.x0,
+  height: bbox.y1 - bbox.y0,
+});
+
+/** tesseract.js, started on the first picture. */
+export function createTextRecognizer() {
+  let starting = null;
+  return {
+    passCount: PASSES.length,
+    async recognize(uri, pass) {
+      const { layout, threshold, ...drawing } = PASSES[pass];
+      starting ??= startWorker();
+      const [worker, canvas] = await Promise.all([starting, drawForRecognition(uri, drawing)]);
+      await worker.setParameters({
+        tessedit_pageseg_mode: layout,
+        thresholding_method: threshold,
+        user_defined_dpi: "300",
+      });
+      const { data } = await worker.recognize(canvas, {}, { text: false, blocks: true });
+      return (data.blocks ?? [])
+        .flatMap((block) => block.paragraphs)
+        .flatMap((paragraph) => paragraph.lines)
+        .flatMap((line) => line.words.map(toWord));
+    },
+    close() {
+      starting?.then((worker) => worker.terminate()).catch(() => {});
+    },
+  };
+}

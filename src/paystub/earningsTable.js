@@ -1,0 +1,89 @@
+import { kindOfLabel } from "./earningKinds";
+import { readEarningRow } from "./earningRow";
+import { sumOf } from "./figures";
+
+const BETWEEN_FIGURES = /^(x|at|per hour|\/ ?h(ou)?r|hrs?|hours|usd|n\/a|.{1,2}|[\d.]+ ?[x%]|x ?[\d.]+)$/;
+const TABLE_ENDS = ["total", "deduction"];
+
+/** Splits a row into labels with the figures that follow them: tables often stand side by side. */
+function splitRow(cells) {
+  const entries = [];
+  let open = null;
+  for (const cell of cells) {
+    if (cell.type === "date") continue;
+    if (cell.type === "figure") {
+      if (!open) entries.push((open = { labels: [], figures: [] }));
+      open.figures.push(cell);
+    } else if (open?.figures.length === 0) {
+      open.labels.push(cell);
+    } else if (!open || cell.text === "ot" || !BETWEEN_FIGURES.test(cell.text)) {
+      entries.push((open = { labels: [cell], figures: [] }));
+    }
+  }
+  return entries.filter((entry) => entry.figures.length > 0);
+}
+
+function toLine({ labels, figures }) {
+  // Words further left name the row only if these figures are hours, and not another table's.
+  const isTimed = figures.length > 2 || ["hours", "rate"].includes(figures[0].role);
+  const named = labels.filter((cell) => kindOfLabel(cell.text) !== "unknown");
+  const own = labels.length > 0 ? [labels[labels.length - 1]] : [];
+  const cells = isTimed && named.length > 0 ? named.slice(-2) : own;
+  const label = cells.map((cell) => cell.text).join(" ");
+  const first = cells[0] ?? figures[0];
+  const line = { label, kind: kindOfLabel(label), figures, left: first.left, y: first.y };
+  Object.assign(line, readEarningRow(label, line.kind, figures));
+  // Stub generators call the regular row "Gross Wages".
+  if (line.kind === "total" && line.isProven && !/total/.test(label)) line.kind = "regular";
+  return line;
+}
+
+/** The line that most surely belongs to the earnings table. */
+function findAnchor(lines) {
+  const paid = lines.filter((line) => !["total", "hoursTotal", "deduction", "memo"].includes(line.kind));
+  return (
+    paid.find((line) => line.isProven && line.kind === "regular") ??
+    paid.find((line) => line.kind === "regular" && line.hours && line.amount) ??
+    paid.find((line) => line.isProven && (line.isStated || line.kind !== "unknown")) ??
+    paid.find((line) => line.kind === "regular" && (line.hours || line.amount))
+  );
+}
+
+function walkFrom(anchor, lines, lineHeight) {
+  const headingRow = (line) => line.figures[line.figures.length - 1].heading?.row;
+  const columns = { left: anchor.figures[0].left, right: anchor.figures[anchor.figures.length - 1].right };
+  const taken = [];
+  for (const line of lines) {
+    const isUnder = line.left < columns.right && line.figures.some((figure) => figure.right > columns.left);
+    if (!isUnder || line.figures[0].row === anchor.figures[0].row) continue;
+    if (line.kind === "total") return { taken, closing: line };
+    const isFar = Math.abs(line.y - (taken[taken.length - 1] ?? anchor).y) > 8 * lineHeight;
+    const hasOtherHeading = Math.abs(headingRow(line) - headingRow(anchor)) > 1 && !line.isProven;
+    if (isFar || hasOtherHeading || TABLE_ENDS.includes(line.kind)) break;
+    taken.push(line);
+  }
+  return { taken };
+}
+
+/** Finds this period's earnings lines, the total line under them, and what they add up to. */
+export function readEarningsTable(page) {
+  const all = page.rows.flatMap(splitRow).map(toLine);
+  const anchor = findAnchor(all);
+  if (!anchor) return { all, lines: [], sum: null };
+
+  const index = all.indexOf(anchor);
+  const headingRow = anchor.figures.find((figure) => figure.heading)?.heading.row;
+  const earlier = all.slice(0, index).filter((line) => line.isProven || line.figures[0].row > headingRow);
+  const above = walkFrom(anchor, earlier.reverse(), page.lineHeight);
+  const below = walkFrom(anchor, all.slice(index + 1), page.lineHeight);
+  const lines = [...above.taken.reverse(), anchor, ...below.taken].filter(
+    (line) => line.kind !== "memo" && line.kind !== "hoursTotal" && (line.hours || line.amount),
+  );
+  // A row without a label goes on with the one above, at another rate or in another week.
+  lines.forEach((line, i) => {
+    if (!line.label && line.isProven && i > 0)
+      Object.assign(line, { kind: lines[i - 1].kind, isUnnamed: true });
+  });
+  const sum = sumOf(lines.map((line) => line.amount ?? 0)) || null;
+  return { all, lines, anchor, closing: below.closing, sum };
+}

@@ -1,0 +1,123 @@
+import { parseFigure, usesDecimalComma } from "./figures";
+import { findPrintedDates } from "./printedDates";
+import { arrangeRows } from "./rows";
+import { normalizeWord } from "./spelling";
+
+// Gaps between words, in heights of a line.
+const WITHIN_A_PHRASE = 1.15;
+const WITHIN_A_WORD = 0.12;
+
+const tidy = (text) =>
+  text
+    .replace(/[‐-―−]/g, "-")
+    .replace(/[|[\]{}_“”"‘~]|\.{3,}|^-{2,}|-{2,}$/g, "")
+    .trim();
+
+/** Whether two neighbours are the halves of one number or of one letter-spaced word. */
+function belongTogether(before, word, gap, { decimalComma, exactText }) {
+  if (exactText && gap < WITHIN_A_WORD && gap > -0.5) return true;
+  if (gap > 0.8) return /^[$£€]$/.test(before.text) && /^\d/.test(word.text);
+  const joint = `${before.text} ${word.text}`;
+  return (
+    /^[$£€-]?[\d,]*\d([.] \d\d| [.,]\d\d|, \d{3}[.,]\d\d| ,\d{3}[.,]\d\d)\*?$|^[$£€] \d/.test(joint) ||
+    (/^[$£€]?\d{1,3} \d{3}[.,]\d\d€?$/.test(joint) && (decimalComma || gap < 0.6)) ||
+    (/^[a-z]$/i.test(word.text) && (before.isSpaced || /^[a-z]$/i.test(before.text)))
+  );
+}
+
+/** A row as one string, with a tab at each wide gap, and the word that each character came from. */
+function spellOut(words, lineHeight, style) {
+  const joined = [];
+  for (const word of words) {
+    const before = joined[joined.length - 1];
+    const size = Math.max(lineHeight, Math.min(word.height, 2 * lineHeight));
+    const gap = before ? (word.left - before.right) / size : 0;
+    if (before && belongTogether(before, word, gap, style)) {
+      before.isSpaced = /^[a-z]$/i.test(word.text);
+      before.text += word.text;
+      before.right = word.right;
+      before.legibility = Math.min(before.legibility, word.legibility);
+    } else {
+      joined.push({ ...word, separator: gap > WITHIN_A_PHRASE ? "\t" : " " });
+    }
+  }
+  const spelled = { text: "", printed: "", characters: [] };
+  for (const word of joined) {
+    const text = word.separator + normalizeWord(word.text);
+    const pitch = (word.right - word.left) / (text.length - 1);
+    for (let i = -1; i < text.length - 1; i++) {
+      spelled.characters.push({ word, left: word.left + i * pitch, right: word.left + (i + 1) * pitch });
+    }
+    spelled.text += text;
+    spelled.printed += word.separator + word.text;
+  }
+  return spelled;
+}
+
+function boxAround(characters) {
+  return {
+    characters,
+    left: characters[0].left,
+    right: characters[characters.length - 1].right,
+    y: characters[0].word.y,
+    legibility: Math.min(...characters.map(({ word }) => word.legibility)),
+  };
+}
+
+/** The box of a regular expression's match within a text cell. */
+export const boxOfMatch = (cell, match) => ({
+  ...cell,
+  ...boxAround(cell.characters.slice(match.index, match.index + match[0].length)),
+});
+
+function splitIntoCells({ text, characters }, style) {
+  const spans = [];
+  const addWords = (from, to) => {
+    for (const { 0: token, index } of text.slice(from, to).matchAll(/[^\s:$]*:(?!\d\d\b)|\S+/g)) {
+      const [start, end] = [from + index, from + index + token.length];
+      const figure = parseFigure(token, style);
+      const last = spans[spans.length - 1];
+      const isClose = last && !text.slice(last.end, start).includes("\t");
+      if (figure) spans.push({ type: "figure", start, end, ...figure });
+      else if (isClose && last.type === "text" && text[last.end - 1] !== ":") last.end = end;
+      else if (isClose && last.type === "figure" && /^(hrs?|hours)\.?$/.test(token)) last.unit ??= "hours";
+      else if (/[a-z\d]/.test(token)) spans.push({ type: "text", start, end });
+    }
+  };
+  let position = 0;
+  for (const date of findPrintedDates(text)) {
+    addWords(position, date.start);
+    spans.push({ type: "date", ...date });
+    position = date.end;
+  }
+  addWords(position, text.length);
+  return spans.map(({ start, end, ...span }) => ({
+    ...span,
+    ...boxAround(characters.slice(start, end)),
+    text: text.slice(start, end),
+  }));
+}
+
+/** Lays positioned words out as rows of cells, each a phrase of text, a figure or a date. */
+export function layOutPage(words, { currencyDigits, exactText }) {
+  const usable = words
+    .map((word) => ({ ...word, text: tidy(word.text) }))
+    .filter((word) => word.text && word.width > 0 && word.height > 0 && Number.isFinite(word.x + word.y))
+    // Specks and the ends of rules come back as short words that the engine itself distrusts.
+    .filter((word) => !(word.confidence < 0.5 && /^\D{1,2}$/.test(word.text)));
+  if (usable.length === 0) return { rows: [], lineHeight: 1, text: "", exactText };
+
+  const style = { decimalComma: usesDecimalComma(usable), currencyDigits, exactText };
+  const { rows, lineHeight } = arrangeRows(usable, exactText);
+  const spelled = rows.map((row) => spellOut(row, lineHeight, style));
+  return {
+    rows: spelled
+      .map((row) => splitIntoCells(row, style))
+      .filter((cells) => cells.length > 0)
+      .map((cells, row) => cells.map((cell, place) => ({ ...cell, row, place }))),
+    text: spelled.map(({ printed }) => printed.trim()).join("\n"),
+    lineHeight,
+    exactText,
+    decimalComma: style.decimalComma,
+  };
+}

@@ -1,0 +1,129 @@
+import { YEAR_TO_DATE } from "./columns";
+import { CONFIDENCE, finding, isLegible } from "./confidence";
+import { MOST_HOURS } from "./earningRow";
+import { isSameFigure, roundHours, sumOf } from "./figures";
+import { findLabels, valuesBelow, valuesBeside } from "./labels";
+
+const REGULAR_LABEL = /\b(regular|reg\.?|ordinary|normal|basic|standard) (hours|hrs)( worked)?\b/;
+const OVERTIME_LABEL = /\b(overtime|o\/?t) (hours|hrs)( worked)?\b/;
+const TOTAL_LABEL =
+  /\btot(a?l)?\.? ?(paid |worked |work )?(hours|hrs)( worked| paid)?\b|^(hours|hrs) (worked|paid)\b/;
+const NOT_HOURS_PAID = /balance|accru|availab|leave|sick|vacation|\bpto\b|used|rate/;
+
+const hoursOf = (lines) => roundHours(sumOf(lines.map((line) => line.hours)));
+const rateOf = (line) => (line.amount && line.hours ? line.amount / line.hours : line.rate);
+
+/** Hours printed with a label of their own, outside the earnings table. */
+function findLabelledHours(page, pattern) {
+  const figures = findLabels(page, pattern)
+    .filter(({ phrase }) => !YEAR_TO_DATE.test(phrase) && !NOT_HOURS_PAID.test(phrase))
+    .flatMap((label) => {
+      const beside = valuesBeside(page, label, "figure");
+      const figure = beside[0] ?? valuesBelow(page, label, "figure")[0];
+      // Under a column heading is only the first row's hours.
+      const isColumn = !beside[0] && figure && valuesBelow(page, figure, "figure").length > 0;
+      return figure && !isColumn ? [figure] : [];
+    });
+  const figure = figures.find(
+    ({ value, unit, role }) => value >= 0 && value <= MOST_HOURS && unit !== "money" && role !== "yearToDate",
+  );
+  return figure
+    ? finding(roundHours(figure.value), page.exactText || (isLegible(figure) && figure.decimals > 0))
+    : null;
+}
+
+function findTotalRowHours({ closing, sum }) {
+  const [first, second] = closing?.figures ?? [];
+  const isHours = second && !first.unit && first.value > 0 && first.value <= MOST_HOURS;
+  if (!isHours || !(first.role === "hours" || (!first.role && isSameFigure(second.value, sum)))) return null;
+  return finding(roundHours(first.value), false);
+}
+
+/** Sorts the lines that have hours by whether those are new hours, or hours that a premium repeats. */
+function sortLines({ lines, anchor }) {
+  const timed = lines.filter((line) => line.hours && line.kind !== "extra");
+  // A salary is often printed as one unit at the whole amount.
+  const regular = timed.filter((line) => line.kind === "regular" && line.hours !== 1);
+  if (regular.length === 0 && ["unknown", "shift"].includes(anchor?.kind) && anchor.hours > 1) {
+    regular.push({ ...anchor, isUnnamed: true });
+  }
+  const baseRate = regular.length > 0 ? rateOf(regular[0]) : null;
+  const isTopUp = (line) => rateOf(line) < 0.7 * baseRate;
+  const ofKind = (...kinds) => timed.filter((line) => kinds.includes(line.kind));
+  const others = ofKind("shift", "unknown", "holidayWork").filter(
+    (line) => line.figures !== regular[0]?.figures,
+  );
+  const overtimePremiums = timed.filter(
+    (line) =>
+      /over.?time|\bot\b/.test(line.label) && /prem/.test(line.label) && !/shift|diff/.test(line.label),
+  );
+  const overtime = [...new Set([...ofKind("overtime"), ...overtimePremiums])];
+  return {
+    regular,
+    overtime: overtime.filter((line) => !isTopUp(line)),
+    overtimeTopUps: overtime.filter(isTopUp),
+    leave: ofKind("leave"),
+    uncertain: others.filter((line) => !isTopUp(line)),
+    repeats: [...ofKind("premium"), ...others.filter(isTopUp)],
+    hasFullRatePremium: ofKind("premium").some((line) => !isTopUp(line) && !overtime.includes(line)),
+  };
+}
+
+/** Regular, overtime and total hours, each `{ value, confidence }` or null. */
+export function findPaidHours(page, table, gross) {
+  const { regular, overtime, overtimeTopUps, leave, uncertain, repeats, hasFullRatePremium } =
+    sortLines(table);
+  const printedTotal = findLabelledHours(page, TOTAL_LABEL) ?? findTotalRowHours(table);
+  const counted = [...regular, ...overtime, ...leave, ...uncertain];
+  const addsUp = (lines) => printedTotal !== null && Math.abs(hoursOf(lines) - printedTotal.value) < 0.015;
+
+  // A row that recognition missed leaves the lines short of the gross.
+  const isGrossPrinted = gross?.confidence > CONFIDENCE.guessed;
+  const isComplete = addsUp(counted) || (isGrossPrinted && table.sum > gross.value - 0.02);
+  const isSound = (line) =>
+    line.isStated && !line.isUnnamed && (line.isProven || page.exactText || addsUp(counted));
+  const lacksHours = (kinds) => table.lines.some((line) => kinds.includes(line.kind) && !line.hours);
+  const addLines = (lines, kinds) => {
+    if (lines.length === 0 || hoursOf(lines) < 0 || hoursOf(lines) > MOST_HOURS) return null;
+    const isSure = (isComplete || page.exactText) && lines.every(isSound) && !lacksHours(kinds);
+    const isProven = isSure && isComplete && lines.every((line) => line.isProven);
+    return isProven
+      ? { value: hoursOf(lines), confidence: CONFIDENCE.proven }
+      : finding(hoursOf(lines), isSure);
+  };
+  const doubt = (found, isInDoubt) => (found && isInDoubt ? finding(found.value, false) : found);
+
+  // An unrecognised row at a full rate may be more regular hours, or another overtime tier.
+  const baseRate = regular.length > 0 ? rateOf(regular[0]) : 0;
+  const mayBeOvertime = uncertain.some((line) => line.kind === "unknown" && rateOf(line) > 1.4 * baseRate);
+  const mayBeRegular = uncertain.some((line) => line.kind === "unknown" && !(rateOf(line) > 1.4 * baseRate));
+  const regularHours = doubt(
+    addLines(regular, ["regular"]) ?? findLabelledHours(page, REGULAR_LABEL),
+    mayBeRegular || (overtimeTopUps.length > 0 && overtime.length === 0),
+  );
+  const otHours =
+    doubt(addLines(overtime, ["overtime"]), mayBeOvertime) ??
+    doubt(addLines(overtimeTopUps, []), true) ??
+    findLabelledHours(page, OVERTIME_LABEL);
+
+  let added = doubt(
+    addLines(counted, ["regular", "overtime", "leave"]),
+    uncertain.length > 0 || hasFullRatePremium || !isComplete || regular.length === 0,
+  );
+  if (regular.length === 0 && regularHours) {
+    added = finding(roundHours(regularHours.value + (otHours?.value ?? 0) + hoursOf(leave)), false);
+  } else if (overtime.length === 0 && overtimeTopUps.length === 0 && otHours?.value && added) {
+    added = finding(roundHours(added.value + otHours.value), false);
+  }
+
+  let totalHours = printedTotal ?? added;
+  if (printedTotal && added) {
+    const repeated = [...counted, ...repeats, ...overtimeTopUps];
+    if (Math.abs(added.value - printedTotal.value) < 0.015) {
+      totalHours = { value: printedTotal.value, confidence: CONFIDENCE.proven };
+    } else {
+      totalHours = finding(addsUp(repeated) ? added.value : printedTotal.value, false);
+    }
+  }
+  return { regularHours, otHours, totalHours };
+}

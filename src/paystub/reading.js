@@ -1,0 +1,25 @@
+export const FIELD_NAMES = [
+  "payDate",
+  "periodStart",
+  "periodEnd",
+  "regularHours",
+  "otHours",
+  "totalHours",
+  "grossMinor",
+];
+const PAY_FIELDS = ["regularHours", "otHours", "totalHours", "grossMinor"];
+
+/** Builds `{ fields, confidence, rawText }`. With no gross and no hours, every field is blank. */
+export function toReading(findings, rawText) {
+  const isStub = PAY_FIELDS.some((name) => findings[name]);
+  const found = FIELD_NAMES.filter((name) => isStub && findings[name]);
+  return {
+    fields: Object.fromEntries(
+      FIELD_NAMES.map((name) => [name, found.includes(name) ? findings[name].value : null]),
+    ),
+    confidence: Object.fromEntries(found.map((name) => [name, findings[name].confidence])),
+    rawText,
+  };
+}
+
+export const isBlank = (reading) => Object.keys(reading.confidence).length === 0;

@@ -1,0 +1,143 @@
+import { finding, isLegible } from "./confidence";
+import {
+  dayFirstByCountry,
+  isUsualPayDay,
+  isUsualPeriod,
+  plausibility,
+  resolveDate,
+  toDayNumber,
+  toIsoDate,
+} from "./dateOrder";
+import { cellsAfter, findLabels, valuesBelow, valuesBeside } from "./labels";
+
+const FIELDS = ["payDate", "periodStart", "periodEnd"];
+// For each field, its clear labels and then its vague ones.
+const LABELS = {
+  payDate: [
+    /\b(pay(ment)?|check|cheque|chk|advice|deposit) ?(date|day)\b|\bdate (paid|of pay(ment)?)\b|\bpaid (on|date)\b/,
+    /\b(process|issue|run|statement|voucher|payroll) date\b|\bdate (issued|of issue)\b|^(date|paid|datum):?$/,
+  ],
+  periodStart: [
+    /\b(period|pay) ?(beg(in(ning|s)?)?|start(ing|s)?|from)\b\.?( date)?|\bweek (beginning|starting|commencing)/,
+    /^(start|begin(ning)?|from)( date)?:?$/,
+  ],
+  periodEnd: [
+    /\b(period|pay|week|fortnight|month) ?(end(ing|ed|s)?|to)\b( date)?|\bw\/e\b|\bppe\b/,
+    /^(end(ing)?|to|through|thru)( date)?:?$/,
+  ],
+};
+const PERIOD =
+  /\b(pay(roll|ment)? |reporting |earnings )?period( dates?| covered| from| of)?\b|\bpay (dates|cycle)\b|zeitraum|p[ée]riode( du)?/;
+const DECOY = /\b(next|last|previous|hire|birth|print|leave|tax year|employment)/;
+
+function datesFor(page, label) {
+  const beside = valuesBeside(page, label, "date");
+  const below = valuesBelow(page, label, "date");
+  // In a row of headings the last one may happen to be followed by another box's date.
+  const isBesideFar = beside[0]?.left - label.right > 25 * page.lineHeight;
+  return beside.length > 0 && !(isBesideFar && below.length > 0) ? beside : below;
+}
+
+const labelledDates = (page, pattern) =>
+  findLabels(page, pattern)
+    .filter(({ phrase }) => !DECOY.test(phrase))
+    .map((label) => datesFor(page, label))
+    .filter((dates) => dates.length > 0);
+
+/** The date that a dash or "to" joins to this one. */
+function rangeEndOf(page, start) {
+  const [next, afterNext] = cellsAfter(page, start);
+  if (next?.type === "date" && next.left - start.right < 4.5 * page.lineHeight) return next;
+  return afterNext?.type === "date" && /^(to|through|thru|bis|au):?$/.test(next.text) ? afterNext : null;
+}
+
+function findRange(page) {
+  const labelled = labelledDates(page, PERIOD).flatMap(([first]) => {
+    const before = page.rows[first.row][first.place - 1];
+    const starts = before?.type === "date" && !rangeEndOf(page, first) ? [before] : [first];
+    return starts.map((start) => ({ start, isClear: true }));
+  });
+  const anywhere = page.rows
+    .flat()
+    .flatMap((cell) => (cell.type === "date" ? [{ start: cell, isClear: false }] : []));
+  const ranges = [...labelled, ...anywhere].map((range) => ({
+    ...range,
+    end: rangeEndOf(page, range.start),
+  }));
+  return { range: ranges.find(({ end }) => end), lone: labelled[0]?.start };
+}
+
+/** For each field, the date cell that its label points to, and whether that label is a clear one. */
+function findDateCells(page) {
+  const byLabel = (field, rank) => {
+    const [dates] = labelledDates(page, LABELS[field][rank]);
+    if (!dates) return null;
+    const cell = field === "periodEnd" && dates.length === 2 && rank === 0 ? dates[1] : dates[0];
+    return { cell, isClear: rank === 0 };
+  };
+  const { range, lone } = findRange(page);
+  const fromRange = (side) => range && { cell: range[side], isClear: range.isClear };
+  const pick = (field, side) =>
+    byLabel(field, 0) ?? (range?.isClear ? fromRange(side) : (byLabel(field, 1) ?? fromRange(side)));
+  const found = {
+    payDate: byLabel("payDate", 0) ?? byLabel("payDate", 1),
+    periodStart: pick("periodStart", "start"),
+    periodEnd: pick("periodEnd", "end"),
+  };
+  if (!found.periodEnd && lone && lone !== found.periodStart?.cell) found.periodEnd = { cell: lone };
+  if (range && found.periodStart?.cell === found.periodEnd?.cell) {
+    return { ...found, periodStart: fromRange("start"), periodEnd: fromRange("end") };
+  }
+  return found;
+}
+
+function resolveAll(page, found, dayFirst, hints) {
+  const printed = [...FIELDS.map((field) => found[field]?.cell), ...page.rows.flat()];
+  const dated = printed.find((cell) => cell?.parts?.year);
+  const today = hints.today ? toDayNumber(hints.today) : null;
+  // A stub without a year is far more often from the past months than from the coming ones.
+  const nearDay = (dated && resolveDate(dated.parts, dayFirst, null)) ?? (today && today - 150);
+  const days = {};
+  for (const field of FIELDS) {
+    days[field] = found[field] ? resolveDate(found[field].cell.parts, dayFirst, nearDay) : null;
+  }
+  const readable = FIELDS.filter((field) => days[field] !== null).length;
+  const impossible = page.rows
+    .flat()
+    .filter((cell) => cell.parts?.year && resolveDate(cell.parts, dayFirst, null) === null).length;
+  return { days, hasYear: Boolean(dated), score: plausibility(days, hints) + 2 * readable - 2 * impossible };
+}
+
+/** Pay date, period start and period end, each `{ value, confidence }` or null. */
+export function findStubDates(page, hints) {
+  const found = findDateCells(page);
+  const byCountry = dayFirstByCountry(page);
+  const expected = byCountry ?? hints.dayFirst ?? false;
+  const [usual, swapped] = [expected, !expected].map((dayFirst) => resolveAll(page, found, dayFirst, hints));
+  const lead = usual.score - swapped.score;
+  const [chosen, other] = lead < (byCountry === null ? 0 : -1) ? [swapped, usual] : [usual, swapped];
+  const isOrderSure = Math.abs(lead) >= 2 || (byCountry !== null && lead >= 0);
+
+  const { payDate, periodStart: start, periodEnd: end } = chosen.days;
+  const hasPeriod = start !== null && end !== null;
+  const isPeriodUsual = hasPeriod && isUsualPeriod(start, end);
+  const isPayDayUsual = payDate !== null && end !== null && isUsualPayDay(payDate, end);
+  const isPeriodPossible = !hasPeriod || (end >= start && end - start < 35);
+
+  const rate = (field) => {
+    const day = chosen.days[field];
+    if (day === null) return null;
+    const { cell, isClear } = found[field];
+    const isPayDate = field === "payDate";
+    const isBacked =
+      isPayDate || !hasPeriod ? isPayDayUsual : isPeriodUsual && (isPayDayUsual || payDate === null);
+    const isRead = page.exactText ? isPayDate || isPeriodPossible : isBacked;
+    const isProven = !isPayDate && isPeriodUsual && isPayDayUsual;
+    const isSure =
+      chosen.hasYear &&
+      (isOrderSure || other.days[field] === day) &&
+      (isProven || (isClear && isRead && isLegible(cell)));
+    return finding(toIsoDate(day), isSure);
+  };
+  return Object.fromEntries(FIELDS.map((field) => [field, rate(field)]));
+}
