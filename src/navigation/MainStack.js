@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
+import { enableScreens } from "react-native-screens";
 
 import { APP_NAME } from "../constants/disclaimer";
 import { palette } from "../constants/tokens";
@@ -11,6 +12,9 @@ import PeriodDetailScreen from "../screens/PeriodDetailScreen";
 import RuleEditorScreen from "../screens/RuleEditorScreen";
 import ShiftEditorScreen from "../screens/ShiftEditorScreen";
 import MainTabs from "./MainTabs";
+
+// On by default on a phone. In the browser it hides the tabs behind, so the Tab key cannot reach them.
+enableScreens();
 
 const Stack = createStackNavigator();
 

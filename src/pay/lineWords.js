@@ -1,7 +1,13 @@
 // A period's lines in words, with enough digits that a calculator gets the same answer.
 
 import { formatRange } from "../utils/dates";
-import { HOUR_SECONDS, formatExactHours } from "../utils/hours";
+import {
+  HOUR_SECONDS,
+  formatExactHours,
+  formatHours,
+  formatHoursAndMinutes,
+  isWholeHundredths,
+} from "../utils/hours";
 import { currencyDigits, formatMoney } from "../utils/money";
 import { plural } from "../utils/numbers";
 import { ruleName } from "./ruleWords";
@@ -52,6 +58,12 @@ function differentialWorkings({ kind, rule }) {
   ].filter(Boolean);
 }
 
+/** Whether a line's times need h:mm. It is all or none of them, since 3.50 beside 3:50 would mislead. */
+export const needsMinutes = ({ shares }) => shares.some(({ seconds }) => !isWholeHundredths(seconds));
+
+export const formatLineTime = (line, seconds) =>
+  (needsMinutes(line) ? formatHoursAndMinutes : formatHours)(seconds);
+
 const PLAIN_TITLES = { regular: "Regular hours", leave: "Paid leave" };
 
 /** A line of an explained estimate as its `title`, its `sum` ("8.00 h × $20.00 = $160.00") and its `workings`. */
@@ -59,7 +71,7 @@ export function describeLine(line, currency) {
   const digits = line.kind === "perShift" ? 0 : extraDigitsFor(line, currency);
   const money = (minor) => formatMoney(minor, currency, digits);
   const quantity =
-    line.kind === "perShift" ? plural(line.shares.length, "shift") : formatExactHours(line.seconds);
+    line.kind === "perShift" ? plural(line.shares.length, "shift") : formatLineTime(line, line.seconds);
   const workings =
     line.group === "differential"
       ? differentialWorkings(line)

@@ -47,16 +47,16 @@ class Average {
 
 /** Prices overtime on the job's `overtimeBase`. */
 export class OvertimeRates {
-  constructor(job, works, context) {
+  constructor(job, context) {
     this.source = job.overtimeBase ?? "base";
     this.minimum = fraction(job.overtimeMinRateMinor ?? 0);
     this.context = context;
     this.averages = new Map();
-    if (this.source.endsWith("Average")) works.forEach((work) => this.addToAverages(work));
+    this.isAverage = this.source.endsWith("Average");
   }
 
   addToAverages(work) {
-    if (work.shift.leave) return;
+    if (!this.isAverage || work.shift.leave) return;
     const { clock, dayStartMinute } = this.context;
     const startDay =
       dayStartMinute === null ? work.day : workDayAt(clock.localMinute(work.start), dayStartMinute);

@@ -54,7 +54,9 @@ export function previewTerms({ ledger, settings, today }, from, to) {
   let [before, after] = ledger ? [from, to].map((terms) => statementsOf({ ...ledger, ...terms })[0]) : [];
   const isSample = !before?.shifts.length;
   if (isSample) {
-    const start = startOfWeek(today, weekStartOf(from.job, settings));
+    // A rule for certain dates shows only in a week that has one of them.
+    const edited = to.rules.find((rule) => !from.rules.includes(rule));
+    const start = startOfWeek(edited?.dates?.[0] ?? edited?.from ?? today, weekStartOf(from.job, settings));
     const shifts = sampleShifts(start, to.job.timezone, tagsOf(to.rules));
     const periods = [{ start, end: addDays(start, 6) }];
     [before, after] = [from, to].map((terms) => estimatePeriods({ ...terms, settings, shifts, periods })[0]);

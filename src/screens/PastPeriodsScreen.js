@@ -21,9 +21,7 @@ import { formatMoney, formatMoneyChange } from "../utils/money";
 function changeInWords({ statement, previous }, currency) {
   if (!previous) return "First period";
   const change = statement.grossEstimate - previous.grossEstimate;
-  return change === 0
-    ? "Same as the period before"
-    : `${formatMoneyChange(change, currency)} on the period before`;
+  return change === 0 ? "Same as previous" : `${formatMoneyChange(change, currency)} vs. previous`;
 }
 
 export default function PastPeriodsScreen({ navigation, route }) {

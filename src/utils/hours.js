@@ -20,12 +20,12 @@ export function formatStopwatch(seconds) {
 
 export const isWholeHundredths = (seconds) => seconds % HUNDREDTH_SECONDS === 0;
 
+/** "7:20 h" */
+export const formatHoursAndMinutes = (seconds) => `${formatStopwatch(seconds).replace(/:00$/, "")} h`;
+
 /** "7.50 h" where two decimals are exact, otherwise "7:20 h". */
-export function formatExactHours(seconds) {
-  return isWholeHundredths(seconds)
-    ? formatHours(seconds)
-    : `${formatStopwatch(seconds).replace(/:00$/, "")} h`;
-}
+export const formatExactHours = (seconds) =>
+  (isWholeHundredths(seconds) ? formatHours : formatHoursAndMinutes)(seconds);
 
 const HOURS_AND_MINUTES = /^(\d{1,3})\s*(?::|h)\s*([0-5]\d)\s*(?:m|min|h)?$/i;
 

@@ -22,7 +22,7 @@ const OVERTIME_BASES = [
   {
     value: "periodAverage",
     label: "The period's average rate",
-    hint: "The same over the whole pay period, as “8 and 80” often is.",
+    hint: "The period's pay, with differentials and bonuses, over its hours.",
   },
 ];
 

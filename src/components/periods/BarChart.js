@@ -42,8 +42,8 @@ export default function BarChart({ columns, description, leastScale = 1 }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: "row", alignItems: "flex-end", justifyContent: "center" },
-  column: { flex: 1, maxWidth: 56, gap: 2 },
+  chart: { flexDirection: "row", alignItems: "flex-end" },
+  column: { flex: 1, gap: 2 },
   bar: {
     flexDirection: "column-reverse",
     alignSelf: "center",

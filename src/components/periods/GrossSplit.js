@@ -47,7 +47,7 @@ export default function GrossSplit({ totals, currency }) {
       {groups.length > 0 && (
         <View style={styles.tiles}>
           {groups.map(({ key, label, pay, tone }) => (
-            <View key={key} style={[styles.tile, { minWidth: 92 * fontScale }]}>
+            <View key={key} style={[styles.tile, { minWidth: groups.length === 4 ? "40%" : 92 * fontScale }]}>
               <Inline gap={6}>
                 <Dot color={tone.bright} />
                 <Txt variant="caption" color={palette.onDarkSoft}>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { palette, space } from "../../constants/tokens";
-import { formatHours, isWholeHundredths } from "../../utils/hours";
+import { needsMinutes } from "../../pay/lineWords";
+import { formatHours } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
 import Fold from "../ui/Fold";
 import Panel from "../ui/Panel";
@@ -19,9 +20,7 @@ export default function PayBreakdown({ statement }) {
     <Panel title="Breakdown" tight>
       {groups.map(({ key, label, icon, tone, pay, seconds }) => {
         const lines = linesOfGroup(key, statement);
-        const showsMinutes = statement.lines.some(
-          (line) => line.group === key && !isWholeHundredths(line.seconds),
-        );
+        const showsMinutes = statement.lines.some((line) => line.group === key && needsMinutes(line));
         return (
           <Fold
             key={key}

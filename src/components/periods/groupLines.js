@@ -1,18 +1,17 @@
 // The lines that each pay group opens into, as PayLine's props.
 
-import { describeLine } from "../../pay/lineWords";
+import { describeLine, formatLineTime } from "../../pay/lineWords";
 import { formatDay } from "../../utils/dates";
-import { HOUR_SECONDS, formatExactHours } from "../../utils/hours";
+import { HOUR_SECONDS } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
 
-const SHARED_CENTS =
-  "The line is rounded once and shared out, so a shift can be off its own sum by the smallest coin.";
+const SHARED_CENTS = "The line is rounded once and shared out, so a shift's last digit can be off by one.";
 
 function hourlyLine(line, currency) {
   const isHourly = line.kind !== "perShift";
   const parts = line.shares.map(({ shift, seconds, pay }) => ({
     key: shift.id,
-    label: `${formatDay(shift.periodDate)}${isHourly ? ` · ${formatExactHours(seconds)}` : ""}`,
+    label: `${formatDay(shift.periodDate)}${isHourly ? ` · ${formatLineTime(line, seconds)}` : ""}`,
     value: formatMoney(pay, currency),
   }));
   const isShared =

@@ -106,7 +106,7 @@ export default function ShiftEditor({ shift, lastShifts, date, runProblem }) {
             <TextField
               label="Hours of leave"
               suffix="h"
-              inputMode="decimal"
+              keyboardType="numbers-and-punctuation"
               {...form.field("leaveHours")}
               error={form.shown.end}
             />

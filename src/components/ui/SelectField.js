@@ -2,10 +2,11 @@ import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { palette } from "../../constants/tokens";
+import { palette, space } from "../../constants/tokens";
 import ActionButton from "./ActionButton";
 import BottomSheet from "./BottomSheet";
 import Field, { controlStyles } from "./Field";
+import Icon from "./Icon";
 import PickerButton from "./PickerButton";
 
 /** One of `options`, which are `{ value, label }`. */
@@ -19,12 +20,7 @@ export default function SelectField({ label, hint, error, options, value, onChan
   const choose = (index) => index !== selected && onChange(options[index].value);
 
   const picker = (index, onPick, props) => (
-    <Picker
-      aria-label={label}
-      selectedValue={String(index)}
-      onValueChange={(picked) => onPick(Number(picked))}
-      {...props}
-    >
+    <Picker selectedValue={String(index)} onValueChange={(picked) => onPick(Number(picked))} {...props}>
       {options.map((option, position) => (
         <Picker.Item key={position} label={option.label} value={String(position)} />
       ))}
@@ -32,7 +28,17 @@ export default function SelectField({ label, hint, error, options, value, onChan
   );
 
   const controls = {
-    web: () => picker(selected, choose, { style: [controlStyles.box, controlStyles.text, styles.select] }),
+    web: () => (
+      <View>
+        {picker(selected, choose, {
+          "aria-label": label,
+          style: [controlStyles.box, controlStyles.text, styles.select],
+        })}
+        <View style={styles.arrow}>
+          <Icon name="chevron-down" size={18} />
+        </View>
+      </View>
+    ),
     android: () => (
       <View style={[controlStyles.box, styles.dropdownBox]}>
         {picker(selected, choose, {
@@ -54,7 +60,7 @@ export default function SelectField({ label, hint, error, options, value, onChan
       {controls[Platform.OS]()}
       {wheelAt !== null && (
         <BottomSheet title={label} onClose={() => setWheelAt(null)}>
-          {picker(wheelAt, setWheelAt, { itemStyle: { color: palette.text } })}
+          {picker(wheelAt, setWheelAt, { accessibilityLabel: label, itemStyle: { color: palette.text } })}
           <ActionButton
             title="Done"
             onPress={() => {
@@ -69,7 +75,15 @@ export default function SelectField({ label, hint, error, options, value, onChan
 }
 
 const styles = StyleSheet.create({
-  select: { width: "100%", textOverflow: "ellipsis" },
+  select: { width: "100%", paddingRight: 36, appearance: "none", textOverflow: "ellipsis" },
+  arrow: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    right: space.md,
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
   dropdownBox: { paddingHorizontal: 0, justifyContent: "center" },
   dropdown: { color: palette.text },
 });

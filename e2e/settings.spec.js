@@ -1,0 +1,37 @@
+import { expect, test } from "./support/test";
+
+test.beforeEach(async ({ app }) => {
+  await app.start();
+  await app.addJob({ "Hourly rate": "15" });
+  await app.addShift("2026-05-26T09:00", "2026-05-26T12:28");
+  await app.addShift("2026-06-05T09:00", "2026-06-05T12:28");
+});
+
+test("rounding says by how much it reprices ended periods, then shows everywhere", async ({ app }) => {
+  await app.tap("Settings");
+  await expect(app.text("Clock-out reminders need the phone app.")).toBeVisible();
+  await app.fill({ "Rounding of hours": "Nearest 0.01 h" });
+  await expect(app.dialog).toContainText("Warehouse: 1 ended period, +$0.05 in all.");
+  await app.answer("Reprice them");
+  await app.tap("Back");
+  await app.expectGross("$52.05");
+});
+
+test("a new currency relabels jobs at face value", async ({ app }) => {
+  await app.tap("Settings");
+  await app.search("Currency", "yen", /^JPY/);
+  await app.answer("Relabel existing jobs");
+  await app.tap("Back");
+  await app.expectGross("¥52");
+});
+
+test("a new time zone says how the shifts will move, and they are edited in it", async ({ app }) => {
+  await app.editJob();
+  await app.search("Time zone", "los ang", "America/Los Angeles");
+  await app.tap("Save job");
+  await expect(app.dialog).toContainText("starts Fri, Jun 5 at 9:00am, and will read Fri, Jun 5 at 6:00am");
+  await app.answer("Change zone");
+  await app.openTab("Shifts");
+  await app.byId("shift row").first().click();
+  await expect(app.field("Start time")).toHaveValue("06:00");
+});
