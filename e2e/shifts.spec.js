@@ -31,6 +31,7 @@ test("bad input is explained beside its field, and going back asks first", async
   ]) {
     await expect(app.text(message)).toBeVisible();
   }
+  await expect(app.text(/longer than the shift/)).toBeInViewport();
   await app.tap("Back");
   await app.answer("Keep editing");
   await expect(app.field("Bonus")).toHaveValue("12.3456");
@@ -93,7 +94,7 @@ test("leave shares a day with work, a bonus needs no shift, and planned work sta
   await app.tap("Add bonus");
   await app.fill({ Amount: "$50" });
   await app.tap("Save bonus");
-  await expect(app.byId("group leave")).toContainText("7.50 h$150.00");
+  await expect(app.byId("group leave")).toContainText("$150.007.50 h");
   await expect(app.byId("period total")).toContainText("Earned so far$280.00Planned$40.00");
 });
 

@@ -12,10 +12,11 @@ import TermsPreview from "../components/rules/TermsPreview";
 import { useTermsPreview } from "../components/rules/useTermsPreview";
 import ActionButton from "../components/ui/ActionButton";
 import AmountField from "../components/ui/AmountField";
+import { scrollToFirstError } from "../components/ui/errorScroll";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
 import TextField from "../components/ui/TextField";
-import { showError } from "../components/ui/toasts";
+import { showRefusal } from "../components/ui/toasts";
 import { useEditor } from "../components/ui/useEditor";
 import { useForm } from "../components/ui/useForm";
 import { payFieldsOf } from "../pay/history";
@@ -50,7 +51,8 @@ export default function JobEditorScreen({ navigation, route }) {
   const openRule = (rule) => {
     if (isNew && !hasPay) {
       form.reveal();
-      return showError(new Error("Enter the hourly rate first, so that rules can show real amounts."));
+      scrollToFirstError();
+      return showRefusal("Enter the hourly rate first, so that rules can show real amounts.");
     }
     if (isNew) setDraftJob(record);
     navigation.navigate("RuleEditor", { jobId: original.id, ruleId: rule?.id });

@@ -28,7 +28,7 @@ export default function ThresholdMeter({ name, counted, threshold, carriedIn = 0
         ))}
       </View>
       <Txt variant="small" color={palette.text}>
-        {`${name}: ${formatHours(counted)} of ${formatHours(threshold)}, ${gap}.`}
+        {`${name}: ${formatHours(counted)} of ${formatHours(threshold)}, ${gap}.`.replace(/ h\b/g, "\u00a0h")}
       </Txt>
     </Stack>
   );

@@ -101,7 +101,7 @@ export default function ShiftEditor({ shift, lastShifts, date, runProblem }) {
         />
         {shift.source === "manual" && <Chips label="Kind" options={KINDS} {...form.field("leave")} />}
         {values.leave ? (
-          <Columns minWidth={128}>
+          <Columns>
             <WhenField label="Date" {...form.field("startDate")} error={form.shown.start} />
             <TextField
               label="Hours of leave"

@@ -22,7 +22,7 @@ export default function ShiftTimes({ form, timezone }) {
 
   const end = (name, label) => (
     <Field error={form.shown[name]}>
-      <Columns minWidth={128}>
+      <Columns>
         <WhenField label={`${label} date`} {...form.field(`${name}Date`)} />
         <WhenField mode="time" label={`${label} time`} {...form.field(`${name}Time`)} />
       </Columns>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { APP_WIDTH, corner, palette, space } from "../../constants/tokens";
+import { PageRefsContext } from "./errorScroll";
 import IconButton from "./IconButton";
 import Inline from "./Inline";
 import Txt from "./Txt";
@@ -32,7 +33,7 @@ export default function BottomSheet({ title, onClose, children }) {
             </Txt>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Inline>
-          {children}
+          <PageRefsContext value={null}>{children}</PageRefsContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

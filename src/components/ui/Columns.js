@@ -4,7 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { space } from "../../constants/tokens";
 
 /** Equal columns, which fall under one another on a narrow screen or with large text. */
-export default function Columns({ minWidth = 110, children }) {
+export default function Columns({ minWidth = 128, children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.columns}>

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { corner, palette, space, typeScale } from "../../constants/tokens";
+import { useErrorScroll } from "./errorScroll";
 import Icon from "./Icon";
 import Inline from "./Inline";
 import Stack from "./Stack";
@@ -8,8 +9,9 @@ import Txt from "./Txt";
 
 /** A control under its label, with its error or else its hint beneath. */
 export default function Field({ label, hint, error, children }) {
+  const box = useErrorScroll(Boolean(error));
   return (
-    <Stack gap={6}>
+    <Stack ref={box} gap={6}>
       {label ? <Txt variant="label">{label}</Txt> : null}
       {children}
       {error ? (

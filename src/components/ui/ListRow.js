@@ -3,12 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { palette, space } from "../../constants/tokens";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
+import Inline from "./Inline";
 import Stack from "./Stack";
 import Tappable from "./Tappable";
 import Txt from "./Txt";
 
 /**
- * An icon, a title over its detail, and a bold value, which drops below when there is no room. With
+ * An icon, then a title and its bold value (which drops below if there is no room) over a detail. With
  * `expanded` set, its arrow shows that it opens in place.
  */
 export default function ListRow({
@@ -32,18 +33,20 @@ export default function ListRow({
       style={[styles.row, divided && styles.divided]}
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
-      <View style={styles.body}>
-        <Stack gap={2} style={styles.words}>
-          <Txt variant="strong">{title}</Txt>
-          {detail ? <Txt variant="small">{detail}</Txt> : null}
-          {children}
-        </Stack>
-        {value ? (
-          <Txt variant="heading" figures>
-            {value}
+      <Stack grow gap={2}>
+        <Inline spread wrap style={styles.headline}>
+          <Txt variant="strong" style={styles.title}>
+            {title}
           </Txt>
-        ) : null}
-      </View>
+          {value ? (
+            <Txt variant="heading" figures>
+              {value}
+            </Txt>
+          ) : null}
+        </Inline>
+        {detail ? <Txt variant="small">{detail}</Txt> : null}
+        {children}
+      </Stack>
       {onPress ? <Icon name={arrow} size={16} /> : null}
     </Row>
   );
@@ -52,6 +55,6 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: space.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.field },
-  body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  headline: { rowGap: 0 },
+  title: { flexShrink: 1 },
 });

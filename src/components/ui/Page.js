@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette, space } from "../../constants/tokens";
+import { PageRefsContext } from "./errorScroll";
 import TopBar from "./TopBar";
 
 // Leaves room under a focused field for its error.
@@ -16,6 +17,9 @@ const FIELD_CLEARANCE = 56;
 export default function Page({ footer, scrolls = true, children, ...bar }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef(null);
+  const content = useRef(null);
+  const refs = useMemo(() => ({ scroller, content }), []);
   const clearance = space.xxl + (footer || bar.isTab ? 0 : insets.bottom);
   return (
     <View style={styles.page}>
@@ -24,9 +28,12 @@ export default function Page({ footer, scrolls = true, children, ...bar }) {
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: clearance }]}
+          ref={scroller}
+          tabIndex={0}
         >
-          {children}
+          <View ref={content} style={[styles.content, { paddingBottom: clearance }]}>
+            <PageRefsContext value={refs}>{children}</PageRefsContext>
+          </View>
         </KeyboardAwareScrollView>
       ) : (
         children

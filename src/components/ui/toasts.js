@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
 // As SQLite, the file system and the browser each say it.
@@ -16,6 +16,12 @@ export function showError(error) {
     : error.message;
   // At the top, where the keyboard cannot cover it.
   show(message, { position: "top", props: { isError: true } });
+}
+
+/** Brief, and out of the way of the field that the page scrolls to. */
+export function showRefusal(message = "Not saved. Check what is marked in red.") {
+  Keyboard.dismiss();
+  show(message, { visibilityTime: 3000, props: { isError: true } });
 }
 
 export const showDone = (message) => show(message, { visibilityTime: 3000 });

@@ -4,7 +4,8 @@ import { Platform } from "react-native";
 
 import { confirm } from "../../store/questions";
 import { InputError } from "../../store/records";
-import { hideToast, showError } from "./toasts";
+import { scrollToFirstError } from "./errorScroll";
+import { hideToast, showRefusal } from "./toasts";
 import { useAction } from "./useAction";
 
 const DISCARD = {
@@ -51,7 +52,8 @@ export function useEditor(form, isChanged = form.isChanged) {
       } catch (error) {
         if (!(error instanceof InputError)) throw error;
         form.refuse(error.fields);
-        showError(new Error("Not saved. Check what is marked in red."));
+        scrollToFirstError();
+        showRefusal();
       }
     });
 

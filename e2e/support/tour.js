@@ -1,0 +1,104 @@
+/** Sets up a nurse's job and a fortnight of nights, ending on Home. */
+export async function setUpNightNurse(app, name = "Mercy Hospital", rate = "38.50", extra = "4.25") {
+  await app.beginJob({
+    "Job name": name,
+    "Hourly rate": rate,
+    "Pay frequency": "Every two weeks",
+    "First day of a pay period": "2026-05-31",
+  });
+  await app.addRule("Over 40 hours a week");
+  await app.addRule("Nights", { "Extra per hour": extra });
+  await app.addRule("Weekends", { "Extra per hour": extra });
+  await app.tap(/^Overtime options/);
+  await app.fill({ "Overtime is figured on": "The week's average rate" });
+  await app.saveJob();
+  const nights = [
+    "05-05",
+    "05-07",
+    "05-12",
+    "05-19",
+    "05-20",
+    "05-26",
+    "05-28",
+    "06-01",
+    "06-02",
+    "06-04",
+    "06-05",
+    "06-08",
+    "06-09",
+    "06-12",
+  ];
+  for (const night of nights) {
+    const start = new Date(`2026-${night}T19:00Z`);
+    const end = new Date(start.getTime() + 12.5 * 3_600_000);
+    await app.addShift(start.toISOString(), end.toISOString(), {
+      "Unpaid break": "30",
+      Bonus: night === "06-05" ? "100" : "",
+    });
+  }
+}
+
+/** Visits every screen of a job set up as above, and calls `look(name)` on each. */
+export async function tourScreens(app, name, look) {
+  await look("home");
+  await app.tap("Clock In");
+  await app.tap("Start break");
+  await look("clock");
+
+  await app.openTab("Shifts");
+  await app.byId("shift row").first().waitFor();
+  await look("shifts");
+  await app.byId("shift row").nth(3).click();
+  await app.tap(/^More options/);
+  await look("shift-editor");
+  await app.tap("Back");
+
+  await app.openPeriod(name);
+  await app.byId("group overtime").waitFor();
+  await look("period");
+  await app.byId("group overtime").click();
+  await app.tap(/^Over 40 h a week/);
+  await app.tap(/^Fri, Jun 5/);
+  await look("period-explained");
+  await app.tap("Add bonus");
+  await app.tap("Save bonus");
+  await look("bonus-editor");
+  await app.tap("Back");
+  await app.tap("Past periods");
+  await app.byId("year total").waitFor();
+  await look("past-periods");
+  await app.tap("Back");
+  await app.tap("Later period");
+  await app.text("No shifts in this period yet.").waitFor();
+  await look("empty-period");
+  await app.tap("Back");
+
+  await app.openTab("Jobs");
+  await look("jobs");
+  await app.editJob(name);
+  await app.tap(/^Overtime options/);
+  await look("job-editor");
+  await app.tap("Add a raise");
+  await look("raise");
+  await app.tap("Close");
+  await app.tap(/^Nights/);
+  await look("rule-editor");
+  await app.tap("Back");
+  await app.tap("Add a rule");
+  await look("rule-chooser");
+  await app.tap("Holidays");
+  await app.tap("More options");
+  await look("rule-calendar");
+  await app.tap("Back");
+  await app.tap("Back");
+
+  await app.tap("Settings");
+  await look("settings");
+  await app.tap(/^Currency/);
+  await look("currency");
+  await app.tap("Close");
+  await app.tap("Delete all data");
+  await look("question");
+  await app.answer("Cancel");
+  await app.tap("Back");
+}
