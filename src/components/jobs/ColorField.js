@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { JOB_COLORS, corner, palette, space } from "../../constants/tokens";
+import { JOB_COLORS, corner, palette } from "../../constants/tokens";
 import Field from "../ui/Field";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
@@ -9,17 +9,17 @@ import Tappable from "../ui/Tappable";
 export default function ColorField({ value, onChange }) {
   return (
     <Field label="Color">
-      <Inline wrap gap={space.sm} role="radiogroup" aria-label="Color">
-        {JOB_COLORS.map((color) => (
+      <Inline wrap role="radiogroup" aria-label="Color">
+        {JOB_COLORS.map(({ name, value: color }) => (
           <Tappable
-            key={color.value}
+            key={name}
             role="radio"
-            label={color.name}
-            aria-checked={color.value === value}
-            onPress={() => onChange(color.value)}
-            style={[styles.swatch, { backgroundColor: color.value }]}
+            label={name}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={[styles.swatch, { backgroundColor: color }]}
           >
-            {color.value === value && <Icon name="checkmark" size={22} color={palette.onDark} />}
+            {color === value && <Icon name="checkmark" size={22} color={palette.onDark} />}
           </Tappable>
         ))}
       </Inline>
