@@ -28,7 +28,7 @@ export default function ShiftStory({ totals, job }) {
   ];
 
   return (
-    <Stack gap={space.md}>
+    <Stack testID="shift story" gap={space.md}>
       {stretches.length > 0 && (
         <Stack aria-hidden gap={3}>
           <TimeStrip
