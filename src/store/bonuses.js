@@ -4,7 +4,8 @@ import { confirmClosedChanges } from "./closedPeriods";
 import { assertValid, commit, repository } from "./records";
 
 export async function saveBonus(bonus) {
-  assertValid(validateBonus(bonus, jobById(bonus.jobId).currency));
+  const job = jobById(bonus.jobId);
+  assertValid(job ? validateBonus(bonus, job.currency) : { jobId: "That job no longer exists." });
   const old = await repository().get("bonuses", bonus.id);
   if (!(await confirmClosedChanges("bonuses", old, bonus))) return false;
   await commit((tx) => tx.put("bonuses", bonus));

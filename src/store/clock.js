@@ -6,7 +6,7 @@ import { confirmClosedChanges } from "./closedPeriods";
 import { confirm } from "./questions";
 import { commit, repository, trySetFlags } from "./records";
 import { syncReminder } from "./reminder";
-import { blankShift, findShiftErrors } from "./shifts";
+import { blankShift, confirmOtherJobs, findShiftErrors } from "./shifts";
 
 async function putClock(tx, { shift, ...clock }) {
   await tx.put("shifts", shift);
@@ -48,6 +48,7 @@ export async function clockOut() {
   const shift = finishedShift(clock, now);
   const isSound =
     !hasErrors(await findShiftErrors(repository(), shift)) &&
+    (await confirmOtherJobs(null, shift)) &&
     (await confirmClosedChanges("shifts", null, shift));
 
   await commit(async (tx) => {
@@ -63,6 +64,8 @@ export async function discardRun() {
   const message = "The time on the clock will not be counted, and can't be brought back.";
   if (!(await confirm({ title: "Discard this run?", message, action: "Discard run", danger: true })))
     return false;
-  await commit((tx) => tx.delete("shifts", appState().clock.shiftId));
+  const { shiftId } = appState().clock;
+  await commit((tx) => tx.delete("shifts", shiftId));
+  await cancel(shiftId);
   return true;
 }

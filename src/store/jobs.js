@@ -46,7 +46,9 @@ export function setDraftJob(job) {
 export async function saveJob(edited) {
   assertValid(validateJob(edited));
   const saved = jobById(edited.id);
-  const plan = await planJobSave(saved, edited);
+  // No form edits these, so its copy may be out of date.
+  const { archived, pastSchedules } = saved ?? edited;
+  const plan = await planJobSave(saved, { ...edited, archived, pastSchedules });
   if (!plan) return false;
 
   const { draft } = appState();

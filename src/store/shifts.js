@@ -90,8 +90,8 @@ export async function loadShiftToEdit(shiftId, jobId) {
 }
 
 /** Warns of an overlap with another job, unless the shift already had these times. */
-async function confirmOtherJobs(old, shift) {
-  const hadSameTimes = old?.start === shift.start && old.end === shift.end && old.jobId === shift.jobId;
+export async function confirmOtherJobs(old, shift) {
+  const hadSameTimes = ["start", "end", "jobId", "leave"].every((field) => old?.[field] === shift[field]);
   const [other] = shift.leave || hadSameTimes ? [] : await findOverlaps(repository(), shift);
   if (!other) return true;
   const message = `You also have a shift at ${jobById(other.jobId).name}: ${describeShift(other)}.`;

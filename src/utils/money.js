@@ -47,13 +47,20 @@ export const plainAmount = (minor, currency) =>
   minor == null ? "" : (minor / minorPerUnit(currency)).toFixed(currencyDigits(currency));
 
 const SIGN = "[$£¥￥₹€₩₪₫₱₦₴₺₽฿円]";
-const SIGN_AT_EITHER_END = new RegExp(`^[A-Z]{0,2}${SIGN}|${SIGN}$`, "i");
+const SIGN_IN_LETTERS = "(?:kr|Rs|Rp|Fr)\\.?|KD|RM|zł|Kč|Ft";
+const SIGN_AT_EITHER_END = new RegExp(
+  `^(?:[A-Z]{0,2}${SIGN}|${SIGN_IN_LETTERS})|(?:${SIGN}|${SIGN_IN_LETTERS})$`,
+  "i",
+);
+// "15.50/h", and "150:-" or "15,-" for a whole amount.
+const ENDING = /\s*\/\s*(h|hr|hour)$|[:,.][-–]$/i;
 
 /** Reads a typed amount into minor units: `{ value }`, null when blank, or `{ error }`. */
 export function parseAmount(input, currency) {
   const digits = currencyDigits(currency);
   const number = input
     .trim()
+    .replace(ENDING, "")
     .replace(new RegExp(`^${currency}|${currency}$`, "i"), "")
     .trim()
     .replace(SIGN_AT_EITHER_END, "");

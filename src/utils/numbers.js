@@ -2,6 +2,15 @@ const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}$/;
 const LONGEST_INPUT = 30;
 const NOT_A_NUMBER = "Use digits, with a point or comma for decimals.";
 
+// What Arabic, Persian, Devanagari and Japanese keypads type. Each run of digits starts with its zero.
+const OTHER_DIGITS = "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९０１２３４５６７８９";
+const OTHER_MARKS = { "٫": ".", "٬": ",", "．": ".", "，": "," };
+
+const inPlainDigits = (input) =>
+  input.replace(/[^ -~]/g, (sign) =>
+    OTHER_DIGITS.includes(sign) ? OTHER_DIGITS.indexOf(sign) % 10 : (OTHER_MARKS[sign] ?? sign),
+  );
+
 /** Splits digits and separators into whole and decimal digits, or says why it cannot. */
 function splitNumber(text, decimals) {
   const marks = text.match(/[.,]/g) ?? [];
@@ -32,7 +41,9 @@ function splitNumber(text, decimals) {
 export function parseScaled(input, decimals, tooPrecise) {
   if (input.trim() === "") return { value: null };
   if (input.length > LONGEST_INPUT) return { error: "That is too long to be a number." };
-  const text = input.trim().replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, "$1");
+  const text = inPlainDigits(input)
+    .trim()
+    .replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, "$1");
   if (/^[-−(]/.test(text)) return { error: "This can't be negative." };
   if (!/^[\d.,]+$/.test(text) || !/\d/.test(text)) return { error: NOT_A_NUMBER };
 

@@ -1,0 +1,128 @@
+import { allRecords, answerWith, asked, at, openStore, relaunch, setNow } from "../../../test/storeHarness";
+import { addJob, addShift, grossOn, shiftOn } from "../../../test/storeRecords";
+import { appState, usualJobId } from "../appStore";
+import { deleteBonus, saveBonus } from "../bonuses";
+import { clockIn } from "../clock";
+import { deleteShift, loadShiftToEdit, saveShift } from "../shifts";
+
+const savedShifts = async () => (await allRecords()).shifts;
+
+describe.each(["sql", "memory"])("shifts on %s storage", (storage) => {
+  let job;
+  beforeEach(async () => {
+    await openStore({ storage });
+    job = await addJob();
+  });
+
+  test("a saved shift is whole and priced after a relaunch", async () => {
+    const shift = await addShift(job, "2026-06-15", "09:00-17:30", { breakMinutes: 30, tags: ["Lead"] });
+    await relaunch();
+    expect(await savedShifts()).toEqual([shift]);
+    expect(await grossOn(job, "2026-06-15")).toBe(16000);
+  });
+
+  test.each(["11:00-13:00", "08:00-09:01", "10:00-11:00", "08:00-13:00"])(
+    "%s overlaps 09:00-12:00",
+    async (times) => {
+      await addShift(job, "2026-06-15", "09:00-12:00");
+      await expect(addShift(job, "2026-06-15", times)).rejects.toMatchObject({
+        fields: { start: "This overlaps another shift at this job: Mon, Jun 15, 09:00–12:00." },
+      });
+      expect(await savedShifts()).toHaveLength(1);
+    },
+  );
+
+  test("shifts may touch, and a shift does not overlap its own old times", async () => {
+    const shift = await addShift(job, "2026-06-15", "09:00-12:00");
+    await addShift(job, "2026-06-15", "12:00-13:00");
+    await saveShift({ ...shift, start: at("2026-06-15 08:00") });
+    expect(await grossOn(job, "2026-06-15")).toBe(10000);
+  });
+
+  test("the longest possible shift is seen from its far end", async () => {
+    await addShift(job, "2026-06-10", "09:00-17:00", { end: at("2026-06-12 09:00"), breakMinutes: 1440 });
+    await expect(addShift(job, "2026-06-12", "08:59-10:00")).rejects.toThrow("overlaps");
+  });
+
+  test("an overlap with another job warns, but not again for the same times", async () => {
+    const other = await addJob({ name: "Depot" });
+    await addShift(other, "2026-06-15");
+    const shift = shiftOn(job, "2026-06-15", "16:00-18:00");
+    answerWith(null, "yes");
+    expect(await saveShift(shift)).toBe(false);
+    expect(await saveShift(shift)).toBe(true);
+    expect(await saveShift({ ...shift, tipsMinor: 500 })).toBe(true);
+    expect(asked.map(({ message }) => message)).toEqual(
+      Array(2).fill("You also have a shift at Depot: Mon, Jun 15, 09:00–17:00."),
+    );
+  });
+
+  test("a running clock holds its time up to now", async () => {
+    await clockIn(job.id);
+    setNow("2026-06-17 15:00");
+    await expect(addShift(job, "2026-06-17", "14:00-16:00")).rejects.toThrow("the shift on the clock");
+    await addShift(job, "2026-06-17", "15:00-16:00");
+  });
+
+  test("leave may share its time with work, but a date has one entry of it", async () => {
+    await addShift(job, "2026-06-15", "00:00-08:00", { leave: true });
+    await addShift(job, "2026-06-15", "06:00-10:00");
+    await expect(addShift(job, "2026-06-15", "00:00-02:00", { leave: true })).rejects.toThrow(
+      "already has paid leave",
+    );
+    expect(await grossOn(job, "2026-06-15")).toBe(24000);
+  });
+
+  test("turning leave into work warns of another job at those times", async () => {
+    await addShift(await addJob({ name: "Depot" }), "2026-06-15", "06:00-10:00");
+    const leave = await addShift(job, "2026-06-15", "00:00-08:00", { leave: true });
+    answerWith(null);
+    expect(await saveShift({ ...leave, leave: false })).toBe(false);
+  });
+
+  test("a double tap on Save keeps one shift", async () => {
+    const shift = shiftOn(job, "2026-06-15");
+    await Promise.all([saveShift(shift), saveShift(shift)]);
+    expect(await savedShifts()).toEqual([shift]);
+  });
+
+  test("of two overlapping saves at once, one is refused", async () => {
+    const results = await Promise.allSettled([addShift(job, "2026-06-15"), addShift(job, "2026-06-15")]);
+    expect(results.map(({ status }) => status)).toEqual(["fulfilled", "rejected"]);
+  });
+
+  test("undo restores a shift whole", async () => {
+    const extras = { breakMinutes: 20, breakStart: at("2026-06-15 12:00"), cashTipsMinor: 700, note: "Busy" };
+    const shift = await addShift(job, "2026-06-15", "09:00-17:00", extras);
+    const undo = await deleteShift(shift);
+    expect(await savedShifts()).toEqual([]);
+    await undo();
+    expect(await savedShifts()).toEqual([shift]);
+  });
+
+  test("undo is refused when the time has been taken", async () => {
+    const undo = await deleteShift(await addShift(job, "2026-06-15"));
+    const newer = await addShift(job, "2026-06-15", "16:00-20:00");
+    await expect(undo()).rejects.toThrow(/can't be restored. This overlaps/);
+    expect(await savedShifts()).toEqual([newer]);
+  });
+
+  test("a new shift starts from the job last worked at, and its last worked shift", async () => {
+    const other = await addJob({ name: "Depot" });
+    await addShift(other, "2026-06-16", "00:00-08:00", { leave: true });
+    const last = await addShift(other, "2026-06-15");
+    await addShift(other, "2026-06-10");
+    expect(usualJobId(appState())).toBe(other.id);
+    expect((await loadShiftToEdit(null, other.id)).lastShifts).toEqual({ [job.id]: null, [other.id]: last });
+  });
+
+  test("a bonus is added by date, deleted and restored", async () => {
+    const bonus = { id: "bonus", jobId: job.id, date: "2026-06-21", amountMinor: 5000, note: "" };
+    await expect(saveBonus({ ...bonus, amountMinor: 0 })).rejects.toThrow("above 0");
+    await saveBonus(bonus);
+    const undo = await deleteBonus(bonus);
+    expect(await grossOn(job, "2026-06-15")).toBe(0);
+    await undo();
+    expect(await grossOn(job, "2026-06-15")).toBe(5000);
+  });
+});
