@@ -127,3 +127,5 @@ export async function allRecords(repository = appState().repository) {
   const read = async (name) => [name, await repository.list(name, { orderBy: "id" })];
   return Object.fromEntries(await Promise.all(Object.keys(TABLES).map(read)));
 }
+
+export const storedFlagKeys = () => AsyncStorage.getAllKeys();

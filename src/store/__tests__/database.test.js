@@ -1,7 +1,5 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
 import { pending } from "../../../test/remindersStandIn";
-import { allRecords, answerWith, openStore, relaunch } from "../../../test/storeHarness";
+import { allRecords, answerWith, openStore, relaunch, storedFlagKeys } from "../../../test/storeHarness";
 import { addJob, addRule, addShift, linkStub, stubAndClose } from "../../../test/storeRecords";
 import { listImages, storeImageBytes } from "../../device/stubImages";
 import { addDays } from "../../utils/calendar";
@@ -76,7 +74,7 @@ test("deleting all data leaves no row, image, flag, reminder or trace in the fil
     ...Object.values(await allRecords()).flat(),
     ...(await listImages()),
     ...pending,
-    ...(await AsyncStorage.getAllKeys()),
+    ...(await storedFlagKeys()),
   ]).toEqual([]);
   expect(appState().flags.disclaimerAcceptedAt).toBeNull();
 });
