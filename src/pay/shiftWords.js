@@ -42,7 +42,7 @@ const entryFor = (segment, rule) => segment.differentials.find((entry) => entry.
 function differentialsOf({ segments }, times) {
   return rulesIn(segments).flatMap((rule) => {
     const runs = runsOf(segments, (segment) => entryFor(segment, rule)?.paid || undefined);
-    return runs.length > 0 ? [{ runs, words: `${listInWords(runs.map(times))} ${ruleName(rule)}` }] : [];
+    return runs.length > 0 ? [{ runs, words: `${ruleName(rule)}: ${listInWords(runs.map(times))}` }] : [];
   });
 }
 

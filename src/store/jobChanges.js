@@ -10,7 +10,7 @@ import { weekStartOf } from "../pay/terms";
 import { addDays, earlier, isWithin, weekdayOf } from "../utils/calendar";
 import { WEEKDAY_NAMES, formatDay, formatRange, formatTime } from "../utils/dates";
 import { plural } from "../utils/numbers";
-import { firstInstantOf, localDate } from "../utils/zones";
+import { localDate } from "../utils/zones";
 import { appState, todayFor } from "./appStore";
 import { loadEdgeDate, loadPeriodAt } from "./ledgers";
 import { ask, confirm } from "./questions";
@@ -87,26 +87,18 @@ async function settleSchedule(plan) {
   return { ...plan, job: { ...job, pastSchedules }, redrawn, redrawsEnded };
 }
 
-/**
- * Shifts keep their instants. Their dates follow the new zone, but none enters or leaves a closed
- * period. Leave is entered as a date, so it keeps that instead.
- */
+/** Shifts keep their instants. Their dates follow the new zone, but none enters or leaves a closed period. */
 async function settleZone(plan) {
   const { job, baseline } = plan;
   if (job.timezone === baseline.timezone) return plan;
-  const where = { jobId: job.id };
-  const closed = (await repository().list("periods", { where })).filter(isClosed);
+  const shifts = await repository().list("shifts", {
+    where: { jobId: job.id, leave: false },
+    orderBy: "start",
+  });
+  if (shifts.length === 0) return plan;
+
+  const closed = (await repository().list("periods", { where: { jobId: job.id } })).filter(isClosed);
   const isHeld = (date) => closed.some((period) => isWithin(date, period));
-
-  const leave = (await repository().list("shifts", { where: { ...where, leave: true } }))
-    .filter(({ periodDate }) => !isHeld(periodDate))
-    .map((entry) => {
-      const start = firstInstantOf(entry.periodDate, job.timezone);
-      return { ...entry, start, end: start + entry.end - entry.start };
-    });
-  const shifts = await repository().list("shifts", { where: { ...where, leave: false }, orderBy: "start" });
-  if (shifts.length === 0) return { ...plan, redated: leave };
-
   const redated = shifts.flatMap((shift) => {
     const periodDate = localDate(shift.start, job.timezone);
     const stays = periodDate === shift.periodDate || isHeld(periodDate) || isHeld(shift.periodDate);
@@ -120,7 +112,7 @@ async function settleZone(plan) {
     `Each shift keeps its moment in time, so its clock times move: your latest starts ${reading(baseline)}, and ` +
     `will read ${reading(job)}. ${plural(redated.length, "shift")} will move to another date. Closed periods keep theirs.`;
   return (await confirm({ title: "Change the time zone?", message, action: "Change zone" }))
-    ? { ...plan, redated: [...redated, ...leave] }
+    ? { ...plan, redated }
     : null;
 }
 

@@ -67,8 +67,8 @@ export async function commit(write) {
 
 export async function setFlags(changes) {
   const flags = { ...appState().flags, ...changes };
-  await writeFlags(flags);
   useAppStore.setState({ flags });
+  await writeFlags(flags);
 }
 
 /** For a flag that is only a convenience, which a full disk must not turn into a failed action. */

@@ -3,9 +3,15 @@ import { HOUR_MS } from "../utils/calendar";
 import { appState } from "./appStore";
 import { commit, trySetFlags } from "./records";
 
+// Android's prompt sends the app to the back, and its return must not start a second one.
+let openRequest = null;
+
 async function checkPermission() {
   let permission = await permissionState();
-  if (permission === "undetermined") permission = await requestPermission();
+  if (permission === "undetermined") {
+    openRequest ??= requestPermission().finally(() => (openRequest = null));
+    permission = await openRequest;
+  }
   if (permission === "denied") {
     await commit((tx) => tx.put("settings", { ...appState().settings, reminderHours: null }));
   }

@@ -9,6 +9,7 @@ import ActionButton from "./ActionButton";
 import SelectField from "./SelectField";
 import Stack from "./Stack";
 import TextField from "./TextField";
+import { hideToast } from "./toasts";
 import Txt from "./Txt";
 import WhenField from "./WhenField";
 import { WEEKDAY_OPTIONS } from "./weekdayOptions";
@@ -36,6 +37,8 @@ export default function QuestionDialog({ question }) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // An undo must not outlive a change that this question may bring.
+    hideToast();
     if (Platform.OS === "web") return dialog.current.focus();
     const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
       answer(null);

@@ -5,5 +5,3 @@ export function seededRandom(seed) {
   next();
   return next;
 }
-
-export const median = (values) => [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
