@@ -1,0 +1,47 @@
+import { CameraView } from "expo-camera";
+import { useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import ActionButton from "../ui/ActionButton";
+import { useAction } from "../ui/useAction";
+import CaptureStage from "./CaptureStage";
+
+const WONT_START = "The camera won't start. Close other apps that use it, or import a photo.";
+
+export default function StubCamera({ scan }) {
+  const camera = useRef(null);
+  const [isReady, setReady] = useState(false);
+  const run = useAction();
+  const shoot = async () => {
+    const { uri } = await camera.current.takePictureAsync({ quality: 0.9 });
+    return { uri, kind: "image" };
+  };
+  return (
+    <CaptureStage
+      instruction="Lay the stub flat in good light, and fill the frame with it."
+      buttons={
+        <>
+          <ActionButton
+            title="Take photo"
+            icon="camera"
+            disabled={!isReady}
+            onPress={() => run(() => scan.begin(shoot))}
+          />
+          <ActionButton title="Cancel" variant="outline" compact onPress={scan.cancel} />
+        </>
+      }
+    >
+      <CameraView
+        ref={camera}
+        facing="back"
+        style={styles.preview}
+        onCameraReady={() => setReady(true)}
+        onMountError={() => scan.fail(new Error(WONT_START))}
+      />
+    </CaptureStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet } from "react-native";
+
+import { tones } from "../../constants/tokens";
+import AmountField from "../ui/AmountField";
+import Inline from "../ui/Inline";
+import Panel from "../ui/Panel";
+import Pill from "../ui/Pill";
+import Stack from "../ui/Stack";
+import TextField from "../ui/TextField";
+import WhenField from "../ui/WhenField";
+
+const HOURS = { Control: TextField, inputMode: "decimal", suffix: "h" };
+const DATE = { Control: WhenField, optional: true };
+
+const GROUPS = {
+  "Hours and pay": [
+    { name: "grossMinor", label: "Gross pay", Control: AmountField, hint: "Before taxes and deductions." },
+    { name: "regularHours", label: "Regular hours", ...HOURS },
+    { name: "otHours", label: "Overtime hours", ...HOURS },
+    { name: "totalHours", label: "Total hours", ...HOURS, hint: "With paid leave. Leave blank what is not printed." },
+  ],
+  Dates: [
+    { name: "periodStart", label: "Period start", ...DATE },
+    { name: "periodEnd", label: "Period end", ...DATE },
+    { name: "payDate", label: "Pay date", ...DATE },
+  ],
+};
+
+/** `doubtful` names the fields to highlight. */
+export default function StubFields({ form, currency, doubtful }) {
+  return Object.entries(GROUPS).map(([title, fields]) => (
+    <Panel key={title} title={title}>
+      {fields.map(({ name, Control, ...props }) => (
+        <Stack key={name} gap={6}>
+          <Control
+            {...props}
+            {...(Control === AmountField && { currency })}
+            {...form.field(name)}
+            boxStyle={doubtful.includes(name) && styles.doubtful}
+          />
+          {doubtful.includes(name) && (
+            <Inline>
+              <Pill icon="warning" tone={tones.warning} label={`Check ${props.label.toLowerCase()}`} />
+            </Inline>
+          )}
+        </Stack>
+      ))}
+    </Panel>
+  ));
+}
+
+const styles = StyleSheet.create({
+  doubtful: { borderColor: tones.warning.ink, backgroundColor: tones.warning.ground },
+});
