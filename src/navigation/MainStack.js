@@ -6,11 +6,14 @@ import { APP_NAME } from "../constants/disclaimer";
 import { palette } from "../constants/tokens";
 import AppSettingsScreen from "../screens/AppSettingsScreen";
 import BonusEditorScreen from "../screens/BonusEditorScreen";
+import ComparisonScreen from "../screens/ComparisonScreen";
 import JobEditorScreen from "../screens/JobEditorScreen";
 import PastPeriodsScreen from "../screens/PastPeriodsScreen";
 import PeriodDetailScreen from "../screens/PeriodDetailScreen";
 import RuleEditorScreen from "../screens/RuleEditorScreen";
 import ShiftEditorScreen from "../screens/ShiftEditorScreen";
+import StubCaptureScreen from "../screens/StubCaptureScreen";
+import StubReviewScreen from "../screens/StubReviewScreen";
 import MainTabs from "./MainTabs";
 
 // On by default on a phone. In the browser it hides the tabs behind, so the Tab key cannot reach them.
@@ -23,6 +26,9 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: p
 // Without `flex`, a screen in the browser grows with its content and never scrolls.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+// Where a picture is dragged, a drag from the edge must not leave the screen.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
 export default function MainStack() {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ formatter: () => APP_NAME }}>
@@ -33,6 +39,9 @@ export default function MainStack() {
         <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
         <Stack.Screen name="BonusEditor" component={BonusEditorScreen} />
         <Stack.Screen name="PeriodDetail" component={PeriodDetailScreen} />
+        <Stack.Screen name="StubCapture" component={StubCaptureScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="StubReview" component={StubReviewScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="PastPeriods" component={PastPeriodsScreen} />
         <Stack.Screen name="Settings" component={AppSettingsScreen} />
       </Stack.Navigator>

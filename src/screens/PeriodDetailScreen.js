@@ -1,5 +1,6 @@
 import { Fragment } from "react";
 
+import PeriodStubs from "../components/paystubs/PeriodStubs";
 import GrossSplit from "../components/periods/GrossSplit";
 import NoOvertimeNotice from "../components/periods/NoOvertimeNotice";
 import PayBreakdown from "../components/periods/PayBreakdown";
@@ -60,6 +61,7 @@ export default function PeriodDetailScreen({ navigation, route }) {
               <PlannedSplit statement={statement} today={today} />
             </HeroPanel>
             <NoOvertimeNotice statement={statement} />
+            <PeriodStubs statement={statement} />
             <PayBreakdown statement={statement} />
             {statement.shifts.length > 0 && <WeekByWeek statement={statement} />}
             <PeriodShifts statement={statement} today={today} />

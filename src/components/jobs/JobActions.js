@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { deleteJob, saveJob, setArchived } from "../../store/jobs";
+import UnlinkedStubs from "../paystubs/UnlinkedStubs";
 import ActionButton from "../ui/ActionButton";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
@@ -12,6 +13,7 @@ export default function JobActions({ job, editor }) {
   const archive = async (record) => (await saveJob(record)) && setArchived(job.id, !job.archived);
   return (
     <>
+      <UnlinkedStubs job={job} />
       <Panel tight>
         <ListRow
           icon="bar-chart-outline"

@@ -11,10 +11,10 @@ import TopBar from "./TopBar";
 const FIELD_CLEARANCE = 56;
 
 /**
- * A screen: its bar, its scrolling content, and a `footer` that rides above the keyboard. A screen
- * that brings its own list sets `scrolls` to false.
+ * A screen: its bar, anything `pinned` under it, its scrolling content, and a `footer` that rides above
+ * the keyboard. A screen that brings its own list sets `scrolls` to false.
  */
-export default function Page({ footer, scrolls = true, children, ...bar }) {
+export default function Page({ pinned, footer, scrolls = true, children, ...bar }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const scroller = useRef(null);
@@ -24,6 +24,7 @@ export default function Page({ footer, scrolls = true, children, ...bar }) {
   return (
     <View style={styles.page}>
       {bar.title ? <TopBar {...bar} /> : <View style={{ height: insets.top }} />}
+      {pinned}
       {scrolls ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_CLEARANCE}
