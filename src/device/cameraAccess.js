@@ -13,5 +13,7 @@ export const requestCameraAccess = async () => (await Camera.requestCameraPermis
 
 export async function openCameraSettings() {
   if (Linking.openSettings) return Linking.openSettings();
-  throw new Error("A page can't open the browser's settings. Allow the camera from the icon in the address bar.");
+  throw new Error(
+    "A page can't open the browser's settings. Allow the camera from the icon in the address bar.",
+  );
 }

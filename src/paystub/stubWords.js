@@ -11,7 +11,9 @@ function titleOf({ payDate, periodStart, periodEnd }) {
 
 function hoursOf({ regularHours, otHours, totalHours }) {
   const text = (hours, kind) => hours !== null && `${formatHours(secondsOf(hours))}${kind}`;
-  return totalHours === null ? [text(regularHours, " regular"), text(otHours, " overtime")] : [text(totalHours, "")];
+  return totalHours === null
+    ? [text(regularHours, " regular"), text(otHours, " overtime")]
+    : [text(totalHours, "")];
 }
 
 /** Enough to tell one stub from another: `{ title: "Paid Jun 12, 2026", figures: "10.00 h · $220.50" }`. */

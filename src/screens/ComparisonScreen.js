@@ -52,7 +52,10 @@ export default function ComparisonScreen({ navigation, route }) {
             {`Each difference is the paystub minus your records. Hours match within ${TOLERANCE_HOURS} h, and gross pay ` +
               `within ${formatMoney(minorPerUnit(currency), currency)}. Total hours include paid leave.`}
           </Txt>
-          <Panel tight title={comparison.stubCount > 1 ? `${comparison.stubCount} paystubs, added up` : "Edit paystub"}>
+          <Panel
+            tight
+            title={comparison.stubCount > 1 ? `${comparison.stubCount} paystubs, added up` : "Edit paystub"}
+          >
             {statement.stubs.map((stub) => (
               <StubRow key={stub.id} stub={stub} currency={currency} date={statement.start} />
             ))}

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import ReadingNotice from "../components/paystubs/ReadingNotice";
-import StubFields from "../components/paystubs/StubFields";
+import StubFields, { DATE_INPUTS, PAY_INPUTS } from "../components/paystubs/StubFields";
 import { UNLINKED, doubtfulFields, readStubValues, toStubValues } from "../components/paystubs/stubForm";
 import StubPeriodField, { NO_PERIOD_FITS } from "../components/paystubs/StubPeriodField";
 import StubPicture from "../components/paystubs/StubPicture";
@@ -54,11 +54,20 @@ export default function StubReviewScreen({ navigation, route }) {
       tag={name}
       title={stub ? "Edit paystub" : reading ? "Review paystub" : "Enter paystub"}
       pinned={(imageUri || stub?.imageName) && <StubPicture scanUri={imageUri} imageName={stub?.imageName} />}
-      footer={<ActionButton title="Save paystub" icon="checkmark" onPress={() => editor.save(store, leave)} />}
+      footer={
+        <ActionButton title="Save paystub" icon="checkmark" onPress={() => editor.save(store, leave)} />
+      }
     >
       {reading && <ReadingNotice reading={reading} doubtfulCount={doubtful.length} />}
-      <StubFields form={form} currency={currency} doubtful={doubtful} />
+      <StubFields
+        title="Hours and pay"
+        inputs={PAY_INPUTS}
+        form={form}
+        currency={currency}
+        doubtful={doubtful}
+      />
       <StubPeriodField form={form} openedOn={date} />
+      <StubFields title="Dates" inputs={DATE_INPUTS} form={form} doubtful={doubtful} />
       {stub && (
         <ActionButton
           title="Delete paystub"

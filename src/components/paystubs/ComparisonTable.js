@@ -18,7 +18,11 @@ export default function ComparisonTable({ lines, currency }) {
       {lines.map((line, index) => {
         const texts = formatComparisonLine(line, currency);
         return (
-          <Stack key={line.key} testID={`compare ${line.key}`} style={[styles.line, index > 0 && styles.divided]}>
+          <Stack
+            key={line.key}
+            testID={`compare ${line.key}`}
+            style={[styles.line, index > 0 && styles.divided]}
+          >
             <Inline spread wrap>
               <Txt variant="heading" role="heading" aria-level={2}>
                 {line.label}
@@ -49,6 +53,6 @@ export default function ComparisonTable({ lines, currency }) {
 const styles = StyleSheet.create({
   line: { paddingVertical: space.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.border },
-  cell: { flexGrow: 1, minWidth: "32%" },
-  lastCell: { alignItems: "flex-end", minWidth: "26%" },
+  cell: { minWidth: "34%" },
+  lastCell: { flexGrow: 1, alignItems: "flex-end", minWidth: "26%" },
 });

@@ -11,7 +11,9 @@ export default function CropHandle({ across, down, area, size, onMove }) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onChange(({ changeX, changeY }) => onMove({ [across]: changeX / size.width, [down]: changeY / size.height }));
+    .onChange(({ changeX, changeY }) =>
+      onMove({ [across]: changeX / size.width, [down]: changeY / size.height }),
+    );
   const adjust = ({ nativeEvent }) => {
     const step = nativeEvent.actionName === "increment" ? STEP : -STEP;
     onMove({ [across]: across === "left" ? step : -step, [down]: down === "top" ? step : -step });

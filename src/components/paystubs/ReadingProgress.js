@@ -33,7 +33,12 @@ export default function ReadingProgress({ scan }) {
 }
 
 const styles = StyleSheet.create({
-  track: { height: space.sm, borderRadius: corner.round, overflow: "hidden", backgroundColor: palette.border },
+  track: {
+    height: space.sm,
+    borderRadius: corner.round,
+    overflow: "hidden",
+    backgroundColor: palette.border,
+  },
   done: { height: "100%", backgroundColor: palette.blue },
   note: { flex: 1 },
 });

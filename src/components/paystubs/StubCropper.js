@@ -47,7 +47,12 @@ export default function StubCropper({ scan }) {
         {width > 0 && (
           <View style={styles.frame}>
             <View style={size}>
-              <Image accessible aria-label="The picture to crop" source={{ uri: scan.file.uri }} style={size} />
+              <Image
+                accessible
+                aria-label="The picture to crop"
+                source={{ uri: scan.file.uri }}
+                style={size}
+              />
               {shadesAround(area).map((strip, index) => (
                 <View key={index} style={[styles.shade, strip]} />
               ))}

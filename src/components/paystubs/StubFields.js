@@ -12,25 +12,29 @@ import WhenField from "../ui/WhenField";
 const HOURS = { Control: TextField, inputMode: "decimal", suffix: "h" };
 const DATE = { Control: WhenField, optional: true };
 
-const GROUPS = {
-  "Hours and pay": [
-    { name: "grossMinor", label: "Gross pay", Control: AmountField, hint: "Before taxes and deductions." },
-    { name: "regularHours", label: "Regular hours", ...HOURS },
-    { name: "otHours", label: "Overtime hours", ...HOURS },
-    { name: "totalHours", label: "Total hours", ...HOURS, hint: "With paid leave. Leave blank what is not printed." },
-  ],
-  Dates: [
-    { name: "periodStart", label: "Period start", ...DATE },
-    { name: "periodEnd", label: "Period end", ...DATE },
-    { name: "payDate", label: "Pay date", ...DATE },
-  ],
-};
+export const PAY_INPUTS = [
+  { name: "grossMinor", label: "Gross pay", Control: AmountField, hint: "Before taxes and deductions." },
+  { name: "regularHours", label: "Regular hours", ...HOURS },
+  { name: "otHours", label: "Overtime hours", ...HOURS },
+  {
+    name: "totalHours",
+    label: "Total hours",
+    ...HOURS,
+    hint: "With paid leave. Leave blank what is not printed.",
+  },
+];
+
+export const DATE_INPUTS = [
+  { name: "periodStart", label: "Period start", ...DATE },
+  { name: "periodEnd", label: "Period end", ...DATE },
+  { name: "payDate", label: "Pay date", ...DATE },
+];
 
 /** `doubtful` names the fields to highlight. */
-export default function StubFields({ form, currency, doubtful }) {
-  return Object.entries(GROUPS).map(([title, fields]) => (
-    <Panel key={title} title={title}>
-      {fields.map(({ name, Control, ...props }) => (
+export default function StubFields({ title, inputs, form, currency, doubtful }) {
+  return (
+    <Panel title={title}>
+      {inputs.map(({ name, Control, ...props }) => (
         <Stack key={name} gap={6}>
           <Control
             {...props}
@@ -46,7 +50,7 @@ export default function StubFields({ form, currency, doubtful }) {
         </Stack>
       ))}
     </Panel>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,8 @@ export const NO_PERIOD_FITS = "No tracked period fits these dates. Choose one, o
 function hintFor({ link, periodStart, periodEnd }, fit) {
   const hasDates = Boolean(periodStart || periodEnd);
   if (link === UNLINKED) return "It is kept with its job, where you can link it later.";
-  if (link !== null) return hasDates && fit && fit.start !== link ? `Its dates fit ${formatRange(fit)}.` : null;
+  if (link !== null)
+    return hasDates && fit && fit.start !== link ? `Its dates fit ${formatRange(fit)}.` : null;
   if (!fit) return NO_PERIOD_FITS;
   return hasDates ? "Matched by the stub's dates." : "The period that you came from.";
 }
@@ -25,7 +26,10 @@ export default function StubPeriodField({ form, openedOn = null }) {
   const periods = data.periods.map((period) => ({ value: period.start, label: formatRange(period) }));
   const isOffered = value === UNLINKED || periods.some((option) => option.value === value);
   // A choice made near the stub's earlier dates stays on the list after they are changed.
-  const current = { value, label: value ? `From ${formatRange({ start: value, end: value })}` : "Choose a period" };
+  const current = {
+    value,
+    label: value ? `From ${formatRange({ start: value, end: value })}` : "Choose a period",
+  };
   return (
     <Panel>
       <SelectField

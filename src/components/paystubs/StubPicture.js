@@ -5,8 +5,8 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { palette, space } from "../../constants/tokens";
 import IconButton from "../ui/IconButton";
-import Inline from "../ui/Inline";
 import Notice from "../ui/Notice";
+import Stack from "../ui/Stack";
 import { useStubPicture } from "./useStubPicture";
 import { FITTED, MOST_ZOOM, moveView } from "./zoomView";
 
@@ -49,22 +49,42 @@ export default function StubPicture({ scanUri, imageName }) {
               testID="stub picture"
               source={{ uri }}
               resizeMethod="none"
-              style={[styles.image, { left: x, top: y, width: width * zoom, height: (width * zoom) / aspect }]}
+              style={[
+                styles.image,
+                { left: x, top: y, width: width * zoom, height: (width * zoom) / aspect },
+              ]}
             />
           )}
         </View>
       </GestureDetector>
-      <Inline style={styles.zoomButtons}>
-        <IconButton icon="remove" label="Zoom out" disabled={zoom === 1} onPress={() => move({ scale: 1 / ZOOM_STEP })} />
-        <IconButton icon="add" label="Zoom in" disabled={zoom === MOST_ZOOM} onPress={() => move({ scale: ZOOM_STEP })} />
-      </Inline>
+      {!isTyping && (
+        <Stack style={styles.zoomButtons}>
+          <IconButton
+            icon="remove"
+            label="Zoom out"
+            disabled={zoom === 1}
+            onPress={() => move({ scale: 1 / ZOOM_STEP })}
+          />
+          <IconButton
+            icon="add"
+            label="Zoom in"
+            disabled={zoom === MOST_ZOOM}
+            onPress={() => move({ scale: ZOOM_STEP })}
+          />
+        </Stack>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewer: { borderBottomWidth: 1, borderBottomColor: palette.outline, backgroundColor: palette.border },
-  frame: { overflow: "hidden" },
+  viewer: {
+    flexDirection: "row",
+    borderBottomWidth: 1,
+    borderBottomColor: palette.outline,
+    backgroundColor: palette.border,
+  },
+  frame: { flex: 1, overflow: "hidden" },
   image: { position: "absolute", pointerEvents: "none" },
-  zoomButtons: { position: "absolute", right: space.sm, top: space.sm },
+  zoomButtons: { flexDirection: "column-reverse", justifyContent: "center", padding: space.xs },
 });

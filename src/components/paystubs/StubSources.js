@@ -58,7 +58,13 @@ export default function StubSources({ scan, onEnterByHand }) {
           detail="A PDF or an image"
           onPress={importWith(pickStubFile)}
         />
-        <ListRow divided icon="create-outline" title="Enter by hand" detail="No image needed" onPress={onEnterByHand} />
+        <ListRow
+          divided
+          icon="create-outline"
+          title="Enter by hand"
+          detail="No image needed"
+          onPress={onEnterByHand}
+        />
       </Panel>
       <Txt variant="small" center>
         Your paystub is read on this device, and you check the values before they are saved.

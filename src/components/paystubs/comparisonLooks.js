@@ -9,7 +9,9 @@ export const STATUS_LOOKS = {
 
 /** The whole comparison in one sentence, with the name of its tone. */
 export function verdictOf({ lines }) {
-  const differing = lines.filter(({ status }) => status === "mismatch").map(({ label }) => label.toLowerCase());
+  const differing = lines
+    .filter(({ status }) => status === "mismatch")
+    .map(({ label }) => label.toLowerCase());
   return differing.length === 0
     ? { tone: "success", text: "Every figure entered matches your records." }
     : { tone: "danger", text: `Differs from your records in ${listInWords(differing)}.` };

@@ -11,5 +11,9 @@ export function moveView(view, { scale = 1, dx = 0, dy = 0 }, frame, aspect) {
   const place = (offset, change, room, length) =>
     clamp(room / 2 + ((offset - room / 2) * zoom) / view.zoom + change, Math.min(0, room - length), 0);
   const width = frame.width * zoom;
-  return { zoom, x: place(view.x, dx, frame.width, width), y: place(view.y, dy, frame.height, width / aspect) };
+  return {
+    zoom,
+    x: place(view.x, dx, frame.width, width),
+    y: place(view.y, dy, frame.height, width / aspect),
+  };
 }

@@ -1,0 +1,26 @@
+import { isSameStub, validateStub } from "../stubRules";
+
+const STUB = { periodId: "week", payDate: "2026-06-12", totalHours: 10, grossMinor: 22050 };
+
+test.each([
+  [{ grossMinor: 0 }, []],
+  [{ otHours: 2 }, []],
+  [{ payDate: "2026-06-12" }, ["grossMinor"]],
+  [{ ...STUB, grossMinor: -1 }, ["grossMinor"]],
+  [{ ...STUB, totalHours: 1000 }, ["totalHours"]],
+  [{ ...STUB, payDate: "2026-02-30" }, ["payDate"]],
+  [{ ...STUB, periodStart: "2026-06-06", periodEnd: "2026-06-05" }, ["periodEnd"]],
+])("%j is refused for %j", (stub, fields) => {
+  expect(Object.keys(validateStub(stub, "USD"))).toEqual(fields);
+});
+
+test.each([
+  ["the same figures and date, linked elsewhere", { periodId: null }, true],
+  ["fewer fields read", { totalHours: null }, true],
+  ["no date, in the same period", { payDate: null }, true],
+  ["no date, in another period", { payDate: null, periodId: "other" }, false],
+  ["the same pay a week later", { payDate: "2026-06-19" }, false],
+  ["a bonus paid the same day", { totalHours: null, grossMinor: 5000 }, false],
+])("whether a stub with %s is the same one", (_, changes, expected) => {
+  expect(isSameStub(STUB, { ...STUB, ...changes })).toBe(expected);
+});
