@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 import config from "../playwright.config";
 import { drawStub, simpleStub, stubPage } from "../test/drawnStubs/drawStub";

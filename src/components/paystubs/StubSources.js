@@ -14,6 +14,8 @@ export default function StubSources({ scan, onEnterByHand }) {
   const camera = useCameraAccess();
   const importWith = (picker) => () => scan.begin(picker).catch(showError);
   const openCamera = async () => (await camera.request()) && scan.openCamera();
+  // Android reports a lapsed "Only this time" as denied, and only asking again renews it.
+  const allowCamera = async () => (await camera.request()) || openCameraSettings();
   const wayOut =
     scan.refusal?.code === "unavailable"
       ? { title: "Enter the values instead", onPress: onEnterByHand }
@@ -31,7 +33,7 @@ export default function StubSources({ scan, onEnterByHand }) {
       {camera.isDenied && (
         <Notice
           tone="warning"
-          action={{ title: "Open settings", onPress: () => openCameraSettings().catch(showError) }}
+          action={{ title: "Open settings", onPress: () => allowCamera().catch(showError) }}
         >
           Scanning is off because the app may not use the camera. You can still import a photo or a file.
         </Notice>
