@@ -76,6 +76,7 @@ test("a closed period outlasts new terms, and takes them when it is reopened", a
   await app.tap(/^Over 12 h a week/);
   await app.fill({ "After hours in a week": "5" });
   await app.tap("Save rule");
+  await app.answer("Correct a mistake everywhere");
   await agreeUntil(app, () => expect(app.button("Save job")).toBeVisible({ timeout: 500 }));
   await app.tap("Back");
   await expectUnchanged(app);

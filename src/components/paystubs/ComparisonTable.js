@@ -53,6 +53,6 @@ export default function ComparisonTable({ lines, currency }) {
 const styles = StyleSheet.create({
   line: { paddingVertical: space.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.border },
-  cell: { minWidth: "34%" },
+  cell: { minWidth: "32%" },
   lastCell: { flexGrow: 1, alignItems: "flex-end", minWidth: "26%" },
 });
