@@ -5,13 +5,13 @@ export const YEAR_TO_DATE = /\b(y\.?t\.?d|[vy]t[dop]|td|to[- ]?date|year[- ]?to|
 
 const HEADINGS = {
   yearToDate:
-    "((hours|hrs|amount|earnings|total) )?(y\\.?t\\.?d\\.?|[vy]t[dop]|(year|total)[- ]?to[- ]?date|to date|" +
+    "((hours|hrs|amount|earnings|total) )?(y\\.?t\\.?d\\.?|[vy]t[dop]|(year|total)[- ]?[tfl]o[- ]?date|to date|" +
     "cumulative|this year)( (hours|hrs|units|amount|totals?|earnings))?",
   balance: "((hours|current) )?(balance|accrued|accrual|available|used|taken|remaining)",
   rate: "((hourly|pay|current|unit) )?(rate|price)",
   hours: "((current|total|paid|no\\.?) ?)?(hours|hrs|units|qty|quantity)( ?/ ?[a-z]+| worked| paid)?",
   current:
-    "(current|this (pay period|period|pay|check|cheque))( (pay period|period|amount|totals?|pay|earnings))?|" +
+    "(current|th[il][sa] ?(pay period|period|pay|check|cheque))( (pay period|period|amount|totals?|pay|earnings))?|" +
     "(total )?amount|amt|totals?|value|dollars",
 };
 const ROLES = Object.keys(HEADINGS);

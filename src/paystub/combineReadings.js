@@ -38,9 +38,8 @@ export function combineReadings(readings) {
   );
 }
 
+export const hasMainFields = ({ fields }) => NEEDED.every((name) => fields[name] !== null);
+
 /** Whether reading the page once more is unlikely to add anything. */
-export function isSettled({ confidence }) {
-  return (
-    NEEDED.every((name) => name in confidence) && Object.values(confidence).every((c) => c >= SURE_CONFIDENCE)
-  );
-}
+export const isSettled = (reading) =>
+  hasMainFields(reading) && Object.values(reading.confidence).every((value) => value >= SURE_CONFIDENCE);

@@ -6,7 +6,7 @@ export const CONFIDENCE = {
   proven: 0.97,
   /** It has a clear label and nothing contradicts it. */
   labelled: 0.86,
-  /** It is well backed, but the earnings lines add up to something else. */
+  /** It is well backed, but the earnings lines do not add up to the gross, or a label is unclear. */
   disputed: 0.75,
   doubtful: 0.6,
   guessed: 0.4,

@@ -41,7 +41,12 @@ function findProduct(figures, multipliers) {
           multipliers.some((times) => Math.abs(a * b * times - value) <= slack * times),
         );
         const isSound = amount !== undefined && Math.abs(amount) >= 2 && isHoursValue(hours);
-        if (isSound) return { hours, rate, amount, isProven: true, isStated };
+        const columns = {
+          hours: hoursFirst ? first : second,
+          rate: hoursFirst ? second : first,
+          current: total,
+        };
+        if (isSound) return { hours, rate, amount, isProven: true, isStated, columns };
       }
     }
   }
@@ -61,12 +66,15 @@ function readByColumns(label, figures) {
     hoursFigure?.unit === "money" ? undefined : hoursFigure && possibleValues(hoursFigure).find(isHoursValue);
 
   const implied = rate && amount ? amount / rate : null;
+  // Payroll often multiplies by more decimals than it prints.
+  if (implied && Math.abs(implied - hours) < 0.03)
+    return { hours, rate, amount, isProven: true, isStated: true };
   const isNeat =
     implied > 0 && isHoursValue(implied) && Math.abs(implied * 4 - Math.round(implied * 4)) < 0.01;
   const hasHoursColumn = rateFigure?.heading?.table.includes("hours");
   if (isNeat && hasHoursColumn && implied !== 1) return { hours: Math.round(implied * 4) / 4, rate, amount };
   const isUndisputed = hours === hoursFigure?.value && implied === null;
-  return { hours: hours ?? null, rate, amount, isStated: isUndisputed, hoursFigure };
+  return { hours: hours ?? null, rate, amount, isStated: isUndisputed };
 }
 
 /**

@@ -1,6 +1,7 @@
 import { kindOfLabel } from "./earningKinds";
 import { readEarningRow } from "./earningRow";
-import { sumOf } from "./figures";
+import { isSameFigure, sumOf } from "./figures";
+import { gapBetween } from "./labels";
 
 const BETWEEN_FIGURES = /^(x|at|per hour|\/ ?h(ou)?r|hrs?|hours|usd|n\/a|.{1,2}|[\d.]+ ?[x%]|x ?[\d.]+)$/;
 const TABLE_ENDS = ["total", "deduction"];
@@ -31,7 +32,7 @@ function toLine({ labels, figures }) {
   const cells = isTimed && named.length > 0 ? named.slice(-2) : own;
   const label = cells.map((cell) => cell.text).join(" ");
   const first = cells[0] ?? figures[0];
-  const line = { label, kind: kindOfLabel(label), figures, left: first.left, y: first.y };
+  const line = { label, labels, kind: kindOfLabel(label), figures, left: first.left, y: first.y };
   Object.assign(line, readEarningRow(label, line.kind, figures));
   // Stub generators call the regular row "Gross Wages".
   if (line.kind === "total" && line.isProven && !/total/.test(label)) line.kind = "regular";
@@ -49,17 +50,37 @@ function findAnchor(lines) {
   );
 }
 
-function walkFrom(anchor, lines, lineHeight) {
+/** Where headings are missing or misread, the anchor's own figures show which column is which. */
+function alignWith({ columns }, line) {
+  if (!columns || line.isProven) return line;
+  const roleOf = (figure) =>
+    Object.keys(columns).find((role) => gapBetween(columns[role], figure) < 0) ??
+    figure.role ??
+    (figure.left > columns.current.right ? "yearToDate" : null);
+  return toLine({ ...line, figures: line.figures.map((figure) => ({ ...figure, role: roleOf(figure) })) });
+}
+
+/** Some total lines have no label, or only the table's name. */
+function isBareTotal(line, linesAbove) {
+  const isBare = /^(earnings|payments)?:?$/.test(line.label) && !line.isProven;
+  return isBare && isSameFigure(line.amount, sumOf(linesAbove.map(({ amount }) => amount ?? 0)));
+}
+
+function walkFrom(anchor, lines, lineHeight, linesAbove = []) {
   const headingRow = (line) => line.figures[line.figures.length - 1].heading?.row;
   const columns = { left: anchor.figures[0].left, right: anchor.figures[anchor.figures.length - 1].right };
   const taken = [];
-  for (const line of lines) {
+  for (const line of lines.map((unaligned) => alignWith(anchor, unaligned))) {
     const isUnder = line.left < columns.right && line.figures.some((figure) => figure.right > columns.left);
     if (!isUnder || line.figures[0].row === anchor.figures[0].row) continue;
-    if (line.kind === "total") return { taken, closing: line };
+    if (line.kind === "total" || isBareTotal(line, [...linesAbove, anchor, ...taken])) {
+      return { taken, closing: line };
+    }
     const isFar = Math.abs(line.y - (taken[taken.length - 1] ?? anchor).y) > 8 * lineHeight;
-    const hasOtherHeading = Math.abs(headingRow(line) - headingRow(anchor)) > 1 && !line.isProven;
-    if (isFar || hasOtherHeading || TABLE_ENDS.includes(line.kind)) break;
+    const hasOtherHeading = Math.abs(headingRow(line) - headingRow(anchor)) > 1;
+    // Many stubs are printed twice on one sheet.
+    const isNewEarning = line.isProven && line.amount !== anchor.amount;
+    if (isFar || (hasOtherHeading && !isNewEarning) || TABLE_ENDS.includes(line.kind)) break;
     taken.push(line);
   }
   return { taken };
@@ -69,13 +90,13 @@ function walkFrom(anchor, lines, lineHeight) {
 export function readEarningsTable(page) {
   const all = page.rows.flatMap(splitRow).map(toLine);
   const anchor = findAnchor(all);
-  if (!anchor) return { all, lines: [], sum: null };
+  if (!anchor) return { lines: [], sum: null };
 
   const index = all.indexOf(anchor);
   const headingRow = anchor.figures.find((figure) => figure.heading)?.heading.row;
   const earlier = all.slice(0, index).filter((line) => line.isProven || line.figures[0].row > headingRow);
   const above = walkFrom(anchor, earlier.reverse(), page.lineHeight);
-  const below = walkFrom(anchor, all.slice(index + 1), page.lineHeight);
+  const below = walkFrom(anchor, all.slice(index + 1), page.lineHeight, above.taken);
   const lines = [...above.taken.reverse(), anchor, ...below.taken].filter(
     (line) => line.kind !== "memo" && line.kind !== "hoursTotal" && (line.hours || line.amount),
   );
@@ -85,5 +106,5 @@ export function readEarningsTable(page) {
       Object.assign(line, { kind: lines[i - 1].kind, isUnnamed: true });
   });
   const sum = sumOf(lines.map((line) => line.amount ?? 0)) || null;
-  return { all, lines, anchor, closing: below.closing, sum };
+  return { lines, anchor, closing: below.closing, sum };
 }

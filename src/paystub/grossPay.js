@@ -86,9 +86,14 @@ export function findGrossPay(page, table, currencyDigits) {
   if (best.score < 1) return null;
 
   const { figure, value, strength, addedUp } = best;
-  const hasRival = scored.some((other) => other.score > best.score - 1 && !isSameFigure(other.value, value));
+  // Lines may add up to a subtotal, with the gross itself printed further on.
+  const mayBeWhole = (other) =>
+    other.strength >= Math.max(strength, 2) && other.value > value && other.value < 1.9 * value;
+  const hasRival = scored.some(
+    (other) => !isSameFigure(other.value, value) && (other.score > best.score - 1 || mayBeWhole(other)),
+  );
   if (hasRival) return { value, confidence: CONFIDENCE.doubtful };
-  if (addedUp && strength > 1) return { value, confidence: CONFIDENCE.proven };
+  if (addedUp && (strength > 1 || leavesNetPay(value))) return { value, confidence: CONFIDENCE.proven };
   const isClean = strength === CLEAR && figure.decimals === currencyDigits && isLegible(figure);
   const isBacked = leavesNetPay(value) || (page.exactText && figure.role === "current");
   const isAlone = page.exactText && scored.every((other) => other.value >= value);

@@ -82,14 +82,15 @@ export function findPaidHours(page, table, gross) {
   const isComplete = addsUp(counted) || (isGrossPrinted && table.sum > gross.value - 0.02);
   const isSound = (line) =>
     line.isStated && !line.isUnnamed && (line.isProven || page.exactText || addsUp(counted));
-  const lacksHours = (kinds) => table.lines.some((line) => kinds.includes(line.kind) && !line.hours);
+  const listsHoursApart = table.lines.some((line) => line.hours && line.amount === null && !line.rate);
+  const lacksHours = (kinds) =>
+    !listsHoursApart && table.lines.some((line) => kinds.includes(line.kind) && !line.hours);
   const addLines = (lines, kinds) => {
     if (lines.length === 0 || hoursOf(lines) < 0 || hoursOf(lines) > MOST_HOURS) return null;
     const isSure = (isComplete || page.exactText) && lines.every(isSound) && !lacksHours(kinds);
-    const isProven = isSure && isComplete && lines.every((line) => line.isProven);
-    return isProven
-      ? { value: hoursOf(lines), confidence: CONFIDENCE.proven }
-      : finding(hoursOf(lines), isSure);
+    if (!lines.every((line) => line.isProven)) return finding(hoursOf(lines), isSure);
+    if (!isSure) return { value: hoursOf(lines), confidence: CONFIDENCE.disputed };
+    return { value: hoursOf(lines), confidence: isComplete ? CONFIDENCE.proven : CONFIDENCE.labelled };
   };
   const doubt = (found, isInDoubt) => (found && isInDoubt ? finding(found.value, false) : found);
 

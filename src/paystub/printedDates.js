@@ -4,7 +4,7 @@ const MONTH =
   "sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\\.?";
 const DAY = "(\\d\\d?)(?:st|nd|rd|th)?";
 const YEAR = "((?:19|20)\\d\\d)";
-const MARK = " ?[-/.] ?";
+const MARKS = [" ?/ ?", "-", "\\."];
 const THROUGH = " ?(?:-|to|through) ?";
 
 const named = (month, day, year) => ({ month: MONTHS.indexOf(month.slice(0, 3)) + 1, day, year });
@@ -12,9 +12,15 @@ const unordered = (first, second, year) => ({ first, second, year });
 
 // The first pattern to claim a stretch of text keeps it. Each gives one date, or the two of a range.
 const FORMS = [
-  [`${YEAR}${MARK}(\\d\\d?)${MARK}(\\d\\d?)`, (year, month, day) => [{ year, month, day }]],
-  [`(\\d\\d?) ?/ ?(\\d\\d?) ?/ ?(${YEAR}|\\d\\d)`, (a, b, year) => [unordered(a, b, year)]],
-  [`(\\d\\d?)([-.])(\\d\\d?)\\2(${YEAR}|\\d\\d)`, (a, _, b, year) => [unordered(a, b, year)]],
+  ...MARKS.map((mark) => [
+    `${YEAR}${mark}(\\d\\d?)${mark}(\\d\\d?)`,
+    (year, month, day) => [{ year, month, day }],
+  ]),
+  ...MARKS.map((mark) => [
+    `(\\d\\d?)${mark}(\\d\\d?)${mark}(${YEAR}|\\d\\d)`,
+    (a, b, year) => [unordered(a, b, year)],
+  ]),
+
   [`${DAY}[-/]${MONTH}[-/](${YEAR}|\\d\\d)`, (day, month, year) => [named(month, day, year)]],
   [`${MONTH}[-/ ]?${DAY}(?:, ?|[-/ ]|\\. ?)${YEAR}`, (month, day, year) => [named(month, day, year)]],
   [`${MONTH} ?${DAY}${THROUGH}${DAY},? ?${YEAR}`, (m, a, b, year) => [named(m, a, year), named(m, b, year)]],
@@ -24,7 +30,7 @@ const FORMS = [
   [`${DAY} ${MONTH}`, (day, month) => [named(month, day)]],
   [`(\\d\\d?)/(\\d\\d)(?!/)`, (a, b) => [unordered(a, b)]],
 ].map(([source, read, mayEndRange]) => ({
-  pattern: new RegExp(`(^|[^\\d/])(${source.replace("\\2", "\\4")})(?!\\d)`, "g"),
+  pattern: new RegExp(`(^|[^\\d/])(${source})(?!\\d)`, "g"),
   read,
   mayEndRange,
 }));

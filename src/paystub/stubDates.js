@@ -19,7 +19,7 @@ const LABELS = {
   ],
   periodStart: [
     /\b(period|pay) ?(beg(in(ning|s)?)?|start(ing|s)?|from)\b\.?( date)?|\bweek (beginning|starting|commencing)/,
-    /^(start|begin(ning)?|from)( date)?:?$/,
+    /^(start|begin(ning)?|from)( date)?:?$|\bbegin date/,
   ],
   periodEnd: [
     /\b(period|pay|week|fortnight|month) ?(end(ing|ed|s)?|to)\b( date)?|\bw\/e\b|\bppe\b/,

@@ -27,9 +27,13 @@ export function invertDarkBands({ pixels, width }, letterSize) {
   const filled = eraseLightRuns(pixels, 1, stroke);
   const bands = eraseDarkRuns(eraseDarkRuns(filled, width, Math.round(letterSize * 0.6)), 1, letterSize * 3);
   const paper = pixels.filter((_, i) => i % 997 === 0).sort();
-  const darkBelow = paper[Math.floor(paper.length * 0.9)] * 0.55;
+  const white = paper[Math.floor(paper.length * 0.9)];
   for (let i = 0; i < pixels.length; i++) {
-    if (bands[i] < darkBelow) pixels[i] = 255 - Math.max(0, pixels[i] - bands[i]) * (255 / (255 - bands[i]));
+    if (bands[i] > white * 0.8) continue;
+    const ink = Math.min(1, Math.max(0, pixels[i] - bands[i]) / (white - bands[i]));
+    // A mid-tone band keeps its own tone, since it may carry dark text instead.
+    if (bands[i] < white * 0.5) pixels[i] = 255 * (1 - ink);
+    else if (ink > 0.2) pixels[i] = bands[i] * (1 - ink);
   }
 }
 
@@ -38,7 +42,9 @@ export function keepOnlyLetters({ pixels, width }, letterSize) {
   const across = eraseDarkRuns(pixels, 1, Math.round(letterSize * 1.3));
   const down = eraseDarkRuns(pixels, width, letterSize);
   for (let i = 0; i < pixels.length; i++) {
-    pixels[i] = (255 * (pixels[i] + 8)) / (Math.min(across[i], down[i]) + 8);
+    const lightness = (pixels[i] + 8) / (Math.min(across[i], down[i]) + 8);
+    // The grain of paper and the edges of a watermark are fainter than any print.
+    pixels[i] = Math.min(255, lightness * 285);
   }
 }
 

@@ -42,9 +42,9 @@ const letterSizeAt = (width) => Math.round(width / LETTERS_ACROSS_A_PAGE);
 
 /**
  * Draws a picture level and at the size that tesseract reads best. `clean` also removes rules,
- * boxes and shading, which tesseract takes for letters or lets hide them.
+ * boxes and shading, which tesseract takes for letters or lets hide them. `invert` makes light lettering dark.
  */
-export async function drawForRecognition(uri, { width, clean }) {
+export async function drawForRecognition(uri, { width, clean, invert }) {
   const image = await createImageBitmap(await (await fetch(uri)).blob());
   const small = readGrey(draw(image, WIDTH_FOR_TILT, 0));
   keepOnlyLetters(small, letterSizeAt(WIDTH_FOR_TILT));
@@ -53,7 +53,7 @@ export async function drawForRecognition(uri, { width, clean }) {
   image.close();
   if (clean) {
     const grey = readGrey(canvas);
-    invertDarkBands(grey, letterSizeAt(width));
+    if (invert) invertDarkBands(grey, letterSizeAt(width));
     keepOnlyLetters(grey, letterSizeAt(width));
     writeGrey(canvas, grey);
   }

@@ -1,4 +1,4 @@
-import { combineReadings, isSettled } from "../../paystub/combineReadings";
+import { combineReadings, hasMainFields, isSettled } from "../../paystub/combineReadings";
 import { parseStub } from "../../paystub/parseStub";
 import { isBlank } from "../../paystub/reading";
 import { countStubTerms } from "../../paystub/spelling";
@@ -38,7 +38,7 @@ async function findUpright(scan, uri, turns) {
 async function readPicture(scan, uri, turns, earlierReadings = []) {
   const upright = await findUpright(scan, uri, turns);
   const readings = [...earlierReadings, parseStub(upright.words, scan.hints)];
-  for (let pass = 1; pass < scan.recognizer.passCount && upright.terms > 0; pass++) {
+  for (let pass = 1; pass < scan.recognizer.passCount && upright.terms > 1; pass++) {
     if (readings.length > 1 && isSettled(combineReadings(readings))) break;
     readings.push(parseStub(await recognize(scan, upright.uri, pass), scan.hints));
   }
@@ -70,7 +70,7 @@ async function readPdf(scan, uri) {
       session.ownFile(picture);
       return picture;
     });
-  if (isSettled(pages[0].reading)) return { reading: pages[0].reading, uri: await render(pages[0]) };
+  if (hasMainFields(pages[0].reading)) return { reading: pages[0].reading, uri: await render(pages[0]) };
 
   // The text layer is missing, garbled or incomplete, so the pages are read as pictures too.
   const attempts = [

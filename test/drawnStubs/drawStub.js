@@ -1,0 +1,50 @@
+const PAGE_WIDTH = 900;
+
+const cellsOf = (row, tag) => row.split("|").map((cell) => `<${tag}>${cell.trim()}</${tag}>`);
+
+/** An HTML table from rows written as "a | b | c". The first row is the heading. */
+function table(heading, ...rows) {
+  const lines = [...(heading ? [cellsOf(heading, "th")] : []), ...rows.map((row) => cellsOf(row, "td"))];
+  return `<table>${lines.map((cells) => `<tr>${cells.join("")}</tr>`).join("")}</table>`;
+}
+
+const sideBySide = (...parts) => `<section>${parts.map((part) => `<div>${part}</div>`).join("")}</section>`;
+
+const stubPage = (body, style = "") => `<!doctype html><meta charset="utf-8"><style>
+  body { margin: 0; padding: 36px; background: white; font: 14px sans-serif }
+  section { display: flex; gap: 28px } section > div { flex: 1 1 auto }
+  table { width: 100%; margin: 14px 0; border-collapse: collapse; white-space: nowrap }
+  td, th { padding: 4px 9px; text-align: right } td:first-child, th:first-child { text-align: left }
+  ${style}</style><main>${body}</main>`;
+
+/** A plain weekly stub. The defaults are the spec's example: ten hours and 220.50. */
+function simpleStub({
+  period = "01/05/2026 - 01/11/2026",
+  payDate = "01/16/2026",
+  earnings = ["Regular | 8.00 | 20.00 | 160.00", "Overtime | 2.00 | 30.00 | 60.00", "Bonus | | | 0.50"],
+  gross = "220.50",
+} = {}) {
+  return stubPage(
+    `<h2>Sample Employer</h2><p>Sample Employee</p><p>Pay period: ${period}</p><p>Pay date: ${payDate}</p>` +
+      table("Earnings | Hours | Rate | Amount", ...earnings, `Gross pay | | | ${gross}`),
+  );
+}
+
+/** Draws a stub's HTML in a Playwright browser, and returns the bytes of a "png", "jpeg" or "pdf". */
+async function drawStub(browser, html, format, { scale = 1.5, turn = 0 } = {}) {
+  const page = await browser.newPage({
+    viewport: { width: PAGE_WIDTH, height: 300 },
+    deviceScaleFactor: scale,
+  });
+  try {
+    await page.setContent(html);
+    if (format === "pdf") return await page.pdf({ width: PAGE_WIDTH, height: 1200, printBackground: true });
+    if (turn) await page.addStyleTag({ content: `body { width: ${PAGE_WIDTH - 72}px; rotate: ${turn}deg }` });
+    if (turn) await page.addStyleTag({ content: "html { padding: 320px 90px }" });
+    return await page.screenshot({ type: format, fullPage: true });
+  } finally {
+    await page.close();
+  }
+}
+
+module.exports = { drawStub, sideBySide, simpleStub, stubPage, table };
