@@ -1,0 +1,122 @@
+import { recognizeText } from "expo-mlkit-ocr";
+
+import { typedWords } from "../../../../test/drawnStubs/typedWords";
+import { usePdfChannels } from "../pdfChannel";
+import { discardScan, readStub } from "../readStub";
+
+const mockFiles = new Set();
+let mockSaved = 0;
+
+jest.mock("expo-mlkit-ocr", () => ({ recognizeText: jest.fn() }));
+jest.mock("expo-crypto", () => ({ randomUUID: () => mockSaved++ }));
+jest.mock("expo-file-system", () => ({
+  Paths: { cache: "file:///cache" },
+  File: function File(...parts) {
+    const uri = parts.join("/");
+    const base64 = async () => "JVBERg==";
+    return {
+      uri,
+      exists: mockFiles.has(uri),
+      base64,
+      write: () => mockFiles.add(uri),
+      delete: () => mockFiles.delete(uri),
+    };
+  },
+}));
+// A saved copy's name records how far it has been turned.
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: {
+    manipulate(source) {
+      let turn = Number(source.match(/turn(\d+)/)?.[1] ?? 0);
+      const saveAsync = async () => {
+        const uri = `file:///cache/${mockSaved++}-turn${turn}.jpg`;
+        mockFiles.add(uri);
+        return { uri };
+      };
+      return {
+        resize() {},
+        release() {},
+        rotate: (degrees) => (turn += degrees),
+        async renderAsync() {
+          if (source.endsWith(".txt")) throw new Error("Could not load the image");
+          return { width: 3000, height: 4000, saveAsync, release() {} };
+        },
+      };
+    },
+  },
+}));
+
+const WORDS = typedWords(`
+Pay period: 01/05/2026 - 01/11/2026     Pay date: 01/16/2026
+Earnings     Hours     Rate    Amount
+Regular      10.00    22.05    220.50
+Gross pay                      220.50`);
+const PHOTO = { uri: "file:///photo.jpg", kind: "image", size: 1000 };
+const PDF = { uri: "file:///stub.pdf", kind: "pdf", size: 1000 };
+
+function recognized(words) {
+  const elements = words.map(({ text, ...boundingBox }) => ({ text, boundingBox }));
+  const lineAt = (y) => ({ elements: elements.filter(({ boundingBox }) => boundingBox.y === y) });
+  const boxless = { elements: [{ text: "?", boundingBox: {} }] };
+  return { blocks: [{ lines: [...[...new Set(words.map(({ y }) => y))].map(lineAt), boxless] }] };
+}
+
+/** Answers the next PDF's requests as the web view would. */
+function answerAsWebView(answers) {
+  const unsubscribe = usePdfChannels.subscribe(async ([channel]) => {
+    unsubscribe();
+    for (let answer = null; ;) {
+      const { type, pageNumber } = await channel.exchange(answer);
+      answer = answers[type]?.(pageNumber) ?? { result: "data:image/jpeg;base64,AAAA" };
+    }
+  });
+}
+
+beforeEach(() => {
+  mockFiles.clear();
+  recognizeText.mockReset().mockResolvedValue(recognized(WORDS));
+});
+
+test("an upside-down photo is turned, and leaves only the image to store", async () => {
+  const upsideDown = WORDS.map((word) => ({ ...word, x: 900 - word.x - word.width, y: 900 - word.y }));
+  recognizeText.mockImplementation(async (uri) => recognized(uri.includes("turn180") ? WORDS : upsideDown));
+  const { fields, imageUri } = await readStub(PHOTO);
+  expect(fields).toMatchObject({ totalHours: 10, grossMinor: 22050 });
+  expect(imageUri).toContain("turn180");
+  expect([...mockFiles]).toEqual([imageUri]);
+  await discardScan(imageUri);
+  expect(mockFiles.size).toBe(0);
+});
+
+test("aborting during recognition leaves no file", async () => {
+  const controller = new AbortController();
+  recognizeText.mockImplementation(() => new Promise(() => controller.abort()));
+  await expect(readStub(PHOTO, { signal: controller.signal })).rejects.toMatchObject({ code: "aborted" });
+  expect(mockFiles.size).toBe(0);
+});
+
+test("a stub on a PDF's second page is read from its text layer", async () => {
+  answerAsWebView({ open: () => ({ result: 2 }), words: (page) => ({ result: page === 2 ? WORDS : [] }) });
+  expect((await readStub(PDF)).fields.grossMinor).toBe(22050);
+  expect(recognizeText).not.toHaveBeenCalled();
+  expect(usePdfChannels.getState()).toEqual([]);
+});
+
+test("a PDF without a text layer is recognised as a picture", async () => {
+  answerAsWebView({ open: () => ({ result: 1 }), words: () => ({ result: [] }) });
+  const { fields, imageUri } = await readStub(PDF);
+  expect(fields.grossMinor).toBe(22050);
+  expect([...mockFiles]).toEqual([imageUri]);
+});
+
+test.each([
+  ["tooLarge", { ...PHOTO, size: 26 * 1024 * 1024 }, null, /25 MB/],
+  ["notAnImage", { ...PHOTO, uri: "file:///notes.txt" }, null, /picture/],
+  ["tooManyPages", PDF, { result: 21 }, /20-page/],
+  ["encrypted", PDF, { errorCode: "encrypted" }, /password/],
+])("refuses with %s", async (code, file, opened, message) => {
+  if (opened) answerAsWebView({ open: () => opened });
+  await expect(readStub(file)).rejects.toMatchObject({ code, message: expect.stringMatching(message) });
+  expect(mockFiles.size).toBe(0);
+});
