@@ -27,7 +27,7 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ["dist*/", "android/", "ios/", ".expo/", "public/", "test-results/"] },
+  { ignores: ["dist*/", "android/", "ios/", ".expo/", "web-public/", "test-results/"] },
   expo,
   { rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }] } },
   {

@@ -22,7 +22,7 @@ function bundleWebView(folder) {
   const flags = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export:embed", ...flags], {
     cwd: path.join(__dirname, ".."),
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_FOLDER: "none" },
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
   const bundle = path.join(folder, "www.bundle");
   const html = readdirSync(bundle).find((name) => name.endsWith(".html"));

@@ -24,6 +24,7 @@ function copyReaderAssets(servedFolder) {
   }
 }
 
-if (require.main === module) copyReaderAssets(path.join(ROOT, "public"));
+// Not Expo's default `public`, which it would also pack into a phone app that has a web view.
+if (require.main === module) copyReaderAssets(path.join(ROOT, "web-public"));
 
 module.exports = { copyReaderAssets };
