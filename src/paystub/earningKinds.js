@@ -16,7 +16,7 @@ const KINDS = [
   ],
   [
     "overtime",
-    /over.?time|\bo[/.]?t\d?\b|\b0t\b|\bovt|double|\bdbl|\bdt\b|time (and|&) (a |one.)?half|überstunden|suppl[ée]mentaires/,
+    /over.?time|\b[o0][/.]?t\d?\b|\bovt|double|\bdbl|\bdt\b|time (and|&) (a |one.)?half|überstunden|suppl[ée]mentaires/,
   ],
   ["extra", /bonus|\btips?\b|commission|reimb|mileage|\bmiles\b|expense|retro|incentive|cash.?out|pay.?out/],
   ["holidayWork", /hol(iday)?\.? ?work|work(ed)? hol/],

@@ -36,6 +36,8 @@ function toLine({ labels, figures }) {
   Object.assign(line, readEarningRow(label, line.kind, figures));
   // Stub generators call the regular row "Gross Wages".
   if (line.kind === "total" && line.isProven && !/total/.test(label)) line.kind = "regular";
+  // "Overtime Rate" is a note about the job, unless the row multiplies out.
+  if (line.kind === "memo" && line.isProven) line.kind = kindOfLabel(label.replace(/\brate\b/, ""));
   return line;
 }
 
@@ -61,9 +63,9 @@ function alignWith({ columns }, line) {
 }
 
 /** Some total lines have no label, or only the table's name. */
-function isBareTotal(line, linesAbove) {
+function isBareTotal(line, otherLines) {
   const isBare = /^(earnings|payments)?:?$/.test(line.label) && !line.isProven;
-  return isBare && isSameFigure(line.amount, sumOf(linesAbove.map(({ amount }) => amount ?? 0)));
+  return isBare && isSameFigure(line.amount, sumOf(otherLines.map(({ amount }) => amount ?? 0)));
 }
 
 function walkFrom(anchor, lines, lineHeight, linesAbove = []) {
@@ -81,9 +83,22 @@ function walkFrom(anchor, lines, lineHeight, linesAbove = []) {
     // Many stubs are printed twice on one sheet.
     const isNewEarning = line.isProven && line.amount !== anchor.amount;
     if (isFar || (hasOtherHeading && !isNewEarning) || TABLE_ENDS.includes(line.kind)) break;
-    taken.push(line);
+    if (line.label || line.hours || line.figures.length < 3) taken.push(line);
   }
   return { taken };
+}
+
+/** A long table may go on beside itself, under a second copy of its headings. */
+function continuationOf(anchor, lines) {
+  const headingsOf = ({ figures }) => figures.map(({ heading }) => `${heading?.row} ${heading?.text}`).join();
+  return lines.filter(
+    (line) =>
+      line.hours &&
+      line.left > anchor.figures[anchor.figures.length - 1].right &&
+      !TABLE_ENDS.includes(line.kind) &&
+      anchor.figures.every(({ role }) => role) &&
+      headingsOf(line) === headingsOf(anchor),
+  );
 }
 
 /** Finds this period's earnings lines, the total line under them, and what they add up to. */
@@ -97,14 +112,16 @@ export function readEarningsTable(page) {
   const earlier = all.slice(0, index).filter((line) => line.isProven || line.figures[0].row > headingRow);
   const above = walkFrom(anchor, earlier.reverse(), page.lineHeight);
   const below = walkFrom(anchor, all.slice(index + 1), page.lineHeight, above.taken);
-  const lines = [...above.taken.reverse(), anchor, ...below.taken].filter(
+  const lines = [...above.taken.reverse(), anchor, ...below.taken, ...continuationOf(anchor, all)].filter(
     (line) => line.kind !== "memo" && line.kind !== "hoursTotal" && (line.hours || line.amount),
   );
+  // The total may stand at the head of its lines.
+  const opening = lines.length > 1 && isBareTotal(lines[0], lines.slice(1)) ? lines.shift() : undefined;
   // A row without a label goes on with the one above, at another rate or in another week.
   lines.forEach((line, i) => {
     if (!line.label && line.isProven && i > 0)
       Object.assign(line, { kind: lines[i - 1].kind, isUnnamed: true });
   });
   const sum = sumOf(lines.map((line) => line.amount ?? 0)) || null;
-  return { lines, anchor, closing: below.closing, sum };
+  return { lines, anchor, closing: opening ?? below.closing, sum };
 }

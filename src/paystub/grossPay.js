@@ -1,7 +1,7 @@
 import { YEAR_TO_DATE } from "./columns";
 import { CONFIDENCE, isLegible } from "./confidence";
 import { isSameFigure, possibleValues } from "./figures";
-import { findLabels, valuesBelow, valuesBeside } from "./labels";
+import { findLabels, gapBetween, valuesBelow, valuesBeside } from "./labels";
 
 const CLEAR = 3;
 const LABELS = [
@@ -49,7 +49,13 @@ function findCandidates(page, table) {
       }),
   );
   const closing = table.closing && !YEAR_TO_DATE.test(table.closing.label) ? table.closing.figures : [];
-  return [...labelled, ...candidatesIn(closing, 1.5, table)].filter(({ figure }) => figure.value > 0);
+  // A bare "Total" could be of anything, so it counts only where the lines add up to it.
+  const totals = findLabels(page, /^totals?:?$/)
+    .flatMap((label) => valuesOf(page, label))
+    .filter(({ value }) => isSameFigure(value, table.sum));
+  return [...labelled, ...candidatesIn(closing, 1.5, table), ...candidatesIn(totals, 1.5, table)].filter(
+    ({ figure }) => figure.value > 0,
+  );
 }
 
 /** Builds a test of whether a gross, less one or two printed totals of deductions, is the net pay. */
@@ -92,7 +98,10 @@ export function findGrossPay(page, table, currencyDigits) {
   const hasRival = scored.some(
     (other) => !isSameFigure(other.value, value) && (other.score > best.score - 1 || mayBeWhole(other)),
   );
-  if (hasRival) return { value, confidence: CONFIDENCE.doubtful };
+  // Where recognition splits every amount at its point, the whole parts still add up.
+  const next = page.rows[figure.row][figure.place + 1];
+  const mayLackCents = figure.decimals === 0 && /^\W?\d\d$/.test(next?.text) && gapBetween(figure, next) < 2 * page.lineHeight;
+  if (hasRival || mayLackCents) return { value, confidence: CONFIDENCE.doubtful };
   if (addedUp && (strength > 1 || leavesNetPay(value))) return { value, confidence: CONFIDENCE.proven };
   const isClean = strength === CLEAR && figure.decimals === currencyDigits && isLegible(figure);
   const isBacked = leavesNetPay(value) || (page.exactText && figure.role === "current");

@@ -16,10 +16,12 @@ const tidy = (text) =>
 /** Whether two neighbours are the halves of one number or of one letter-spaced word. */
 function belongTogether(before, word, gap, { decimalComma, exactText }) {
   if (exactText && gap < WITHIN_A_WORD && gap > -0.5) return true;
-  if (gap > 0.8) return /^[$£€]$/.test(before.text) && /^\d/.test(word.text);
   const joint = `${before.text} ${word.text}`;
+  // Fixed-width type leaves a wide space round a decimal point.
+  if (gap < 1.5 && /^[$£€-]?[\d,]*\d(\. | \.)(\d\d|\d{4})$/.test(joint)) return true;
+  if (gap > 0.8) return /^[$£€]$/.test(before.text) && /^\d/.test(word.text);
   return (
-    /^[$£€-]?[\d,]*\d([.] \d\d| [.,]\d\d|, \d{3}[.,]\d\d| ,\d{3}[.,]\d\d)\*?$|^[$£€] \d/.test(joint) ||
+    /^[$£€-]?[\d,]*\d( ,\d\d|, \d{3}[.,]\d\d| ,\d{3}[.,]\d\d)\*?$|^[$£€] \d/.test(joint) ||
     (/^[$£€]?\d{1,3} \d{3}[.,]\d\d€?$/.test(joint) && (decimalComma || gap < 0.6)) ||
     (/^[a-z]$/i.test(word.text) && (before.isSpaced || /^[a-z]$/i.test(before.text)))
   );

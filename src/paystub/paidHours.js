@@ -123,7 +123,8 @@ export function findPaidHours(page, table, gross) {
     if (Math.abs(added.value - printedTotal.value) < 0.015) {
       totalHours = { value: printedTotal.value, confidence: CONFIDENCE.proven };
     } else {
-      totalHours = finding(addsUp(repeated) ? added.value : printedTotal.value, false);
+      const worked = counted.filter((line) => !leave.includes(line));
+      totalHours = finding(addsUp(repeated) || addsUp(worked) ? added.value : printedTotal.value, false);
     }
   }
   return { regularHours, otHours, totalHours };

@@ -20,7 +20,7 @@ const FORMS = [
     `(\\d\\d?)${mark}(\\d\\d?)${mark}(${YEAR}|\\d\\d)`,
     (a, b, year) => [unordered(a, b, year)],
   ]),
-
+  ["(20[1-4]\\d)(0[1-9]|1[0-2])([0-3]\\d)(?![.,]\\d)", (year, month, day) => [{ year, month, day }]],
   [`${DAY}[-/]${MONTH}[-/](${YEAR}|\\d\\d)`, (day, month, year) => [named(month, day, year)]],
   [`${MONTH}[-/ ]?${DAY}(?:, ?|[-/ ]|\\. ?)${YEAR}`, (month, day, year) => [named(month, day, year)]],
   [`${MONTH} ?${DAY}${THROUGH}${DAY},? ?${YEAR}`, (m, a, b, year) => [named(m, a, year), named(m, b, year)]],
