@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import { APP_NAME } from "../constants/disclaimer";
@@ -17,7 +18,7 @@ import StubReviewScreen from "../screens/StubReviewScreen";
 import MainTabs from "./MainTabs";
 
 // On by default on a phone. In the browser it hides the tabs behind, so the Tab key cannot reach them.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Stack = createStackNavigator();
 

@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { deviceRegion } from "../../device/region";
 import { isDate } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
@@ -11,11 +13,10 @@ import WhenField from "../ui/WhenField";
 import RepeatedTimeChoice from "./RepeatedTimeChoice";
 import { likelyEndDate, movedByDays } from "./shiftForm";
 
-const DEVICE_ZONE = deviceRegion().timezone;
-
 /** The start, end and break of a worked shift. Only the day arrows move both ends at once. */
 export default function ShiftTimes({ form, timezone }) {
   const { values } = form;
+  const [device] = useState(deviceRegion);
   const hasDates = isDate(values.startDate) && isDate(values.endDate);
   const move = (days) => (hasDates ? () => form.update(movedByDays(values, days)) : null);
   const offeredDate = form.errors.end && !form.repeats.end ? likelyEndDate(values) : null;
@@ -48,7 +49,9 @@ export default function ShiftTimes({ form, timezone }) {
           onPress={() => form.update({ endDate: offeredDate })}
         />
       )}
-      {timezone !== DEVICE_ZONE && <Txt variant="small">{`Times are in the job's zone, ${timezone}.`}</Txt>}
+      {timezone !== device.timezone && (
+        <Txt variant="small">{`Times are in the job's zone, ${timezone}.`}</Txt>
+      )}
       <TextField
         label="Unpaid break"
         suffix="min"
