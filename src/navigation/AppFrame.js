@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import BusyCover from "../components/ui/BusyCover";
 import CrashGuard from "../components/ui/CrashGuard";
 import QuestionDialog from "../components/ui/QuestionDialog";
 import ToastHost from "../components/ui/ToastHost";
@@ -33,15 +34,18 @@ function useCurrentTime() {
 /** What surrounds every screen: gestures, the keyboard, safe areas, questions and toasts. */
 export default function AppFrame({ children }) {
   const question = useAppStore((state) => state.question);
+  const busy = useAppStore((state) => state.busy);
+  const isCovered = question !== null || busy !== null;
   useCurrentTime();
   return (
     <GestureHandlerRootView style={styles.backdrop}>
       <SafeAreaProvider style={styles.column}>
         <KeyboardProvider>
           <StatusBar style="dark" />
-          <View aria-hidden={question !== null} inert={question !== null} style={styles.screens}>
+          <View aria-hidden={isCovered} inert={isCovered} style={styles.screens}>
             <CrashGuard>{children}</CrashGuard>
           </View>
+          {busy && <BusyCover message={busy} />}
           {question && <QuestionDialog key={question.title} question={question} />}
           <ToastHost />
         </KeyboardProvider>

@@ -7,6 +7,7 @@ import { palette } from "../constants/tokens";
 import AppSettingsScreen from "../screens/AppSettingsScreen";
 import BonusEditorScreen from "../screens/BonusEditorScreen";
 import ComparisonScreen from "../screens/ComparisonScreen";
+import ExportScreen from "../screens/ExportScreen";
 import JobEditorScreen from "../screens/JobEditorScreen";
 import PastPeriodsScreen from "../screens/PastPeriodsScreen";
 import PeriodDetailScreen from "../screens/PeriodDetailScreen";
@@ -42,6 +43,7 @@ export default function MainStack() {
         <Stack.Screen name="StubCapture" component={StubCaptureScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="StubReview" component={StubReviewScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="PastPeriods" component={PastPeriodsScreen} />
         <Stack.Screen name="Settings" component={AppSettingsScreen} />
       </Stack.Navigator>

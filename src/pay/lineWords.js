@@ -61,6 +61,8 @@ function differentialWorkings({ kind, rule }) {
 /** Whether a line's times need h:mm. It is all or none of them, since 3.50 beside 3:50 would mislead. */
 export const needsMinutes = ({ shares }) => shares.some(({ seconds }) => !isWholeHundredths(seconds));
 
+export const MINUTES_REMARK = "A time with a colon is hours and minutes: 7:20 h is 7 + 20 ÷ 60 hours.";
+
 export const formatLineTime = (line, seconds) =>
   (needsMinutes(line) ? formatHoursAndMinutes : formatHours)(seconds);
 

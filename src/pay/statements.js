@@ -5,6 +5,7 @@
 import { addDays, isWithin } from "../utils/calendar";
 import { estimatePeriods } from "./estimate";
 import { periodsBetween } from "./periods";
+import { kindOf } from "./ruleTypes";
 import { sameTotals, sumTotals } from "./totals";
 
 /** The engine needs 14 days of shifts on each side; a held period date can be one day off. */
@@ -49,6 +50,14 @@ export function statusOf(statement, today) {
   if (isClosed(statement.saved)) return "closed";
   if (today <= statement.end) return "open";
   return statement.stubs.length > 0 ? "stubbed" : "ended";
+}
+
+export const NO_OVERTIME_REMARK =
+  "No overtime rule applies to this period, so every hour is estimated as regular time.";
+
+export function hasOvertimeRule({ rules, start, end }) {
+  const applies = (rule) => rule.enabled && (rule.from ?? end) <= end && (rule.to ?? start) >= start;
+  return rules.some((rule) => kindOf(rule) === "overtime" && applies(rule));
 }
 
 /** The ledger with a shift put in, or (when `shift` is null) taken out. */

@@ -1,4 +1,5 @@
 import AboutPanels from "../components/settings/AboutPanels";
+import BackupPanel from "../components/settings/BackupPanel";
 import ReminderSetting from "../components/settings/ReminderSetting";
 import ActionButton from "../components/ui/ActionButton";
 import Page from "../components/ui/Page";
@@ -50,6 +51,7 @@ export default function AppSettingsScreen() {
         />
       </Panel>
       <ReminderSetting />
+      <BackupPanel />
       <AboutPanels />
       <ActionButton
         title="Delete all data"

@@ -8,12 +8,12 @@ import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
 import Txt from "../components/ui/Txt";
 import { DISCLAIMER } from "../constants/disclaimer";
-import { TOLERANCE_HOURS, compareWithStubs } from "../paystub/comparison";
+import { compareWithStubs } from "../paystub/comparison";
+import { describeComparison } from "../paystub/comparisonWords";
 import { useJob } from "../store/appStore";
 import { loadStatement } from "../store/ledgers";
 import { useQuery } from "../store/useQuery";
 import { formatRange } from "../utils/dates";
-import { formatMoney, minorPerUnit } from "../utils/money";
 
 /** The stubs of `jobId`'s period around `date`, against what was tracked. */
 export default function ComparisonScreen({ navigation, route }) {
@@ -22,6 +22,7 @@ export default function ComparisonScreen({ navigation, route }) {
   const { data: statement } = useQuery(loadStatement, jobId, date);
   const comparison = statement && compareWithStubs(statement);
   const verdict = comparison && verdictOf(comparison);
+  const words = comparison && describeComparison(comparison, currency);
   const open = (screen) => () => navigation.navigate(screen, { jobId, date });
 
   return (
@@ -43,15 +44,8 @@ export default function ComparisonScreen({ navigation, route }) {
         <>
           <Notice tone={verdict.tone}>{verdict.text}</Notice>
           <ComparisonTable lines={comparison.lines} currency={currency} />
-          {comparison.cashTips > 0 && (
-            <Notice>
-              {`The tracked gross leaves out ${formatMoney(comparison.cashTips, currency)} of cash tips, which you took home.`}
-            </Notice>
-          )}
-          <Txt variant="small">
-            {`Each difference is the paystub minus your records. Hours match within ${TOLERANCE_HOURS} h, and gross pay ` +
-              `within ${formatMoney(minorPerUnit(currency), currency)}. Total hours include paid leave.`}
-          </Txt>
+          {words.cashTips && <Notice>{words.cashTips}</Notice>}
+          <Txt variant="small">{words.method}</Txt>
           <Panel
             tight
             title={comparison.stubCount > 1 ? `${comparison.stubCount} paystubs, added up` : "Edit paystub"}

@@ -22,6 +22,8 @@ export const useAppStore = create(() => ({
   /** The job being set up, `{ job, rules }`, which the rule editor adds to before it is saved. */
   draft: null,
   question: null,
+  /** What to say while work that must not be interrupted is under way. */
+  busy: null,
 }));
 
 export const appState = useAppStore.getState;

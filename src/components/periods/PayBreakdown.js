@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { palette, space } from "../../constants/tokens";
-import { needsMinutes } from "../../pay/lineWords";
+import { MINUTES_REMARK, needsMinutes } from "../../pay/lineWords";
 import { formatHours } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
 import Fold from "../ui/Fold";
@@ -37,11 +37,7 @@ export default function PayBreakdown({ statement }) {
               <PayLine key={index} {...line} />
             ))}
             {lines.length === 0 && <Txt variant="small">None in this period.</Txt>}
-            {showsMinutes && (
-              <Txt variant="small">
-                A time with a colon is hours and minutes: 7:20 h is 7 + 20 ÷ 60 hours.
-              </Txt>
-            )}
+            {showsMinutes && <Txt variant="small">{MINUTES_REMARK}</Txt>}
           </Fold>
         );
       })}
