@@ -45,7 +45,8 @@ function hourColumn(entries, secondsIn) {
   });
 }
 
-const remarkRow = (remark) => [remark];
+// LibreOffice widens a column to its longest line, which would push the figures off the screen.
+const remarkRow = (remark) => [remark.replace(/(.{30,}? )/g, "$1\n")];
 
 function timeCells(worked, timezone) {
   if (!worked) return ["", "", ""];

@@ -1,0 +1,158 @@
+import { readFileSync } from "node:fs";
+
+import { strFromU8, unzipSync } from "fflate";
+
+import { hangInNextCommit, patchDatabase, readDatabaseFiles } from "./support/browserStorage";
+import { AppDriver } from "./support/AppDriver";
+import { countStoredImages } from "./support/paystubs";
+import { expect, test } from "./support/test";
+
+const BACKUP = readFileSync("test/fixtures/format-1.zip");
+const NOW = "2026-06-17T12:00:00-04:00";
+
+async function pickBackup(app, buffer) {
+  const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.tap("Restore a backup")]);
+  await chooser.setFiles({ name: "backup.zip", mimeType: "application/zip", buffer });
+}
+
+async function restore(app, buffer) {
+  await app.tap("Settings");
+  await pickBackup(app, buffer);
+  await app.answer("Restore backup");
+  await expect(app.text("Backup restored.")).toBeVisible();
+  await app.tap("Back");
+}
+
+async function saveBackup(app) {
+  await app.tap("Settings");
+  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap("Save a backup")]);
+  await app.tap("Back");
+  return readFileSync(await download.path());
+}
+
+/** A backup's records and images, without the images' names, which a restore changes. */
+const contentsOf = (backup) =>
+  Object.entries(unzipSync(backup))
+    .filter(([name]) => name !== "manifest.json")
+    .map(([, bytes]) => strFromU8(bytes, true).replace(/paystubs\/[\w-]+\.jpg/g, "image"));
+
+test.beforeEach(async ({ app }) => {
+  await app.start(NOW);
+  await restore(app, BACKUP);
+});
+
+test("a saved backup restores, with its image, over another browser's records", async ({ app, browser }) => {
+  const saved = await saveBackup(app);
+  const other = new AppDriver(await browser.newPage());
+  await other.start(NOW);
+  await other.addJob();
+  await other.openTab("Shifts");
+  await other.openTab("Home");
+  await restore(other, saved);
+  await expect(other.button("End break")).toBeVisible();
+  await expect(other.text("Warehouse")).toHaveCount(0);
+  expect(contentsOf(await saveBackup(other))).toEqual(contentsOf(BACKUP));
+  await other.page.close();
+});
+
+test("a file that can't be restored is refused with its reason", async ({ app }) => {
+  const edited = (from, to) => Buffer.from(BACKUP.toString("latin1").replace(from, to), "latin1");
+  await app.tap("Settings");
+  for (const [file, reason] of [
+    [Buffer.alloc(0), "not a backup"],
+    [BACKUP.subarray(0, 4000), "cut short"],
+    [edited("Referral", "Deferral"), "damaged"],
+    [edited('"format":1', '"format":9'), "newer version"],
+  ]) {
+    await pickBackup(app, file);
+    await expect(app.dialog).toContainText(reason);
+    await app.answer("OK");
+  }
+  await app.tap("Back");
+  expect(contentsOf(await saveBackup(app))).toEqual(contentsOf(BACKUP));
+});
+
+// Each goes as far as its last tap, and returns that tap.
+const INTERRUPTED = {
+  "a save": async (app) => {
+    await app.beginShift("2026-06-15T09:00", "2026-06-15T12:00");
+    return () => app.tap("Save shift");
+  },
+  "a job's deletion": async (app) => {
+    await app.editJob("Café");
+    await app.tap("Delete job");
+    return () => app.answer("Delete job");
+  },
+  "a restore": async (app) => {
+    await app.tap("Settings");
+    await pickBackup(app, BACKUP);
+    return () => app.answer("Restore backup");
+  },
+};
+
+for (const [name, prepare] of Object.entries(INTERRUPTED)) {
+  test(`a reload part-way through writing ${name} to disk leaves the records whole`, async ({
+    app,
+    page,
+  }) => {
+    const act = await prepare(app);
+    await hangInNextCommit(page);
+    await Promise.all([page.waitForEvent("console", (message) => message.text() === "hung"), act()]);
+    await expect(async () => {
+      await page.reload();
+      await expect(app.button("Settings")).toBeVisible({ timeout: 3000 });
+    }).toPass({ timeout: 20_000 });
+    expect(contentsOf(await saveBackup(app))).toEqual(contentsOf(BACKUP));
+    expect(await countStoredImages(app)).toBe(1);
+  });
+}
+
+for (const [name, offset, bytes, message] of [
+  ["from a newer version", 60, [0, 0, 0, 99], "Update the app"],
+  ["that won't open", 0, [0, 0], "Your records won't open"],
+]) {
+  test(`a database ${name} gets a message and is not touched`, async ({ app, page }) => {
+    await patchDatabase(page, offset, bytes);
+    const before = await readDatabaseFiles(page);
+    await page.goto("/");
+    await expect(app.text(message)).toBeVisible();
+    expect(before).toContain("Referral");
+    expect((await readDatabaseFiles(page)) === before).toBe(true);
+  });
+}
+
+test("a second tab is told to close the first", async ({ context }) => {
+  const second = await context.newPage();
+  await second.goto("/");
+  await expect(second.getByText("Open in another tab")).toBeVisible();
+});
+
+test("acceptance 11: deleting all data leaves no trace", async ({ app, page }) => {
+  await app.tap("Settings");
+  await app.tap("Delete all data");
+  await app.fill({ "Type DELETE to confirm": "DELETE" });
+  await app.answer("Delete everything");
+  await expect(app.button("I understand")).toBeVisible();
+  expect(await countStoredImages(app)).toBe(0);
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  const files = await readDatabaseFiles(page);
+  expect(files.match(/SQLite format 3|Referral|Night ward|busy|Gross pay/g)).toEqual(["SQLite format 3"]);
+});
+
+test("with storage full, a save says so, keeps the form and changes nothing", async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
+  const session = await context.newCDPSession(page);
+  await session.send("Storage.overrideQuotaForOrigin", { origin: baseURL, quotaSize: 1 });
+  await page.reload();
+  await app.beginShift("2026-06-15T09:00", "2026-06-15T12:00");
+  await app.tap("Save shift");
+  await expect(app.text(/Storage is full|storage may be full/i)).toBeVisible();
+  await expect(app.field("End time")).toHaveValue("12:00");
+  await session.send("Storage.overrideQuotaForOrigin", { origin: baseURL });
+  await page.reload();
+  expect(contentsOf(await saveBackup(app))).toEqual(contentsOf(BACKUP));
+});
