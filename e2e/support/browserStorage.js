@@ -36,7 +36,7 @@ export function hangInNextCommit(page) {
   return page.workers()[0].evaluate(() => {
     // expo-sqlite keeps a header of its own in front of each file.
     const FIRST_PAGE_AT = 4096;
-    const { prototype } = FileSystemSyncAccessHandle;
+    const { prototype } = globalThis.FileSystemSyncAccessHandle;
     const { write } = prototype;
     prototype.write = function (bytes, options) {
       const written = write.call(this, bytes, options);
