@@ -150,7 +150,7 @@ test("with storage full, a save says so, keeps the form and changes nothing", as
   await page.reload();
   await app.beginShift("2026-06-15T09:00", "2026-06-15T12:00");
   await app.tap("Save shift");
-  await expect(app.text(/Storage is full|storage may be full/i)).toBeVisible();
+  await expect(app.text(/Storage is full/)).toBeVisible();
   await expect(app.field("End time")).toHaveValue("12:00");
   await session.send("Storage.overrideQuotaForOrigin", { origin: baseURL });
   await page.reload();

@@ -46,7 +46,7 @@ function hourColumn(entries, secondsIn) {
 }
 
 // LibreOffice widens a column to its longest line, which would push the figures off the screen.
-const remarkRow = (remark) => [remark.replace(/(.{30,}? )/g, "$1\n")];
+const remarkRows = (remark) => remark.match(/.{30,}? |.+/g).map((line) => [line.trim()]);
 
 function timeCells(worked, timezone) {
   if (!worked) return ["", "", ""];
@@ -97,7 +97,7 @@ function comparisonRows({ job, comparison }) {
       ...[tracked, stub, diff].map((value) => cell(unit, value)),
       STATUS_WORDS[status],
     ]),
-    ...comparison.remarks.map(remarkRow),
+    ...comparison.remarks.flatMap(remarkRows),
   ];
 }
 
@@ -117,7 +117,7 @@ export function csvReport(report) {
       ["Prepared", report.today],
     ],
     ...report.sections.map((section) => SECTION_ROWS[section](report)),
-    [...report.remarks, DISCLAIMER].map(remarkRow),
+    [...report.remarks, DISCLAIMER].flatMap(remarkRows),
   ];
   const rows = blocks.flatMap((block) => [[], ...block]).slice(1);
   return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;

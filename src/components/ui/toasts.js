@@ -1,8 +1,8 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
-// As SQLite, the file system and the browser each say it.
-const STORAGE_FULL = /disk is full|SQLITE_FULL|no space|not enough space|ENOSPC|quota/i;
+// As SQLite, the file system and the browser each say it. SQLite reports a browser's quota as an I/O error.
+const STORAGE_FULL = /disk is full|disk I\/O error|SQLITE_FULL|no space|not enough space|ENOSPC|quota/i;
 
 function show(message, options) {
   AccessibilityInfo.announceForAccessibility(message);

@@ -117,7 +117,7 @@ test("markup in a name stays text", () => {
 });
 
 describe.each([
-  ["CSV", (report) => csvReport(report).replaceAll(" \n", " ")],
+  ["CSV", (report) => rowsOf(report).flat().join(" ")],
   ["PDF", printedReport],
 ])("the %s", (_, render) => {
   const MARKS = { summary: "Summary", shifts: "busy", comparison: "Difference" };
