@@ -51,7 +51,7 @@ const remarkRows = (remark) => remark.match(/.{30,}? |.+/g).map((line) => [line.
 function timeCells(worked, timezone) {
   if (!worked) return ["", "", ""];
   const [start, end] = [worked.start, worked.end].map((instant) => wallClock(instant, timezone));
-  return [`${start.date} ${start.time}`, `${end.date} ${end.time}`, worked.breakMinutes];
+  return [start.time, end.time, worked.breakMinutes];
 }
 
 function shiftRows({ statement, job, entries }) {
