@@ -1,3 +1,6 @@
+import { drawStub, simpleStub } from "../../test/drawnStubs/drawStub";
+import { importStub } from "./paystubs";
+
 /** Sets up a nurse's job and a fortnight of nights, ending on Home. */
 export async function setUpNightNurse(app, name = "Mercy Hospital", rate = "38.50", extra = "4.25") {
   await app.beginJob({
@@ -38,6 +41,28 @@ export async function setUpNightNurse(app, name = "Mercy Hospital", rate = "38.5
   }
 }
 
+async function tourPaystub(app, look) {
+  await app.tap("Add paystub");
+  await look("stub-capture");
+  const stub = simpleStub({ period: "05/31/2026 - 06/13/2026", payDate: "06/19/2026" });
+  const buffer = await drawStub(app.page.context().browser(), stub, "png");
+  await importStub(app, /^Import a photo/, { name: "stub.png", mimeType: "image/png", buffer });
+  await app.button("Skip crop").waitFor();
+  await look("stub-crop");
+  await app.tap("Skip crop");
+  await look("stub-reading");
+  await app.button("Save paystub").waitFor({ timeout: 120_000 });
+  await look("stub-review");
+  await app.tap("Save paystub");
+  await app.expectScreen("Comparison");
+  await look("comparison");
+  await app.tap(/^Export/);
+  await app.button("Export PDF").waitFor();
+  await look("export");
+  await app.tap("Back");
+  await app.tap("Back");
+}
+
 /** Visits every screen of a job set up as above, and calls `look(name)` on each. */
 export async function tourScreens(app, name, look) {
   await look("home");
@@ -60,6 +85,7 @@ export async function tourScreens(app, name, look) {
   await app.tap(/^Over 40 h a week/);
   await app.tap(/^Fri, Jun 5/);
   await look("period-explained");
+  await tourPaystub(app, look);
   await app.tap("Add bonus");
   await app.tap("Save bonus");
   await look("bonus-editor");
