@@ -55,7 +55,7 @@ export const TOUCH_TARGET = 44;
 /** On anything wider than a phone, the app keeps to a column. */
 export const APP_WIDTH = 560;
 
-export const fonts = {
+const fonts = {
   regular: "Inter_400Regular",
   medium: "Inter_600SemiBold",
   bold: "Inter_800ExtraBold",

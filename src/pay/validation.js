@@ -23,7 +23,7 @@ export const LIMITS = {
 
 export const LONGEST_SHIFT_MS = (LIMITS.paidMinutes + LIMITS.breakMinutes) * MINUTE_MS;
 
-export const OVERTIME_BASES = ["base", "withDifferentials", "weekAverage", "periodAverage"];
+const OVERTIME_BASES = ["base", "withDifferentials", "weekAverage", "periodAverage"];
 
 export function errorsOf(fields, record) {
   // Spelling out absent fields gets each its own message, in place of the library's "missing key".

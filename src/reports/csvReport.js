@@ -60,7 +60,18 @@ function shiftRows({ statement, job, entries }) {
   const figureNames = [...HOUR_COLUMNS, ...MONEY_COLUMNS].map(([name]) => name);
   const totalHours = HOUR_COLUMNS.map(([, secondsIn]) => plainHours(hoursOf(secondsIn(statement))));
   return [
-    ["Date", "Type", "Start", "End", "Unpaid break (min)", ...figureNames, "Planned", "Tags", "Note"],
+    // A spreadsheet sizes a column before it turns "07:30" into "07:30:00 AM", so these heads are long.
+    [
+      "Date",
+      "Type",
+      "Shift start time",
+      "Shift end time",
+      "Unpaid break (min)",
+      ...figureNames,
+      "Planned",
+      "Tags",
+      "Note",
+    ],
     ...entries.map((entry, index) => [
       entry.date,
       entry.kind,
@@ -117,7 +128,7 @@ export function csvReport(report) {
       ["Prepared", report.today],
     ],
     ...report.sections.map((section) => SECTION_ROWS[section](report)),
-    [...report.remarks, DISCLAIMER].flatMap(remarkRows),
+    ...[...report.remarks, DISCLAIMER].map(remarkRows),
   ];
   const rows = blocks.flatMap((block) => [[], ...block]).slice(1);
   return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;

@@ -33,10 +33,7 @@ export default function BonusEditorScreen({ route }) {
     },
   );
   const { save, finish } = useEditor(form);
-  const remove = async () => {
-    const undo = await deleteBonus(bonus);
-    return undo && offerUndo("Bonus deleted", undo);
-  };
+  const remove = async () => offerUndo("Bonus deleted", await deleteBonus(bonus));
 
   return (
     <Page

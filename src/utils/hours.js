@@ -1,7 +1,7 @@
 import { parseDecimal } from "./numbers";
 
 export const HOUR_SECONDS = 3600;
-export const HUNDREDTH_SECONDS = 36;
+const HUNDREDTH_SECONDS = 36;
 
 export const secondsOf = (hours) => Math.round(hours * 100) * HUNDREDTH_SECONDS;
 

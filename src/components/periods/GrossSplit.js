@@ -14,6 +14,8 @@ export default function GrossSplit({ totals, currency }) {
   const { fontScale } = useWindowDimensions();
   const gross = formatMoney(totals.grossEstimate, currency);
   const groups = groupsWithPay(totals);
+  const isLong = gross.length > LONGEST_HERO_AMOUNT;
+  const isGrid = [2, 4].includes(groups.length) && !isLong && fontScale <= 1;
   const shares = groups.map(
     ({ label, pay }) => `${label} ${Math.round((totals[pay] / totals.grossEstimate) * 100)}%`,
   );
@@ -25,7 +27,7 @@ export default function GrossSplit({ totals, currency }) {
         </Txt>
         <Txt
           testID="gross"
-          variant={gross.length > LONGEST_HERO_AMOUNT ? "figure" : "hero"}
+          variant={isLong ? "figure" : "hero"}
           color={palette.onDark}
           figures
           maxFontSizeMultiplier={1.1}
@@ -47,7 +49,7 @@ export default function GrossSplit({ totals, currency }) {
       {groups.length > 0 && (
         <View style={styles.tiles}>
           {groups.map(({ key, label, pay, tone }) => (
-            <View key={key} style={[styles.tile, { minWidth: groups.length === 4 ? "40%" : 92 * fontScale }]}>
+            <View key={key} style={[styles.tile, isGrid ? styles.gridTile : { minWidth: 92 * fontScale }]}>
               <Inline gap={6}>
                 <Dot color={tone.bright} />
                 <Txt variant="caption" color={palette.onDarkSoft}>
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
   },
   part: { minWidth: 4 },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  gridTile: { flexBasis: "40%" },
   tile: { flexGrow: 1, gap: 2, padding: space.sm, borderRadius: corner.md, backgroundColor: palette.glass },
 });

@@ -32,10 +32,7 @@ export default function RuleEditor({ rules: originals, isNew }) {
   const preview = useTermsPreview({ job, rules }, form.isValid ? { job, rules: edited } : null);
   const gross = ({ grossEstimate }) => formatMoney(grossEstimate, job.currency);
 
-  const remove = async () => {
-    const undo = await deleteRule(originals[0]);
-    return undo && offerUndo("Rule deleted", undo);
-  };
+  const remove = async () => offerUndo("Rule deleted", await deleteRule(originals[0]));
 
   const footer = (
     <>

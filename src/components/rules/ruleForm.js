@@ -9,7 +9,7 @@ import { parseFields } from "../ui/useForm";
 
 const text = (value) => String(value ?? "");
 
-export function toRuleValues(rule, currency) {
+function toRuleValues(rule, currency) {
   const { kind, pays, minuteSteps } = RULE_TYPES[rule.type];
   return {
     name: text(rule.name),
@@ -38,7 +38,7 @@ export function toRuleValues(rule, currency) {
 const trimmed = (value) => ({ value: value.trim() });
 
 /** The rule that the values describe, holding only the fields that its type uses and that are set. */
-export function readRuleValues(values, { id, jobId, type, order, enabled }, job) {
+function readRuleValues(values, { id, jobId, type, order, enabled }, job) {
   const { terms, options, pays } = RULE_TYPES[type];
   const amount = (value) => parseAmount(value, job.currency);
   const parsers = {

@@ -66,10 +66,7 @@ export default function ShiftEditor({ shift, lastShifts, date, runProblem }) {
     const isUntouched = isNew && dequal(values, { ...values, ...usualFor(job.id) });
     form.update({ jobId, ...(isUntouched && usualFor(jobId)) });
   };
-  const remove = async () => {
-    const undo = await deleteShift(shift);
-    return undo && offerUndo("Shift deleted", undo);
-  };
+  const remove = async () => offerUndo("Shift deleted", await deleteShift(shift));
 
   const footer = (
     <Inline>

@@ -34,10 +34,7 @@ export default function SwipeShiftRow({ totals, job }) {
   const isDragging = useRef(false);
 
   const remove = async () => {
-    await run(async () => {
-      const undo = await deleteShift(totals.shift);
-      if (undo) offerUndo("Shift deleted", undo);
-    });
+    await run(async () => offerUndo("Shift deleted", await deleteShift(totals.shift)));
     swipeable.current?.close();
   };
 

@@ -25,7 +25,8 @@ export default function ListRow({
   ...props
 }) {
   const Row = onPress ? Tappable : View;
-  const arrow = expanded === undefined ? "chevron-forward" : expanded ? "chevron-up" : "chevron-down";
+  const arrowName = expanded === undefined ? "chevron-forward" : expanded ? "chevron-up" : "chevron-down";
+  const arrow = onPress ? <Icon name={arrowName} size={16} /> : null;
   return (
     <Row
       {...props}
@@ -34,20 +35,23 @@ export default function ListRow({
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
       <Stack grow gap={2}>
-        <Inline spread wrap style={styles.headline}>
-          <Txt variant="strong" style={styles.title}>
-            {title}
-          </Txt>
-          {value ? (
-            <Txt variant="heading" figures>
-              {value}
+        <Inline>
+          <Inline spread wrap style={styles.headline}>
+            <Txt variant="strong" style={styles.title}>
+              {title}
             </Txt>
-          ) : null}
+            {value ? (
+              <Txt variant="heading" figures>
+                {value}
+              </Txt>
+            ) : null}
+          </Inline>
+          {value ? arrow : null}
         </Inline>
         {detail ? <Txt variant="small">{detail}</Txt> : null}
         {children}
       </Stack>
-      {onPress ? <Icon name={arrow} size={16} /> : null}
+      {value ? null : arrow}
     </Row>
   );
 }
@@ -55,6 +59,6 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: space.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.field },
-  headline: { rowGap: 0 },
+  headline: { flex: 1, rowGap: 0 },
   title: { flexShrink: 1 },
 });

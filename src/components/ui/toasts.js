@@ -26,12 +26,15 @@ export function showRefusal(message = "Not saved. Check what is marked in red.")
 
 export const showDone = (message) => show(message, { visibilityTime: 3000 });
 
+/** Says that something was deleted, with a way to `undo` it. A deletion that was called off passes false. */
 export function offerUndo(message, undo) {
+  if (!undo) return false;
   const onUndo = () => {
     Toast.hide();
     undo().catch(showError);
   };
   show(message, { props: { onUndo } });
+  return true;
 }
 
 export const hideToast = () => Toast.hide();
