@@ -31,6 +31,8 @@ function bundleWebView(folder) {
 
 /** Plays the phone's side of Expo's bridge, in the page: hands out the requests and keeps the answers. */
 function installBridge(requests) {
+  // Older web views, on iOS above all, lack this.
+  delete ReadableStream.prototype[Symbol.asyncIterator];
   const answers = [];
   const injected = { EXPO_DOM_HOST_OS: "android", initialProps: { names: ["exchange"], props: {} } };
   window.ReactNativeWebView = {
@@ -64,7 +66,7 @@ async function ask(browser, url, pdf, requests) {
 
 async function check() {
   const folder = mkdtempSync(path.join(tmpdir(), "phone-pdf-"));
-  // Expo's web view sets allowFileAccessFromFileURLs, which this flag stands for.
+  // On Android, Expo's web view sets allowFileAccessFromFileURLs, which this flag stands for.
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: ["--allow-file-access-from-files"],

@@ -5,8 +5,17 @@ import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { deleteIfPresent, writeWholeFile } from "./wholeFile";
 
 const EXPORT_FOLDER = "Exports";
-// Where Expo's modules leave their copies. The rest of the cache holds fonts and the system's own files.
-const CACHE_FOLDERS = [EXPORT_FOLDER, "Camera", "DocumentPicker", "ImageManipulator", "ImagePicker", "Print"];
+export const PDF_PAGE_FOLDER = "PdfPages";
+// Where the app and Expo's modules leave copies. The rest of the cache holds fonts and the system's own files.
+const CACHE_FOLDERS = [
+  EXPORT_FOLDER,
+  PDF_PAGE_FOLDER,
+  "Camera",
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+  "Print",
+];
 // A file name may carry a job's name, and a path or a file URI cannot hold these.
 const UNSAFE_IN_NAME = /[\\/:*?"<>|%#^`[\]{}]/g;
 // In points, for iOS. Android takes its margins from the report's @page rule.

@@ -1,5 +1,13 @@
 import { useEffect, useRef, useState } from "react";
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -40,12 +48,13 @@ export default function QuestionDialog({ question }) {
     // An undo must not outlive a change that this question may bring.
     hideToast();
     if (Platform.OS === "web") return dialog.current.focus();
+    AccessibilityInfo.announceForAccessibility(title);
     const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
       answer(null);
       return true;
     });
     return () => backButton.remove();
-  }, [answer]);
+  }, [answer, title]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

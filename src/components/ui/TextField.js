@@ -28,6 +28,7 @@ export default function TextField({
         {prefix ? <Txt color={palette.textSoft}>{prefix}</Txt> : null}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           aria-invalid={Boolean(error)}
           value={value}
           onChangeText={onChange}

@@ -11,6 +11,7 @@ export default function Toggle({ label, hint, bare = false, value, onChange }) {
     <Tappable
       role="switch"
       label={label}
+      accessibilityHint={hint}
       aria-checked={Boolean(value)}
       onPress={() => onChange(!value)}
       style={styles.row}

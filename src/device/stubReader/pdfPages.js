@@ -19,11 +19,22 @@ function splitRun(run, [a, b, c, d, left, baseline], measure) {
   }));
 }
 
+// pdf.js's own getTextContent loops over a stream with `for await`, which older web views cannot do.
+async function readTextLayer(page) {
+  const layer = { items: [], styles: {} };
+  const reader = page.streamTextContent().getReader();
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    layer.items.push(...chunk.value.items);
+    Object.assign(layer.styles, chunk.value.styles);
+  }
+  return layer;
+}
+
 /** The page's text layer as positioned words, leaving out text that is not level. */
 export async function readPageWords(pdfjs, pdf, pageNumber) {
   const page = await pdf.getPage(pageNumber);
   const { transform } = page.getViewport({ scale: 1 });
-  const { items, styles } = await page.getTextContent();
+  const { items, styles } = await readTextLayer(page);
   const ruler = document.createElement("canvas").getContext("2d");
   return items.flatMap((run) => {
     ruler.font = `100px ${styles[run.fontName]?.fontFamily ?? "sans-serif"}`;

@@ -1,6 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
 
+import { PDF_PAGE_FOLDER } from "../exportFiles";
+import { writeWholeFile } from "../wholeFile";
 import { openPdfChannel } from "./pdfChannel";
 
 // Requests reach the web view as injected script, so a large file goes in pieces.
@@ -20,13 +22,9 @@ export function openPdf(uri) {
     readWords: (pageNumber) => channel.ask({ type: "words", pageNumber }),
     async renderPage(pageNumber) {
       const dataUrl = await channel.ask({ type: "render", pageNumber });
-      const file = new File(Paths.cache, `stub-page-${randomUUID()}.jpg`);
-      try {
-        file.write(dataUrl.slice(dataUrl.indexOf(",") + 1), { encoding: "base64" });
-      } catch (error) {
-        if (file.exists) file.delete();
-        throw error;
-      }
+      const file = new File(Paths.cache, PDF_PAGE_FOLDER, `${randomUUID()}.jpg`);
+      const base64 = dataUrl.slice(dataUrl.indexOf(",") + 1);
+      await writeWholeFile(file, () => file.write(base64, { encoding: "base64" }));
       return file.uri;
     },
     close: channel.close,
