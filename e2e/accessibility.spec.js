@@ -3,7 +3,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "./support/test";
 import { setUpNightNurse, tourScreens } from "./support/tour";
 
-const LONG_NAME = "Northern Valley Regional Medical Centers";
+const LONG_NAME = "NorthernValleyRegionalMedicalCenter WEST";
 
 test.use({ viewport: { width: 320, height: 640 } });
 

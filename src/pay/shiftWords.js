@@ -5,7 +5,7 @@ import { formatClock, formatDay, formatTime, formatTimes } from "../utils/dates"
 import { formatExactHours, formatHours } from "../utils/hours";
 import { formatMoney, formatRate } from "../utils/money";
 import { listInWords } from "../utils/numbers";
-import { localDate, offsetAt } from "../utils/zones";
+import { localDate, offsetAt, zoneAbbreviation } from "../utils/zones";
 import { minuteOf } from "./paidTime";
 import { overtimeReason, ruleName } from "./ruleWords";
 
@@ -108,7 +108,11 @@ export function explainShift({ shift, detail }, job) {
     return { stretches: [], differentials: [], notes: notes.filter(Boolean) };
   }
 
-  const times = ({ from, until }) => formatTimes(from, until, timezone);
+  // On a night when the clocks change, a time alone could mean either of two.
+  const spansClockChange = offsetAt(detail.start, timezone) !== offsetAt(detail.end, timezone);
+  const time = (instant) =>
+    formatTime(instant, timezone) + (spansClockChange ? ` ${zoneAbbreviation(instant, timezone)}` : "");
+  const times = ({ from, until }) => `${time(from)}–${time(until)}`;
   const { topUp } = detail;
   const notes = [
     rateNote,

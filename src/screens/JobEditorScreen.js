@@ -75,6 +75,9 @@ export default function JobEditorScreen({ navigation, route }) {
           label={rateChanges.length > 0 ? "Starting hourly rate" : "Hourly rate"}
           currency={record.currency}
           suffix="/h"
+          hint={
+            rateChanges.length > 0 ? "It holds until the first raise. For a new rate, add a raise." : null
+          }
           {...form.field("baseRateMinor")}
         />
         <RaiseList currency={record.currency} today={today} {...form.field("rateChanges")} />

@@ -16,7 +16,7 @@ export default function ThresholdMeter({ name, counted, threshold, carriedIn = 0
   const gap =
     counted > threshold
       ? `${formatHours(counted - threshold)} over`
-      : `${formatHours(threshold - counted)} to go`;
+      : `${formatHours(threshold - counted)} under`;
   return (
     <Stack gap={space.xs}>
       <View style={styles.track}>

@@ -11,13 +11,22 @@ export default function Txt({ variant = "body", color, figures = false, center =
     <Text
       maxFontSizeMultiplier={2}
       {...props}
-      style={[styles[variant], { color: ink }, figures && styles.figures, center && styles.center, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: ink },
+        figures && styles.figures,
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   ...typeScale,
+  // Lets the browser break a long word, as a phone does.
+  text: { minWidth: 0, maxWidth: "100%" },
   figures: { fontVariant: ["tabular-nums"] },
   center: { textAlign: "center" },
 });

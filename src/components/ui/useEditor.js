@@ -34,16 +34,19 @@ export function useEditor(form, isChanged = form.isChanged) {
   const navigation = useNavigation();
   const run = useAction();
   const isDone = useRef(false);
+  const isSaving = useRef(false);
 
   useUnloadWarning(isChanged);
   usePreventRemove(isChanged, async ({ data }) => {
-    if (isDone.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
+    // A save under way will leave by itself.
+    if (isDone.current || (!isSaving.current && (await confirm(DISCARD)))) navigation.dispatch(data.action);
   });
 
   const finish = (task, leave = () => navigation.goBack()) =>
     run(async () => {
       if (isDone.current) return;
       hideToast();
+      isSaving.current = true;
       try {
         const result = await task();
         if (result === false) return;
@@ -54,6 +57,8 @@ export function useEditor(form, isChanged = form.isChanged) {
         form.refuse(error.fields);
         scrollToFirstError();
         showRefusal();
+      } finally {
+        isSaving.current = false;
       }
     });
 

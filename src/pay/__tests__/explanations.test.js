@@ -73,6 +73,7 @@ test.each([
 
 test.each([
   ["clocks-go-back", /clocks went back, so the shift is 60 minutes longer/],
+  ["clocks-go-back", /EDT–.* EST regular/],
   ["punch-rounding", /Punches are rounded to \d+ minutes/],
   ["tt-auto-deduct-meal", /An automatic 60-minute break was taken off/],
   [
