@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import { APP_NAME } from "../constants/disclaimer";
@@ -7,6 +8,7 @@ import { palette } from "../constants/tokens";
 import AppSettingsScreen from "../screens/AppSettingsScreen";
 import BonusEditorScreen from "../screens/BonusEditorScreen";
 import ComparisonScreen from "../screens/ComparisonScreen";
+import ExportScreen from "../screens/ExportScreen";
 import JobEditorScreen from "../screens/JobEditorScreen";
 import PastPeriodsScreen from "../screens/PastPeriodsScreen";
 import PeriodDetailScreen from "../screens/PeriodDetailScreen";
@@ -17,7 +19,7 @@ import StubReviewScreen from "../screens/StubReviewScreen";
 import MainTabs from "./MainTabs";
 
 // On by default on a phone. In the browser it hides the tabs behind, so the Tab key cannot reach them.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Stack = createStackNavigator();
 
@@ -42,6 +44,7 @@ export default function MainStack() {
         <Stack.Screen name="StubCapture" component={StubCaptureScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="StubReview" component={StubReviewScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="PastPeriods" component={PastPeriodsScreen} />
         <Stack.Screen name="Settings" component={AppSettingsScreen} />
       </Stack.Navigator>
