@@ -30,8 +30,11 @@ function* triples(figures) {
 
 /** Looks for hours × rate = amount, restoring lost decimal points if that is what it takes. */
 function findProduct(figures, multipliers) {
-  for (const [first, second, total] of triples(figures)) {
-    if (total.value === 0 || [first, second].some(({ role }) => role === "yearToDate")) continue;
+  // A column of multipliers can make a second product, so the one under "Hours" is tried first.
+  const hasHours = ([first, second]) => Number(first.role === "hours" || second.role === "hours");
+  for (const triple of [...triples(figures)].sort((a, b) => hasHours(b) - hasHours(a))) {
+    const [first, second, total] = triple;
+    if (total.value === 0 || triple.some(({ role }) => role === "yearToDate")) continue;
     for (const a of possibleValues(first)) {
       for (const b of possibleValues(second)) {
         const { hoursFirst, isStated = false } = orderFactors([first, second], [a, b]);
@@ -73,7 +76,9 @@ function readByColumns(label, figures) {
     implied > 0 && isHoursValue(implied) && Math.abs(implied * 4 - Math.round(implied * 4)) < 0.01;
   const hasHoursColumn = rateFigure?.heading?.table.includes("hours");
   if (isNeat && hasHoursColumn && implied !== 1) return { hours: Math.round(implied * 4) / 4, rate, amount };
-  const isUndisputed = hours === hoursFigure?.value && implied === null;
+  // A row of several hours may be one line of a table whose columns are the kinds of pay.
+  const isUndisputed =
+    hours === hoursFigure?.value && implied === null && !(isHoursLabel && current.length > 2);
   return { hours: hours ?? null, rate, amount, isStated: isUndisputed };
 }
 

@@ -41,7 +41,7 @@ export function parseFigure(printed, style) {
 /** What a figure may stand for, given that recognition drops decimal points. */
 export function possibleValues({ value, decimals }) {
   if (decimals > 0 || Math.abs(value) < 10) return [value];
-  return [value, value / 100, value / 10000];
+  return [value, value / 100, value / 10, value / 10000];
 }
 
 export const sumOf = (values) => values.reduce((sum, value) => sum + value, 0);

@@ -100,7 +100,8 @@ export function findGrossPay(page, table, currencyDigits) {
   );
   // Where recognition splits every amount at its point, the whole parts still add up.
   const next = page.rows[figure.row][figure.place + 1];
-  const mayLackCents = figure.decimals === 0 && /^\W?\d\d$/.test(next?.text) && gapBetween(figure, next) < 2 * page.lineHeight;
+  const mayLackCents =
+    figure.decimals === 0 && /^\W?\d\d$/.test(next?.text) && gapBetween(figure, next) < 2 * page.lineHeight;
   if (hasRival || mayLackCents) return { value, confidence: CONFIDENCE.doubtful };
   if (addedUp && (strength > 1 || leavesNetPay(value))) return { value, confidence: CONFIDENCE.proven };
   const isClean = strength === CLEAR && figure.decimals === currencyDigits && isLegible(figure);

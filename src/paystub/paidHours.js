@@ -123,8 +123,7 @@ export function findPaidHours(page, table, gross) {
     if (Math.abs(added.value - printedTotal.value) < 0.015) {
       totalHours = { value: printedTotal.value, confidence: CONFIDENCE.proven };
     } else {
-      const worked = counted.filter((line) => !leave.includes(line));
-      totalHours = finding(addsUp(repeated) || addsUp(worked) ? added.value : printedTotal.value, false);
+      totalHours = finding(addsUp(repeated) ? added.value : printedTotal.value, false);
     }
   }
   return { regularHours, otHours, totalHours };

@@ -87,3 +87,37 @@ test.each(["", "Pay date: 03/20/2026\nCoffee  3.50\nTotal  3.50"])(
 test("two readings that disagree flag the field", () => {
   expect(flagged(combineReadings([read(NURSE), read(NURSE.replace("03/20", "03/26"))]))).toEqual(["payDate"]);
 });
+
+test("a column of multipliers is not taken for the hours", () => {
+  const stub = `
+Earnings       Hours    Rate  Multiple    Amount
+Regular           80   27.50         1  2,200.00
+Overtime           6   27.50       1.5    247.50
+Double Time        2   27.50         2    110.00
+Gross Pay                               2,557.50`;
+  expect(read(stub).fields).toMatchObject({ regularHours: 80, otHours: 8, totalHours: 88 });
+});
+
+test("a rate that lost its point is not proven by a year-to-date figure", () => {
+  const stub = `
+Earnings       Hours    Rate    Current       YTD
+Regular           40      23     920.00  7,089.00
+Overtime           2     345      69.00      6.90
+Gross Pay                        989.00  7,095.90`;
+  expect(read(stub).fields).toMatchObject({ otHours: 2, totalHours: 42 });
+});
+
+test("hours from a table whose columns are the kinds of pay are flagged", () => {
+  const stub = `
+           Regular   Overtime      Total
+Hours        40.00       3.00      43.00
+Pay         760.00      85.50     845.50
+Gross Pay                         845.50`;
+  const { fields, confidence } = read(stub, { exactText: true });
+  expect(fields.grossMinor).toBe(84550);
+  expect(confidence.totalHours ?? 0).toBeLessThan(SURE_CONFIDENCE);
+});
+
+test("a date may be printed without separators", () => {
+  expect(read(NURSE.replace("03/20/2026", "20260320")).fields.payDate).toBe("2026-03-20");
+});
