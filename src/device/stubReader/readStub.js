@@ -91,14 +91,14 @@ async function readPdf(scan, uri) {
  * Reads a paystub on the device. Resolves to `{ fields, confidence, rawText, imageUri }`, where
  * `imageUri` is a temporary JPEG that the caller stores or discards. Rejects with a StubRefusal.
  */
-export async function readStub({ uri, kind, size, crop }, options = {}) {
+export async function readStub({ uri, kind, size }, options = {}) {
   const session = startScanSession(options);
   try {
     const bytes = size || (await session.step(() => measureFile(uri)));
     if (bytes > MAX_MEGABYTES * 1024 * 1024) throw new StubRefusal("tooLarge");
 
     const scan = { session, hints: options.hints, recognizer: session.own(createTextRecognizer()) };
-    const page = await (kind === "pdf" ? readPdf(scan, uri) : readImage(scan, uri, options.crop ?? crop));
+    const page = await (kind === "pdf" ? readPdf(scan, uri) : readImage(scan, uri, options.crop));
     const imageUri = await copyForStoring(session, page.uri);
     session.advance(1);
     session.keepFile(imageUri);

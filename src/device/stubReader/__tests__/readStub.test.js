@@ -18,6 +18,7 @@ jest.mock("expo-file-system", () => ({
       uri,
       exists: mockFiles.has(uri),
       base64,
+      parentDirectory: { create() {} },
       write: () => mockFiles.add(uri),
       delete: () => mockFiles.delete(uri),
     };
