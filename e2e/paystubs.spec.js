@@ -149,6 +149,14 @@ test("a crop by touch decides which of two stubs is read", async ({ app, browser
   await expect(app.field("Gross pay")).toHaveValue("220.50");
 });
 
+test("a scan cancelled while the recogniser starts raises no error", async ({ app, browser, page }) => {
+  await app.tap("Add paystub");
+  await importStub(app, IMPORT_PHOTO, await drawn(browser, "png"));
+  const [worker] = await Promise.all([page.waitForEvent("worker"), app.tap("Skip crop")]);
+  await Promise.all([worker.waitForEvent("close"), app.tap("Cancel")]);
+  await expect(app.button(IMPORT_PHOTO)).toBeVisible();
+});
+
 test("a camera picture that is no paystub leaves every field blank", async ({ app, context }) => {
   await context.grantPermissions(["camera"]);
   await app.tap("Add paystub");

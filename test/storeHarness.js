@@ -38,7 +38,6 @@ const REGION = {
   timezone: ZONE,
   uses24hourClock: true,
   dayFirst: false,
-  decimalSeparator: ".",
 };
 
 /** The instant when the zone's clock reads "2026-06-17 12:00". */

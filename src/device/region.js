@@ -9,7 +9,7 @@ function writesDayFirst({ languageCode, regionCode }) {
   return written.indexOf("22") < written.indexOf("11");
 }
 
-/** The device's own settings. `weekStart` is 0 for Sunday, and `decimalSeparator` is "." or ",". */
+/** The device's own settings. `weekStart` is 0 for Sunday. */
 export function deviceRegion() {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
@@ -21,6 +21,5 @@ export function deviceRegion() {
     timezone: calendar.timeZone,
     uses24hourClock,
     dayFirst: writesDayFirst(locale),
-    decimalSeparator: locale.decimalSeparator === "," ? "," : ".",
   };
 }

@@ -5,9 +5,7 @@ import { deviceRegion } from "../region";
 jest.mock("expo-localization", () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 
 function regionWith(locale, calendar) {
-  getLocales.mockReturnValue([
-    { languageCode: "en", regionCode: "US", currencyCode: "USD", decimalSeparator: ".", ...locale },
-  ]);
+  getLocales.mockReturnValue([{ languageCode: "en", regionCode: "US", currencyCode: "USD", ...locale }]);
   getCalendars.mockReturnValue([
     { timeZone: "America/Chicago", firstWeekday: 1, uses24hourClock: false, ...calendar },
   ]);
@@ -16,7 +14,7 @@ function regionWith(locale, calendar) {
 
 test("a German phone", () => {
   const region = regionWith(
-    { languageCode: "de", regionCode: "DE", currencyCode: "EUR", decimalSeparator: "," },
+    { languageCode: "de", regionCode: "DE", currencyCode: "EUR" },
     { timeZone: "Europe/Berlin", firstWeekday: 2, uses24hourClock: true },
   );
   expect(region).toEqual({
@@ -25,7 +23,6 @@ test("a German phone", () => {
     timezone: "Europe/Berlin",
     uses24hourClock: true,
     dayFirst: true,
-    decimalSeparator: ",",
   });
 });
 

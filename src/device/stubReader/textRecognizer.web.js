@@ -39,27 +39,36 @@ const toWord = ({ text, confidence, bbox }) => ({
   height: bbox.y1 - bbox.y0,
 });
 
+// Given a canvas, tesseract.js encodes it first, and would then call a worker that was closed meanwhile.
+async function encode(canvas) {
+  const blob = await new Promise((resolve) => canvas.toBlob(resolve));
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 /** tesseract.js, started on the first picture. */
 export function createTextRecognizer() {
   let starting = null;
+  let isClosed = false;
   return {
     passCount: PASSES.length,
     async recognize(uri, pass) {
       const { layout, threshold, ...drawing } = PASSES[pass];
       starting ??= startWorker();
-      const [worker, canvas] = await Promise.all([starting, drawForRecognition(uri, drawing)]);
+      const [worker, image] = await Promise.all([starting, drawForRecognition(uri, drawing).then(encode)]);
+      if (isClosed) return [];
       await worker.setParameters({
         tessedit_pageseg_mode: layout,
         thresholding_method: threshold,
         user_defined_dpi: "300",
       });
-      const { data } = await worker.recognize(canvas, {}, { text: false, blocks: true });
+      const { data } = await worker.recognize(image, {}, { text: false, blocks: true });
       return (data.blocks ?? [])
         .flatMap((block) => block.paragraphs)
         .flatMap((paragraph) => paragraph.lines)
         .flatMap((line) => line.words.map(toWord));
     },
     close() {
+      isClosed = true;
       starting?.then((worker) => worker.terminate()).catch(() => {});
     },
   };
