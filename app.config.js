@@ -56,7 +56,11 @@ module.exports = {
     // notifee ships its Android core inside the package. Gradle resolves this path from android/app.
     [
       "expo-build-properties",
-      { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
+      {
+        android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] },
+        // Built with Xcode 27, an app with no scene manifest stops at launch.
+        ios: { enableSceneSupport: true },
+      },
     ],
     [
       "expo-camera",

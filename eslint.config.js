@@ -2,22 +2,26 @@ const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
-const PURE = ["pay", "paystub", "reports"];
+const PURE = ["records", "pay", "paystub", "words", "imports", "reports"];
+const BASE = ["utils", "constants"];
 const TESTS = ["**/__tests__/**", "test/**"];
 
 // Imports run one way: each folder may import only the folders listed for it.
 const MAY_IMPORT = {
   constants: [],
   utils: ["constants"],
-  pay: ["utils", "constants"],
-  paystub: ["pay", "utils", "constants"],
-  reports: ["pay", "paystub", "utils", "constants"],
-  storage: [...PURE, "utils", "constants"],
-  device: [...PURE, "utils", "constants"],
-  store: ["storage", "device", ...PURE, "utils", "constants"],
-  components: ["store", "device", ...PURE, "utils", "constants"],
-  screens: ["components", "store", "device", ...PURE, "utils", "constants"],
-  navigation: ["screens", "components", "store", "utils", "constants"],
+  records: ["pay", ...BASE],
+  pay: ["records", ...BASE],
+  paystub: ["pay", "records", ...BASE],
+  words: ["paystub", "pay", "records", ...BASE],
+  imports: ["words", "pay", "records", ...BASE],
+  reports: ["words", "paystub", "pay", "records", ...BASE],
+  storage: [...PURE, ...BASE],
+  device: [...PURE, ...BASE],
+  store: ["storage", "device", ...PURE, ...BASE],
+  components: ["store", "device", ...PURE, ...BASE],
+  screens: ["components", "store", "device", ...PURE, ...BASE],
+  navigation: ["screens", "components", "store", "device", ...BASE],
 };
 
 const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({

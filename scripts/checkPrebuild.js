@@ -106,10 +106,14 @@ describe("the default build, a release", () => {
   test("ios: no iCloud backup, and no iCloud or push entitlement", () => {
     assert.match(
       read("ios/Hourtally/AppDelegate.swift"),
-      /didFinishLaunching.*documentsDirectory.*isExcludedFromBackup = true.*startReactNative/s,
+      /didFinishLaunching.*documentsDirectory.*isExcludedFromBackup = true.*return super\.application\(application, didFinish/s,
     );
     assert.doesNotMatch(read("ios/Hourtally/Info.plist"), /RCTAsyncStorageExcludeFromBackup/);
     assert.doesNotMatch(read("ios/Hourtally/Hourtally.entitlements"), /<key>/);
+  });
+
+  test("ios: a scene manifest, without which an Xcode 27 build stops at launch", () => {
+    assert.match(read("ios/Hourtally/Info.plist"), /UIApplicationSceneManifest.*UISceneDelegateClassName/s);
   });
 
   test("ios: text is read by Apple Vision, without Google's pods", () => {

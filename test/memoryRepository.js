@@ -1,4 +1,4 @@
-import { TABLES, fromRow, toRow } from "../src/storage/tables";
+import { TABLES, fromRow, toRow } from "../src/storage/sql/tables";
 
 // The schema's one ON DELETE SET NULL. Every other child goes with its parent.
 const OUTLIVES_PARENT = new Set(["paystubs.periodId"]);

@@ -8,9 +8,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { deviceRegion } from "../src/device/region";
-import { openRepository } from "../src/storage/database";
-import { createSqlRepository } from "../src/storage/sqlRepository";
-import { TABLES } from "../src/storage/tables";
+import { openRepository } from "../src/storage/sql/database";
+import { createSqlRepository } from "../src/storage/sql/sqlRepository";
+import { TABLES } from "../src/storage/sql/tables";
 import { appState, useAppStore } from "../src/store/appStore";
 import { acceptDisclaimer, openApp, tick } from "../src/store/session";
 import { instantsAt } from "../src/utils/zones";
@@ -28,7 +28,7 @@ jest.mock("../src/device/ids", () => {
 });
 jest.mock("../src/device/region", () => ({ deviceRegion: jest.fn() }));
 jest.mock("../src/device/reminders", () => require("./remindersStandIn"));
-jest.mock("../src/storage/database", () => ({ openRepository: jest.fn() }));
+jest.mock("../src/storage/sql/database", () => ({ openRepository: jest.fn() }));
 
 export const ZONE = "America/New_York";
 

@@ -3,12 +3,12 @@ import { ZONE, at } from "./storeHarness";
 
 import { newId } from "../src/device/ids";
 import { jobById } from "../src/store/appStore";
-import { blankJob, saveJob } from "../src/store/jobs";
-import { loadStatement } from "../src/store/ledgers";
-import { closePeriod, storePeriod } from "../src/store/periods";
+import { blankJob, saveJob } from "../src/store/actions/jobs";
+import { loadStatement } from "../src/store/queries/ledgers";
+import { closePeriod, storePeriod } from "../src/store/actions/periods";
 import { commit } from "../src/store/records";
-import { blankRule, saveRules } from "../src/store/rules";
-import { blankShift, saveShift } from "../src/store/shifts";
+import { blankRule, saveRules } from "../src/store/actions/rules";
+import { blankShift, saveShift } from "../src/store/actions/shifts";
 import { addDays } from "../src/utils/calendar";
 
 /** Pays 20.00 an hour, weekly from Monday, unless `fields` say otherwise. */

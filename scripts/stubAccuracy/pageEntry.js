@@ -1,3 +1,3 @@
 export { readStub } from "../../src/device/stubReader";
-export { SURE_CONFIDENCE } from "../../src/paystub/confidence";
-export { FIELD_NAMES } from "../../src/paystub/reading";
+export { SURE_CONFIDENCE } from "../../src/paystub/parse/confidence";
+export { FIELD_NAMES } from "../../src/paystub/parse/reading";

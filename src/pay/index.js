@@ -1,2 +1,2 @@
-export { estimatePeriods, timeBeforeOvertime } from "./estimate";
+export { estimatePeriods, timeBeforeOvertime } from "./engine/estimate";
 export { periodContaining } from "./periods";

@@ -2,9 +2,9 @@
 
 import { addDays, startOfWeek } from "../utils/calendar";
 import { instantsAt } from "../utils/zones";
-import { estimatePeriods } from "./estimate";
+import { estimatePeriods } from "./engine/estimate";
 import { changedShifts, statementsOf, withShift } from "./statements";
-import { weekStartOf } from "./terms";
+import { weekStartOf } from "./engine/terms";
 
 /** The shift's explained share of its period, and the other shifts whose figures it changes by being there. */
 export function previewShift(ledger, shift) {

@@ -3,9 +3,9 @@
 // periods. A "statement" is a period's estimate with the terms it was figured on.
 
 import { addDays, isWithin } from "../utils/calendar";
-import { estimatePeriods } from "./estimate";
+import { estimatePeriods } from "./engine/estimate";
 import { periodsBetween } from "./periods";
-import { kindOf } from "./ruleTypes";
+import { kindOf } from "./rules/ruleTypes";
 import { sameTotals, sumTotals } from "./totals";
 
 /** The engine needs 14 days of shifts on each side; a held period date can be one day off. */

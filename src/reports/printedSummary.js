@@ -1,4 +1,4 @@
-import { MINUTES_REMARK, describeLine, needsMinutes } from "../pay/lineWords";
+import { MINUTES_REMARK, describeLine, needsMinutes } from "../words/lineWords";
 import { paidSeconds } from "../pay/totals";
 import { formatHours } from "../utils/hours";
 import { formatMoney } from "../utils/money";

@@ -1,7 +1,7 @@
 import { NO_OVERTIME_REMARK, hasOvertimeRule, isPlanned, plannedTotals, statusOf } from "../pay/statements";
 import { PAY_GROUPS, emptyTotals } from "../pay/totals";
-import { compareWithStubs } from "../paystub/comparison";
-import { describeComparison } from "../paystub/comparisonWords";
+import { compareWithStubs } from "../paystub/check/comparison";
+import { describeComparison } from "../words/comparisonWords";
 import { formatMoney } from "../utils/money";
 import { localDate } from "../utils/zones";
 

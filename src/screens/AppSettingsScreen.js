@@ -4,13 +4,13 @@ import ReminderSetting from "../components/settings/ReminderSetting";
 import ActionButton from "../components/ui/ActionButton";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
-import SearchField from "../components/ui/SearchField";
-import SelectField from "../components/ui/SelectField";
+import SearchField from "../components/forms/SearchField";
+import SelectField from "../components/forms/SelectField";
 import { useAction } from "../components/ui/useAction";
-import { WEEKDAY_OPTIONS } from "../components/ui/weekdayOptions";
+import { WEEKDAY_OPTIONS } from "../components/forms/weekdayOptions";
 import { APP_NAME } from "../constants/disclaimer";
 import { useAppStore } from "../store/appStore";
-import { deleteAllData, setCurrency, setPaySetting } from "../store/settings";
+import { deleteAllData, setCurrency, setPaySetting } from "../store/actions/settings";
 import { CURRENCIES } from "../utils/money";
 
 const ROUNDINGS = [

@@ -1,16 +1,16 @@
 import ActionButton from "../components/ui/ActionButton";
-import AmountField from "../components/ui/AmountField";
+import AmountField from "../components/forms/AmountField";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
-import TextField from "../components/ui/TextField";
+import TextField from "../components/forms/TextField";
 import { offerUndo } from "../components/ui/toasts";
-import { useEditor } from "../components/ui/useEditor";
-import { parseFields, useForm } from "../components/ui/useForm";
-import WhenField from "../components/ui/WhenField";
+import { useEditor } from "../components/forms/useEditor";
+import { parseFields, useForm } from "../components/forms/useForm";
+import WhenField from "../components/forms/WhenField";
 import { newId } from "../device/ids";
-import { validateBonus } from "../pay/validation";
+import { validateBonus } from "../records/validation";
 import { useJob } from "../store/appStore";
-import { deleteBonus, saveBonus } from "../store/bonuses";
+import { deleteBonus, saveBonus } from "../store/actions/bonuses";
 import { parseAmount, plainAmount } from "../utils/money";
 
 /** Edits `bonus`, or adds one on `date`. It is tied to no shift. */

@@ -8,11 +8,11 @@ import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
 import Txt from "../components/ui/Txt";
 import { DISCLAIMER } from "../constants/disclaimer";
-import { compareWithStubs } from "../paystub/comparison";
-import { describeComparison } from "../paystub/comparisonWords";
+import { compareWithStubs } from "../paystub/check/comparison";
+import { describeComparison } from "../words/comparisonWords";
 import { useJob } from "../store/appStore";
-import { loadStatement } from "../store/ledgers";
-import { useQuery } from "../store/useQuery";
+import { loadStatement } from "../store/queries/ledgers";
+import { useQuery } from "../store/queries/useQuery";
 import { formatRange } from "../utils/dates";
 
 /** The stubs of `jobId`'s period around `date`, against what was tracked. */

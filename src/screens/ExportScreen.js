@@ -1,17 +1,17 @@
 import { useState } from "react";
 
 import ActionButton from "../components/ui/ActionButton";
-import Chips from "../components/ui/Chips";
+import Chips from "../components/forms/Chips";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
 import Stack from "../components/ui/Stack";
-import Toggle from "../components/ui/Toggle";
+import Toggle from "../components/forms/Toggle";
 import Txt from "../components/ui/Txt";
 import { useAction } from "../components/ui/useAction";
 import { useJob } from "../store/appStore";
-import { exportReport } from "../store/exports";
-import { loadStatement } from "../store/ledgers";
-import { useQuery } from "../store/useQuery";
+import { exportReport } from "../store/actions/exports";
+import { loadStatement } from "../store/queries/ledgers";
+import { useQuery } from "../store/queries/useQuery";
 import { formatRange } from "../utils/dates";
 import { formatMoney } from "../utils/money";
 import { plural } from "../utils/numbers";

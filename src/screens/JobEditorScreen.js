@@ -11,17 +11,17 @@ import RuleList from "../components/rules/RuleList";
 import TermsPreview from "../components/rules/TermsPreview";
 import { useTermsPreview } from "../components/rules/useTermsPreview";
 import ActionButton from "../components/ui/ActionButton";
-import AmountField from "../components/ui/AmountField";
+import AmountField from "../components/forms/AmountField";
 import { scrollToFirstError } from "../components/ui/errorScroll";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
-import TextField from "../components/ui/TextField";
+import TextField from "../components/forms/TextField";
 import { showRefusal } from "../components/ui/toasts";
-import { useEditor } from "../components/ui/useEditor";
-import { useForm } from "../components/ui/useForm";
+import { useEditor } from "../components/forms/useEditor";
+import { useForm } from "../components/forms/useForm";
 import { payFieldsOf } from "../pay/history";
 import { jobById, rulesOf, useAppStore, useToday } from "../store/appStore";
-import { blankJob, saveJob, setDraftJob } from "../store/jobs";
+import { blankJob, saveJob, setDraftJob } from "../store/actions/jobs";
 
 export default function JobEditorScreen({ navigation, route }) {
   const [original] = useState(() => jobById(route.params?.jobId) ?? blankJob());

@@ -13,8 +13,8 @@ import Stepper from "../components/ui/Stepper";
 import { space } from "../constants/tokens";
 import { statusOf } from "../pay/statements";
 import { useJob, useToday } from "../store/appStore";
-import { loadYear } from "../store/periodLists";
-import { useQuery } from "../store/useQuery";
+import { loadYear } from "../store/queries/periodLists";
+import { useQuery } from "../store/queries/useQuery";
 import { formatRange } from "../utils/dates";
 import { formatMoney, formatMoneyChange } from "../utils/money";
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import RuleChooser from "../components/rules/RuleChooser";
 import RuleEditor from "../components/rules/RuleEditor";
 import Page from "../components/ui/Page";
-import { blankRule, termsOfJob } from "../store/rules";
+import { blankRule, termsOfJob } from "../store/actions/rules";
 
 export default function RuleEditorScreen({ route }) {
   const { jobId, ruleId } = route.params;

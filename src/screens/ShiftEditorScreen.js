@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import ShiftEditor from "../components/shifts/ShiftEditor";
 import Page from "../components/ui/Page";
 import { showError } from "../components/ui/toasts";
-import { loadShiftToEdit } from "../store/shifts";
+import { loadShiftToEdit } from "../store/actions/shifts";
 
 /** Opens `shiftId`, or a new shift at `jobId`, perhaps on `date`. */
 export default function ShiftEditorScreen({ route }) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import NoJobsYet from "../components/jobs/NoJobsYet";
 import ShiftList from "../components/shifts/ShiftList";
 import BlankSlate from "../components/ui/BlankSlate";
-import Chips from "../components/ui/Chips";
+import Chips from "../components/forms/Chips";
 import Page from "../components/ui/Page";
 import { APP_NAME } from "../constants/disclaimer";
 import { space } from "../constants/tokens";

@@ -8,13 +8,13 @@ import StubPicture from "../components/paystubs/StubPicture";
 import ActionButton from "../components/ui/ActionButton";
 import Page from "../components/ui/Page";
 import { showDone } from "../components/ui/toasts";
-import { useEditor } from "../components/ui/useEditor";
-import { useForm } from "../components/ui/useForm";
+import { useEditor } from "../components/forms/useEditor";
+import { useForm } from "../components/forms/useForm";
 import { discardScan } from "../device/stubReader";
 import { useJob } from "../store/appStore";
-import { deleteStub, draftStub, saveStub } from "../store/paystubs";
+import { deleteStub, draftStub, saveStub } from "../store/actions/paystubs";
 import { InputError } from "../store/records";
-import { loadStubPeriods } from "../store/stubPeriods";
+import { loadStubPeriods } from "../store/queries/stubPeriods";
 
 /**
  * Edits a saved `stub`, reviews a fresh `reading`, or with neither takes one by hand. `date` is in

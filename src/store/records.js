@@ -1,7 +1,7 @@
 import { dequal } from "dequal";
 
 import { deviceRegion } from "../device/region";
-import { hasErrors } from "../pay/validation";
+import { hasErrors } from "../records/validation";
 import { writeFlags } from "../storage/flags";
 import { isCurrency } from "../utils/money";
 import { appState, useAppStore } from "./appStore";

@@ -1,8 +1,8 @@
 import { deviceRegion } from "../device/region";
 import { claimRecords } from "../device/singleInstance";
-import { openRepository } from "../storage/database";
+import { openRepository } from "../storage/sql/database";
 import { readFlags } from "../storage/flags";
-import { NewerFormatError } from "../storage/sqlRepository";
+import { NewerFormatError } from "../storage/sql/sqlRepository";
 import { setClockStyle } from "../utils/dates";
 import { appState, useAppStore } from "./appStore";
 import { settleImages } from "./images";

@@ -3,10 +3,10 @@ import { useState } from "react";
 
 import { space } from "../../constants/tokens";
 import { usualJobId, useAppStore } from "../../store/appStore";
-import { clockIn } from "../../store/clock";
+import { clockIn } from "../../store/actions/clock";
 import ActionButton from "../ui/ActionButton";
 import Panel from "../ui/Panel";
-import SelectField from "../ui/SelectField";
+import SelectField from "../forms/SelectField";
 import { useAction } from "../ui/useAction";
 import RunningClock from "./RunningClock";
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { space, tones } from "../../constants/tokens";
 import { useJob } from "../../store/appStore";
-import { clockOut, toggleBreak } from "../../store/clock";
+import { clockOut, toggleBreak } from "../../store/actions/clock";
 import { formatDay, formatTime } from "../../utils/dates";
 import ActionButton from "../ui/ActionButton";
 import Columns from "../ui/Columns";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { JOB_COLORS, corner, palette } from "../../constants/tokens";
-import Field from "../ui/Field";
+import Field from "../forms/Field";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import Tappable from "../ui/Tappable";

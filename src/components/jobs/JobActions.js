@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { deleteJob, saveJob, setArchived } from "../../store/jobs";
+import { deleteJob, saveJob, setArchived } from "../../store/actions/jobs";
 import UnlinkedStubs from "../paystubs/UnlinkedStubs";
 import ActionButton from "../ui/ActionButton";
 import ListRow from "../ui/ListRow";

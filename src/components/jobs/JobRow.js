@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { palette } from "../../constants/tokens";
 import { FREQUENCIES } from "../../pay/periods";
-import { rateOn } from "../../pay/terms";
+import { rateOn } from "../../pay/engine/terms";
 import { useToday } from "../../store/appStore";
 import { formatRate } from "../../utils/money";
 import ListRow from "../ui/ListRow";

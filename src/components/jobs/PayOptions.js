@@ -1,11 +1,11 @@
 import { useAppStore } from "../../store/appStore";
 import { WEEKDAY_NAMES } from "../../utils/dates";
-import AmountField from "../ui/AmountField";
+import AmountField from "../forms/AmountField";
 import Fold from "../ui/Fold";
 import Panel from "../ui/Panel";
-import SelectField from "../ui/SelectField";
-import { WEEKDAY_OPTIONS } from "../ui/weekdayOptions";
-import WhenField from "../ui/WhenField";
+import SelectField from "../forms/SelectField";
+import { WEEKDAY_OPTIONS } from "../forms/weekdayOptions";
+import WhenField from "../forms/WhenField";
 
 const OVERTIME_BASES = [
   { value: null, label: "The hourly rate", hint: "At 20 an hour, time and a half adds 10." },

@@ -5,7 +5,7 @@ import { formatDate } from "../../utils/dates";
 import { formatRate } from "../../utils/money";
 import FigureLine from "../periods/FigureLine";
 import ActionButton from "../ui/ActionButton";
-import Field from "../ui/Field";
+import Field from "../forms/Field";
 import IconButton from "../ui/IconButton";
 import Inline from "../ui/Inline";
 import Stack from "../ui/Stack";

@@ -1,10 +1,10 @@
-import { validateRaise } from "../../pay/validation";
+import { validateRaise } from "../../records/validation";
 import { parseAmount } from "../../utils/money";
 import ActionButton from "../ui/ActionButton";
-import AmountField from "../ui/AmountField";
+import AmountField from "../forms/AmountField";
 import BottomSheet from "../ui/BottomSheet";
-import { parseFields, useForm } from "../ui/useForm";
-import WhenField from "../ui/WhenField";
+import { parseFields, useForm } from "../forms/useForm";
+import WhenField from "../forms/WhenField";
 
 export default function RaiseSheet({ currency, today, onAdd, onClose }) {
   const form = useForm(

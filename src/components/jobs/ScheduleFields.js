@@ -6,11 +6,11 @@ import { addDays } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
 import { zoneNames } from "../../utils/zones";
 import Panel from "../ui/Panel";
-import SearchField from "../ui/SearchField";
-import SelectField from "../ui/SelectField";
+import SearchField from "../forms/SearchField";
+import SelectField from "../forms/SelectField";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
-import WhenField from "../ui/WhenField";
+import WhenField from "../forms/WhenField";
 
 const PERIODS_SHOWN = 3;
 

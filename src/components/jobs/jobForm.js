@@ -1,8 +1,8 @@
 // A job as the editor's values, and back.
 
-import { validateJob } from "../../pay/validation";
+import { validateJob } from "../../records/validation";
 import { parseAmount, plainAmount } from "../../utils/money";
-import { parseFields } from "../ui/useForm";
+import { parseFields } from "../forms/useForm";
 
 export const toJobValues = (job) => ({
   ...job,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { palette, space } from "../../constants/tokens";
-import { formatComparisonLine } from "../../paystub/comparison";
+import { formatComparisonLine } from "../../paystub/check/comparison";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
 import Pill from "../ui/Pill";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { tones } from "../../constants/tokens";
-import { compareWithStubs } from "../../paystub/comparison";
+import { compareWithStubs } from "../../paystub/check/comparison";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import { verdictOf } from "./comparisonLooks";

@@ -1,4 +1,4 @@
-import { isBlank } from "../../paystub/reading";
+import { isBlank } from "../../paystub/parse/reading";
 import { plural } from "../../utils/numbers";
 import Notice from "../ui/Notice";
 

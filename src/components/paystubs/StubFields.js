@@ -1,13 +1,13 @@
 import { StyleSheet } from "react-native";
 
 import { tones } from "../../constants/tokens";
-import AmountField from "../ui/AmountField";
+import AmountField from "../forms/AmountField";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
 import Pill from "../ui/Pill";
 import Stack from "../ui/Stack";
-import TextField from "../ui/TextField";
-import WhenField from "../ui/WhenField";
+import TextField from "../forms/TextField";
+import WhenField from "../forms/WhenField";
 
 const HOURS = { Control: TextField, inputMode: "decimal", suffix: "h" };
 const DATE = { Control: WhenField, optional: true };

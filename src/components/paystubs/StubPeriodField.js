@@ -1,8 +1,8 @@
-import { loadStubPeriods } from "../../store/stubPeriods";
-import { useQuery } from "../../store/useQuery";
+import { loadStubPeriods } from "../../store/queries/stubPeriods";
+import { useQuery } from "../../store/queries/useQuery";
 import { formatRange } from "../../utils/dates";
 import Panel from "../ui/Panel";
-import SelectField from "../ui/SelectField";
+import SelectField from "../forms/SelectField";
 import { UNLINKED } from "./stubForm";
 
 export const NO_PERIOD_FITS = "No tracked period fits these dates. Choose one, or leave the stub unlinked.";

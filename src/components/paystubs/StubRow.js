@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { describeStub } from "../../paystub/stubWords";
+import { describeStub } from "../../words/stubWords";
 import ListRow from "../ui/ListRow";
 
 /** Opens the stub for editing. `date` is the first of its period, if it is linked. */

@@ -1,5 +1,5 @@
-import { loadUnlinkedStubs } from "../../store/paystubs";
-import { useQuery } from "../../store/useQuery";
+import { loadUnlinkedStubs } from "../../store/actions/paystubs";
+import { useQuery } from "../../store/queries/useQuery";
 import Panel from "../ui/Panel";
 import StubRow from "./StubRow";
 

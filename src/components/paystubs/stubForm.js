@@ -1,9 +1,9 @@
-import { SURE_CONFIDENCE } from "../../paystub/confidence";
-import { FIELD_NAMES } from "../../paystub/reading";
-import { HOUR_FIELDS, validateStub } from "../../paystub/stubRules";
+import { SURE_CONFIDENCE } from "../../paystub/parse/confidence";
+import { FIELD_NAMES } from "../../paystub/parse/reading";
+import { HOUR_FIELDS, validateStub } from "../../paystub/check/stubRules";
 import { parseHours } from "../../utils/hours";
 import { parseAmount, plainAmount } from "../../utils/money";
-import { parseFields } from "../ui/useForm";
+import { parseFields } from "../forms/useForm";
 
 /** A form's `link` is a period's first date, this, or null to follow the stub's dates. */
 export const UNLINKED = "unlinked";

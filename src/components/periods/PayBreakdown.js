@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { palette, space } from "../../constants/tokens";
-import { MINUTES_REMARK, needsMinutes } from "../../pay/lineWords";
+import { MINUTES_REMARK, needsMinutes } from "../../words/lineWords";
 import { formatHours } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
 import Fold from "../ui/Fold";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { closePeriod, reopenPeriod, whyNotClosable } from "../../store/periods";
+import { closePeriod, reopenPeriod, whyNotClosable } from "../../store/actions/periods";
 import ActionButton from "../ui/ActionButton";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";

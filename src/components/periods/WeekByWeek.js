@@ -1,5 +1,5 @@
 import { groupTones, palette, space } from "../../constants/tokens";
-import { isInForce } from "../../pay/ruleTypes";
+import { isInForce } from "../../pay/rules/ruleTypes";
 import { formatDateAs, formatDay, formatRange } from "../../utils/dates";
 import { HOUR_SECONDS, formatHours, secondsOf } from "../../utils/hours";
 import Dot from "../ui/Dot";

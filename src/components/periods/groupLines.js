@@ -1,6 +1,6 @@
 // The lines that each pay group opens into, as PayLine's props.
 
-import { describeLine, formatLineTime } from "../../pay/lineWords";
+import { describeLine, formatLineTime } from "../../words/lineWords";
 import { formatDay } from "../../utils/dates";
 import { HOUR_SECONDS } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";

@@ -2,8 +2,8 @@ import { Calendar } from "react-native-calendars";
 
 import { useAppStore } from "../../store/appStore";
 import { formatDate } from "../../utils/dates";
-import Chips from "../ui/Chips";
-import Field from "../ui/Field";
+import Chips from "../forms/Chips";
+import Field from "../forms/Field";
 import CalendarDay from "./CalendarDay";
 import CalendarMonthHeader from "./CalendarMonthHeader";
 

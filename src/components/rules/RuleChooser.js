@@ -1,6 +1,6 @@
 import { space } from "../../constants/tokens";
-import { RULE_TYPES } from "../../pay/ruleTypes";
-import { RULE_WORDS } from "../../pay/ruleWords";
+import { RULE_TYPES } from "../../pay/rules/ruleTypes";
+import { RULE_WORDS } from "../../words/ruleWords";
 import ActionButton from "../ui/ActionButton";
 import Fold from "../ui/Fold";
 import Inline from "../ui/Inline";

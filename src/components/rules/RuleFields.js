@@ -1,13 +1,13 @@
-import { RULE_TYPES } from "../../pay/ruleTypes";
-import { RULE_WORDS } from "../../pay/ruleWords";
-import { isSet } from "../../pay/validation";
-import AmountField from "../ui/AmountField";
-import Chips from "../ui/Chips";
+import { RULE_TYPES } from "../../pay/rules/ruleTypes";
+import { RULE_WORDS } from "../../words/ruleWords";
+import { isSet } from "../../records/validation";
+import AmountField from "../forms/AmountField";
+import Chips from "../forms/Chips";
 import Fold from "../ui/Fold";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
-import TextField from "../ui/TextField";
-import WhenField from "../ui/WhenField";
+import TextField from "../forms/TextField";
+import WhenField from "../forms/WhenField";
 import RuleTerm from "./RuleTerm";
 
 const PAY_LABELS = {

@@ -1,6 +1,6 @@
 import { space } from "../../constants/tokens";
 import { hasEnded } from "../../pay/history";
-import { kindOf } from "../../pay/ruleTypes";
+import { kindOf } from "../../pay/rules/ruleTypes";
 import { useToday } from "../../store/appStore";
 import ActionButton from "../ui/ActionButton";
 import Fold from "../ui/Fold";

@@ -1,16 +1,16 @@
 import { StyleSheet } from "react-native";
 
 import { palette, space } from "../../constants/tokens";
-import { ruleWarnings } from "../../pay/ruleWarnings";
-import { ruleName, ruleSentence } from "../../pay/ruleWords";
-import { rateForRule } from "../../pay/terms";
-import { switchRule } from "../../store/rules";
+import { ruleWarnings } from "../../words/ruleWarnings";
+import { ruleName, ruleSentence } from "../../words/ruleWords";
+import { rateForRule } from "../../pay/engine/terms";
+import { switchRule } from "../../store/actions/rules";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import Notice from "../ui/Notice";
 import Stack from "../ui/Stack";
 import Tappable from "../ui/Tappable";
-import Toggle from "../ui/Toggle";
+import Toggle from "../forms/Toggle";
 import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
 

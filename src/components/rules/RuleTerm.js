@@ -1,13 +1,13 @@
-import { RULE_TYPES } from "../../pay/ruleTypes";
-import { RULE_WORDS } from "../../pay/ruleWords";
+import { RULE_TYPES } from "../../pay/rules/ruleTypes";
+import { RULE_WORDS } from "../../words/ruleWords";
 import { ordinal } from "../../utils/numbers";
-import Chips from "../ui/Chips";
+import Chips from "../forms/Chips";
 import Columns from "../ui/Columns";
-import SelectField from "../ui/SelectField";
-import TextField from "../ui/TextField";
-import Toggle from "../ui/Toggle";
-import { WEEKDAY_OPTIONS } from "../ui/weekdayOptions";
-import WhenField from "../ui/WhenField";
+import SelectField from "../forms/SelectField";
+import TextField from "../forms/TextField";
+import Toggle from "../forms/Toggle";
+import { WEEKDAY_OPTIONS } from "../forms/weekdayOptions";
+import WhenField from "../forms/WhenField";
 import DatesField from "./DatesField";
 import WindowStrip from "./WindowStrip";
 

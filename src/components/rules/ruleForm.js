@@ -1,11 +1,11 @@
 // A rule as the editor's values, and back.
 
-import { RULE_TYPES } from "../../pay/ruleTypes";
-import { isSet, validateRule } from "../../pay/validation";
+import { RULE_TYPES } from "../../pay/rules/ruleTypes";
+import { isSet, validateRule } from "../../records/validation";
 import { parseHours, parseMinutes } from "../../utils/hours";
 import { parseAmount, plainAmount } from "../../utils/money";
 import { parseMultiplier } from "../../utils/numbers";
-import { parseFields } from "../ui/useForm";
+import { parseFields } from "../forms/useForm";
 
 const text = (value) => String(value ?? "");
 

@@ -1,7 +1,7 @@
 import { previewTerms } from "../../pay/previews";
 import { useAppStore, useToday } from "../../store/appStore";
-import { loadLedger } from "../../store/ledgers";
-import { useQuery } from "../../store/useQuery";
+import { loadLedger } from "../../store/queries/ledgers";
+import { useQuery } from "../../store/queries/useQuery";
 
 /** The current period under the terms `from` and `to`, each `{ job, rules }`; null until `to` is valid. */
 export function useTermsPreview(from, to) {

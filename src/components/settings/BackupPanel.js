@@ -1,5 +1,5 @@
 import { space } from "../../constants/tokens";
-import { restoreBackup, saveBackup } from "../../store/backup";
+import { restoreBackup, saveBackup } from "../../store/actions/backup";
 import ActionButton from "../ui/ActionButton";
 import Panel from "../ui/Panel";
 import { showDone } from "../ui/toasts";

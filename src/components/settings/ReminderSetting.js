@@ -2,13 +2,13 @@ import { useEffect, useState } from "react";
 import { Linking } from "react-native";
 
 import { permissionState } from "../../device/reminders";
-import { LIMITS } from "../../pay/validation";
+import { LIMITS } from "../../records/validation";
 import { useAppStore } from "../../store/appStore";
-import { setReminderHours } from "../../store/settings";
+import { setReminderHours } from "../../store/actions/settings";
 import { plural } from "../../utils/numbers";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
-import SelectField from "../ui/SelectField";
+import SelectField from "../forms/SelectField";
 import { showError } from "../ui/toasts";
 import { useAction } from "../ui/useAction";
 

@@ -1,6 +1,6 @@
 import { formatDateAs, formatTime } from "../../utils/dates";
 import { localDate, zoneAbbreviation } from "../../utils/zones";
-import Chips from "../ui/Chips";
+import Chips from "../forms/Chips";
 
 /** Asks which instant is meant, when a shift's `name` time happens twice. */
 export default function RepeatedTimeChoice({ form, name, label, timezone }) {

@@ -1,11 +1,11 @@
 import { tagsOf } from "../../pay/previews";
-import { sameTag } from "../../pay/ruleTypes";
-import AmountField from "../ui/AmountField";
-import Chips from "../ui/Chips";
+import { sameTag } from "../../pay/rules/ruleTypes";
+import AmountField from "../forms/AmountField";
+import Chips from "../forms/Chips";
 import Fold from "../ui/Fold";
 import Panel from "../ui/Panel";
-import Toggle from "../ui/Toggle";
-import WhenField from "../ui/WhenField";
+import Toggle from "../forms/Toggle";
+import WhenField from "../forms/WhenField";
 import RepeatedTimeChoice from "./RepeatedTimeChoice";
 
 /** The shift's rarer options, one tap away. Those that no rule of the job uses are left out. */

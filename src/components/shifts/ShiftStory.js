@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { groupTones, palette, space } from "../../constants/tokens";
-import { explainShift } from "../../pay/shiftWords";
+import { explainShift } from "../../words/shiftWords";
 import { formatTime } from "../../utils/dates";
 import { formatHours } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";

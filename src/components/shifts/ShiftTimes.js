@@ -5,11 +5,11 @@ import { isDate } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
 import ActionButton from "../ui/ActionButton";
 import Columns from "../ui/Columns";
-import Field from "../ui/Field";
+import Field from "../forms/Field";
 import Stepper from "../ui/Stepper";
-import TextField from "../ui/TextField";
+import TextField from "../forms/TextField";
 import Txt from "../ui/Txt";
-import WhenField from "../ui/WhenField";
+import WhenField from "../forms/WhenField";
 import RepeatedTimeChoice from "./RepeatedTimeChoice";
 import { likelyEndDate, movedByDays } from "./shiftForm";
 

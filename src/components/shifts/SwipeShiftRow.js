@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { palette, space } from "../../constants/tokens";
-import { deleteShift } from "../../store/shifts";
+import { deleteShift } from "../../store/actions/shifts";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import { offerUndo } from "../ui/toasts";

@@ -1,13 +1,13 @@
 // A shift as the editor's values, and back. Each end is a date and a clock time in the job's zone,
 // plus a `…Pick`: the instant meant, for a time that the clocks repeat.
 
-import { LIMITS, dateRule, errorsOf, validateShift } from "../../pay/validation";
+import { LIMITS, dateRule, errorsOf, validateShift } from "../../records/validation";
 import { MINUTE_MS, addDays, daysBetween, isDate } from "../../utils/calendar";
 import { formatClock, formatDay } from "../../utils/dates";
 import { formatExactHours, parseDuration, parseMinutes } from "../../utils/hours";
 import { parseAmount, plainAmount } from "../../utils/money";
 import { firstInstantOf, instantsAt, localDate, wallClock } from "../../utils/zones";
-import { parseFields } from "../ui/useForm";
+import { parseFields } from "../forms/useForm";
 
 const DEFAULT_LEAVE_HOURS = "8";
 

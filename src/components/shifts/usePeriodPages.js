@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { loadPeriodPage } from "../../store/periodLists";
-import { useQuery } from "../../store/useQuery";
+import { loadPeriodPage } from "../../store/queries/periodLists";
+import { useQuery } from "../../store/queries/useQuery";
 import { showError } from "../ui/toasts";
 
 /**

@@ -12,15 +12,15 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { corner, palette, space } from "../../constants/tokens";
-import { dateRule, errorsOf } from "../../pay/validation";
+import { dateRule, errorsOf } from "../../records/validation";
 import ActionButton from "./ActionButton";
-import SelectField from "./SelectField";
+import SelectField from "../forms/SelectField";
 import Stack from "./Stack";
-import TextField from "./TextField";
+import TextField from "../forms/TextField";
 import { hideToast } from "./toasts";
 import Txt from "./Txt";
-import WhenField from "./WhenField";
-import { WEEKDAY_OPTIONS } from "./weekdayOptions";
+import WhenField from "../forms/WhenField";
+import { WEEKDAY_OPTIONS } from "../forms/weekdayOptions";
 
 const INPUTS = {
   date: { Control: WhenField, accepts: (value) => !errorsOf({ value: dateRule }, { value }).value },

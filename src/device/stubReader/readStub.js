@@ -1,7 +1,7 @@
-import { combineReadings, hasMainFields, isSettled } from "../../paystub/combineReadings";
-import { parseStub } from "../../paystub/parseStub";
-import { isBlank } from "../../paystub/reading";
-import { countStubTerms } from "../../paystub/spelling";
+import { combineReadings, hasMainFields, isSettled } from "../../paystub/parse/combineReadings";
+import { parseStub } from "../../paystub/parse/parseStub";
+import { isBlank } from "../../paystub/parse/reading";
+import { countStubTerms } from "../../paystub/parse/spelling";
 import { copyForReading, copyForStoring } from "./pageImages";
 import { openPdf } from "./pdfSource";
 import { MAX_MEGABYTES, MAX_PAGES, StubRefusal } from "./refusals";

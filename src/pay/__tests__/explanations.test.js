@@ -1,7 +1,7 @@
 import { PAY_CASES } from "../../../test/payCases";
 import { estimatePeriods, periodContaining, timeBeforeOvertime } from "..";
-import { describeLine } from "../lineWords";
-import { explainShift } from "../shiftWords";
+import { describeLine } from "../../words/lineWords";
+import { explainShift } from "../../words/shiftWords";
 
 const HOUR = 3600;
 

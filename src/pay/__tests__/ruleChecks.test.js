@@ -1,7 +1,7 @@
-import { RULE_TYPES } from "../ruleTypes";
-import { ruleWarnings } from "../ruleWarnings";
-import { RULE_WORDS, ruleSentence } from "../ruleWords";
-import { validateRule, validateShift } from "../validation";
+import { RULE_TYPES } from "../rules/ruleTypes";
+import { ruleWarnings } from "../../words/ruleWarnings";
+import { RULE_WORDS, ruleSentence } from "../../words/ruleWords";
+import { validateRule, validateShift } from "../../records/validation";
 
 const job = { currency: "USD", payFrequency: "weekly" };
 const weekly = { id: "weekly", order: 0, type: "weeklyOT", thresholdHours: 40, multiplier: 1.5 };

@@ -1,8 +1,8 @@
 import { createMemoryRepository } from "../../../test/memoryRepository";
 import { openSqlJsDatabase } from "../../../test/sqlJsDatabase";
-import { FORMAT } from "../migrations";
-import { NewerFormatError, createSqlRepository } from "../sqlRepository";
-import { TABLES } from "../tables";
+import { FORMAT } from "../sql/migrations";
+import { NewerFormatError, createSqlRepository } from "../sql/sqlRepository";
+import { TABLES } from "../sql/tables";
 
 const job = {
   id: "j",

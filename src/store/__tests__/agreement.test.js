@@ -14,12 +14,12 @@ import { statementsOf } from "../../pay/statements";
 import { sumTotals } from "../../pay/totals";
 import { addDays } from "../../utils/calendar";
 import { jobById } from "../appStore";
-import { saveBonus } from "../bonuses";
-import { loadLedger, loadLedgerAround, loadStatement } from "../ledgers";
-import { loadPeriodPage, loadYear } from "../periodLists";
+import { saveBonus } from "../actions/bonuses";
+import { loadLedger, loadLedgerAround, loadStatement } from "../queries/ledgers";
+import { loadPeriodPage, loadYear } from "../queries/periodLists";
 import { InputError } from "../records";
-import { setPaySetting } from "../settings";
-import { saveShift } from "../shifts";
+import { setPaySetting } from "../actions/settings";
+import { saveShift } from "../actions/shifts";
 
 const figures = (totals) => sumTotals([totals]);
 

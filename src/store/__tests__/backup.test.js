@@ -13,9 +13,9 @@ import { createMemoryRepository } from "../../../test/memoryRepository";
 import { addJob, grossOn, linkStub } from "../../../test/storeRecords";
 import * as reminders from "../../device/reminders";
 import { readImageBytes, storeImageBytes } from "../../device/stubImages";
-import { BackupRefusal, openBackup } from "../../storage/backupReader";
-import { writeBackup } from "../../storage/backupWriter";
-import { restoreBackup, saveBackup } from "../backup";
+import { BackupRefusal, openBackup } from "../../storage/backup/backupReader";
+import { writeBackup } from "../../storage/backup/backupWriter";
+import { restoreBackup, saveBackup } from "../actions/backup";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-print", () => ({}));

@@ -2,11 +2,11 @@ import { pending, resetReminders } from "../../../test/remindersStandIn";
 import { allRecords, answerWith, at, openStore, relaunch, setNow } from "../../../test/storeHarness";
 import { addJob, addShift, grossOn } from "../../../test/storeRecords";
 import { appState } from "../appStore";
-import { clockIn, clockOut, discardRun, toggleBreak } from "../clock";
-import { deleteJob, setArchived } from "../jobs";
+import { clockIn, clockOut, discardRun, toggleBreak } from "../actions/clock";
+import { deleteJob, setArchived } from "../actions/jobs";
 import { resume } from "../session";
-import { setReminderHours } from "../settings";
-import { loadShiftToEdit, saveShift } from "../shifts";
+import { setReminderHours } from "../actions/settings";
+import { loadShiftToEdit, saveShift } from "../actions/shifts";
 
 const today = (time) => at(`2026-06-17 ${time}`);
 

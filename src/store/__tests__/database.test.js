@@ -4,11 +4,11 @@ import { addJob, addRule, addShift, linkStub, stubAndClose } from "../../../test
 import { listImages, storeImageBytes } from "../../device/stubImages";
 import { addDays } from "../../utils/calendar";
 import { appState } from "../appStore";
-import { saveBonus } from "../bonuses";
-import { clockIn } from "../clock";
-import { loadPeriodPage } from "../periodLists";
-import { deleteAllData, setReminderHours } from "../settings";
-import { loadShiftToEdit } from "../shifts";
+import { saveBonus } from "../actions/bonuses";
+import { clockIn } from "../actions/clock";
+import { loadPeriodPage } from "../queries/periodLists";
+import { deleteAllData, setReminderHours } from "../actions/settings";
+import { loadShiftToEdit } from "../actions/shifts";
 
 let db, job;
 beforeEach(async () => {

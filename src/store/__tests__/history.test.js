@@ -9,13 +9,13 @@ import {
   stubAndClose,
 } from "../../../test/storeRecords";
 import { jobById, rulesOf } from "../appStore";
-import { saveJob } from "../jobs";
-import { loadStatement } from "../ledgers";
-import { loadYear } from "../periodLists";
-import { closePeriod, reopenPeriod } from "../periods";
-import { deleteRule, saveRules, switchRule } from "../rules";
-import { setCurrency, setPaySetting } from "../settings";
-import { deleteShift } from "../shifts";
+import { saveJob } from "../actions/jobs";
+import { loadStatement } from "../queries/ledgers";
+import { loadYear } from "../queries/periodLists";
+import { closePeriod, reopenPeriod } from "../actions/periods";
+import { deleteRule, saveRules, switchRule } from "../actions/rules";
+import { setCurrency, setPaySetting } from "../actions/settings";
+import { deleteShift } from "../actions/shifts";
 
 const [ENDED, OPEN] = ["2026-06-08", "2026-06-15"];
 

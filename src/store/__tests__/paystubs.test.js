@@ -3,11 +3,11 @@ import { answerWith, asked, openStore } from "../../../test/storeHarness";
 import { putCachedFile } from "../../../test/memoryFiles";
 import { addJob, addShift } from "../../../test/storeRecords";
 import { listImages } from "../../device/stubImages";
-import { loadStatement } from "../ledgers";
-import { deleteStub, draftStub, loadUnlinkedStubs, saveStub } from "../paystubs";
-import { closePeriod } from "../periods";
+import { loadStatement } from "../queries/ledgers";
+import { deleteStub, draftStub, loadUnlinkedStubs, saveStub } from "../actions/paystubs";
+import { closePeriod } from "../actions/periods";
 import { repository } from "../records";
-import { loadStubPeriods } from "../stubPeriods";
+import { loadStubPeriods } from "../queries/stubPeriods";
 
 const [LAST_WEEK, THIS_WEEK] = ["2026-06-08", "2026-06-15"];
 

@@ -15,16 +15,16 @@ import { listImages } from "../../device/stubImages";
 import { isClosed, statementsOf } from "../../pay/statements";
 import { HOUR_MS, MINUTE_MS, addDays } from "../../utils/calendar";
 import { appState, todayFor } from "../appStore";
-import { saveBonus } from "../bonuses";
-import { clockIn, clockOut, discardRun, toggleBreak } from "../clock";
-import { deleteJob, setArchived } from "../jobs";
-import { loadLedger } from "../ledgers";
-import { deleteStub, draftStub, saveStub } from "../paystubs";
-import { closePeriod, reopenPeriod } from "../periods";
+import { saveBonus } from "../actions/bonuses";
+import { clockIn, clockOut, discardRun, toggleBreak } from "../actions/clock";
+import { deleteJob, setArchived } from "../actions/jobs";
+import { loadLedger } from "../queries/ledgers";
+import { deleteStub, draftStub, saveStub } from "../actions/paystubs";
+import { closePeriod, reopenPeriod } from "../actions/periods";
 import { InputError } from "../records";
-import { deleteRule, saveRules, switchRule } from "../rules";
-import { setPaySetting, setReminderHours } from "../settings";
-import { deleteShift, saveShift } from "../shifts";
+import { deleteRule, saveRules, switchRule } from "../actions/rules";
+import { setPaySetting, setReminderHours } from "../actions/settings";
+import { deleteShift, saveShift } from "../actions/shifts";
 
 const STEPS = 1000;
 const PLAIN_REFUSALS =

@@ -1,9 +1,9 @@
 import { allRecords, answerWith, asked, at, openStore, relaunch, setNow } from "../../../test/storeHarness";
 import { addJob, addShift, grossOn, shiftOn } from "../../../test/storeRecords";
 import { appState, usualJobId } from "../appStore";
-import { deleteBonus, saveBonus } from "../bonuses";
-import { clockIn } from "../clock";
-import { deleteShift, loadShiftToEdit, saveShift } from "../shifts";
+import { deleteBonus, saveBonus } from "../actions/bonuses";
+import { clockIn } from "../actions/clock";
+import { deleteShift, loadShiftToEdit, saveShift } from "../actions/shifts";
 
 const savedShifts = async () => (await allRecords()).shifts;
 

@@ -1,5 +1,5 @@
 import { at } from "../../../../test/storeHarness";
-import { blankShift } from "../../../store/shifts";
+import { blankShift } from "../../../store/actions/shifts";
 import { likelyEndDate, readShiftValues, toShiftValues, usualTimes } from "../shiftForm";
 
 const job = { timezone: "America/New_York", currency: "USD" };

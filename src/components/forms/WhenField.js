@@ -1,0 +1,43 @@
+import ActionButton from "../ui/ActionButton";
+import Field from "./Field";
+import Inline from "../ui/Inline";
+import Stack from "../ui/Stack";
+import WhenControl from "./WhenControl";
+
+/** A date, or with `mode="time"` a clock time. An `optional` one can be cleared to null. */
+export default function WhenField({
+  mode = "date",
+  label,
+  hint,
+  error,
+  optional = false,
+  value,
+  onChange,
+  boxStyle,
+}) {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Inline>
+        <Stack grow>
+          <WhenControl
+            mode={mode}
+            label={label}
+            value={value}
+            invalid={Boolean(error)}
+            boxStyle={boxStyle}
+            onChange={onChange}
+          />
+        </Stack>
+        {optional && value ? (
+          <ActionButton
+            title="Clear"
+            label={`Clear ${label}`}
+            variant="outline"
+            compact
+            onPress={() => onChange(null)}
+          />
+        ) : null}
+      </Inline>
+    </Field>
+  );
+}
