@@ -3,13 +3,14 @@ import published from "../src/pay/__tests__/cases/published.json";
 
 const toInstant = (text) => (text == null ? text : Date.parse(text));
 
+const withInstants = (timed) => ({ ...timed, start: toInstant(timed.start), end: toInstant(timed.end) });
+
 /** The worked pay cases, with their instants in epoch milliseconds. */
 export const PAY_CASES = [...published, ...edges].map((payCase) => ({
   ...payCase,
   shifts: payCase.shifts.map((shift) => ({
-    ...shift,
-    start: toInstant(shift.start),
-    end: toInstant(shift.end),
-    breakStart: toInstant(shift.breakStart),
+    ...withInstants(shift),
+    ...(shift.breaks && { breaks: shift.breaks.map((rest) => ({ ...rest, start: toInstant(rest.start) })) }),
+    ...(shift.timedTags && { timedTags: shift.timedTags.map(withInstants) }),
   })),
 }));

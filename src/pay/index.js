@@ -1,2 +1,3 @@
 export { estimatePeriods, timeBeforeOvertime } from "./engine/estimate";
 export { periodContaining } from "./periods";
+export { contextDays, datesNeededFor } from "./rules/reach";

@@ -14,7 +14,7 @@ import { addSegment, describeWeeks, detailOf } from "./timeline";
 const SPARE_DAYS = 4;
 
 const byStart = (a, b) =>
-  a.start - b.start || (b.leave ? 1 : 0) - (a.leave ? 1 : 0) || a.end - b.end || (a.id < b.id ? -1 : 1);
+  a.start - b.start || (b.kind === "leave") - (a.kind === "leave") || a.end - b.end || (a.id < b.id ? -1 : 1);
 
 /** Opens a book for each period, and returns them with a look-up by day. */
 function openBooks(periods, context) {
@@ -70,7 +70,7 @@ function postWorkedTime(work, totals, context) {
 }
 
 function findTopUp({ shift, terms, seconds }) {
-  if (shift.leave || terms.minimums.length === 0) return null;
+  if (shift.kind === "leave" || terms.minimums.length === 0) return null;
   const minimum = terms.minimums.find(({ rule }) => !rule.tag || hasTag(shift, rule.tag));
   return minimum && minimum.seconds > seconds ? { ...minimum, seconds: minimum.seconds - seconds } : null;
 }
@@ -81,7 +81,7 @@ function postWork(work, context) {
   postWorkedTime(work, totals, context);
   if (book === null) return;
 
-  if (shift.leave) book.postTime(totals, work.terms.leavePrice, work.seconds);
+  if (shift.kind === "leave") book.postTime(totals, work.terms.leavePrice, work.seconds);
   for (let index = 0; index < work.perShift.length; index += 1)
     book.postAmount(totals, work.perShift[index].price);
   const topUp = findTopUp(work);

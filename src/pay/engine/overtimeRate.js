@@ -56,7 +56,7 @@ export class OvertimeRates {
   }
 
   addToAverages(work) {
-    if (!this.isAverage || work.shift.leave) return;
+    if (!this.isAverage || work.shift.kind === "leave") return;
     const { clock, dayStartMinute } = this.context;
     const startDay =
       dayStartMinute === null ? work.day : workDayAt(clock.localMinute(work.start), dayStartMinute);

@@ -34,7 +34,8 @@ export class PeriodBook {
   }
 
   openShift(shift) {
-    const totals = emptyTotals(shift);
+    const totals = emptyTotals();
+    totals.shift = shift;
     totals.cashTips = shift.cashTipsMinor ?? 0;
     totals.tips = (shift.tipsMinor ?? 0) + totals.cashTips;
     totals.bonus = shift.bonusMinor ?? 0;
@@ -92,6 +93,9 @@ export class PeriodBook {
       regularHours: sum.regularSeconds / HOUR_SECONDS,
       otHours: sum.otSeconds / HOUR_SECONDS,
       leaveHours: sum.leaveSeconds / HOUR_SECONDS,
+      standbySeconds: 0,
+      bankedSeconds: 0,
+      tipOut: 0,
       regularSeconds: sum.regularSeconds,
       otSeconds: sum.otSeconds,
       leaveSeconds: sum.leaveSeconds,

@@ -54,6 +54,9 @@ function clockEdges(job, differentials) {
 /** The rules of one date at one rate, parsed and ranked. Sorting is stable, so ties keep the user's order. */
 function prepareTerms(job, rules, rateMinor, prices) {
   const rate = fraction(rateMinor);
+  const rankedOn = job.overtimeRankedOnOwnRate
+    ? rate
+    : fraction(Math.max(rateMinor, job.overtimeMinRateMinor ?? 0));
   const ofType = (type) => rules.filter((rule) => rule.type === type);
   const ofKind = (kind) => rules.filter((rule) => kindOf(rule) === kind);
   return {
@@ -61,7 +64,7 @@ function prepareTerms(job, rules, rateMinor, prices) {
     regularPrice: prices.get("regular", null, rate),
     leavePrice: prices.get("leave", null, rate),
     overtime: ofKind("overtime")
-      .map((rule) => prepareOvertime(rule, rate))
+      .map((rule) => prepareOvertime(rule, rankedOn))
       .sort((a, b) => compare(b.extra, a.extra) || a.span - b.span),
     differentials: ofKind("differential").map((rule) => prepareDifferential(rule, rate, prices)),
     edges: clockEdges(job, ofKind("differential")),

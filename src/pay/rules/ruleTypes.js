@@ -1,4 +1,5 @@
-import { DAY_MINUTES, dayOf, minuteOfClock, modulo, weekdayOfDay } from "../../utils/calendar";
+import { DAY_MINUTES, minuteOfClock, modulo } from "../../utils/calendar";
+import { dayFilter } from "./listedDays";
 
 export const DAY = 0;
 export const WEEK = 1;
@@ -8,14 +9,6 @@ export const SPAN_NAMES = ["day", "week", "period"];
 export const sameTag = (a, b) => a.trim().toLowerCase() === b.trim().toLowerCase();
 
 export const hasTag = (shift, tag) => shift.tags?.some((own) => sameTag(own, tag)) ?? false;
-
-/** A test of whether a day is on the rule's weekdays or dates; null when the rule names none. */
-function dayFilter({ weekdays, dates }) {
-  if (weekdays?.length) return (day) => weekdays.includes(weekdayOfDay(day));
-  if (!dates?.length) return null;
-  const days = new Set(dates.map(dayOf));
-  return (day) => days.has(day);
-}
 
 function calendarDayMatcher(rule) {
   const isListed = dayFilter(rule);
@@ -33,51 +26,67 @@ function windowMatcher(rule) {
   };
 }
 
-const overtime = (span, entry) => ({
+const DAYS = ["weekdays", "dates", "yearly"];
+const WITHIN_A_DAY = { zero: true, below: 24 };
+const UP_TO_A_DAY = { below: 24.01 };
+
+export const ROUNDING_MODES = ["nearest", "up", "down"];
+
+const overtime = (span, { options = [], ...entry }) => ({
   kind: "overtime",
   pays: ["multiplier", "extraPerHourMinor"],
   span,
   terms: ["thresholdHours"],
-  options: [],
-  holdsOn: () => null,
+  options: [...options, ...DAYS, "tag"],
+  holdsOn: dayFilter,
   ...entry,
 });
 
-const differential = ({ options = [], ...entry }) => ({
+const DIFFERENTIAL_OPTIONS = [
+  "coverage",
+  "minHours",
+  "exclusive",
+  "notOnOvertime",
+  "oncePerDay",
+  "lessPayAboveMinor",
+  "outsideAverage",
+];
+
+const differential = ({ options = [], without, ...entry }) => ({
   kind: "differential",
-  pays: ["multiplier", "extraPerHourMinor", "perShiftMinor"],
-  options: [...options, "coverage", "minHours", "exclusive"],
+  pays: ["multiplier", "extraPerHourMinor", "perShiftMinor", "perShiftHours"],
+  options: [...options, ...DIFFERENTIAL_OPTIONS.filter((option) => option !== without)],
   edges: () => [],
   ...entry,
 });
 
 const adjustment = (entry) => ({ kind: "adjustment", pays: [], options: [], ...entry });
 
+const other = (entry) => ({ kind: "other", terms: [], pays: [], options: [], ...entry });
+
 /**
- * Every rule type. The engine, the validation and the rule editor all work from this table, and
- * `ruleWords.js` holds each type's wording.
+ * Every rule type. The engine, the validation and the rule editor all work from this table.
  *
- * - `terms` are the fields that a rule must have, `options` those it may have, `pays` its ways to pay.
+ * - `terms` are the fields that a rule must have (`yearly` does for `dates`), `options` those it may
+ *   have, and `pays` its ways to pay, of which it has exactly one.
  * - `hours` bounds `thresholdHours`: whether 0 is allowed, and what it must stay below (for a
- *   period rule, the length of the job's period).
- * - Overtime: `span` is the count that it watches; `holdsOn` makes its test of a work day.
- * - Differentials: `matcher` makes its test of a local minute; `edges` are the clock times, besides
- *   midnight, at which that answer can change.
+ *   period rule, the length of its cycle or the job's period).
+ * - `minuteSteps` are the values that `minutes` can take, where it is not any whole number.
+ * - Overtime: `span` is the count that it watches.
  */
 export const RULE_TYPES = {
-  dailyOT: overtime(DAY, {
-    options: ["weekdays", "dates"],
-    hours: { zero: true, below: 24 },
-    holdsOn: dayFilter,
-  }),
+  dailyOT: overtime(DAY, { options: ["marginMinutes"], hours: WITHIN_A_DAY }),
   weeklyOT: overtime(WEEK, { hours: { below: 168 } }),
-  periodOT: overtime(PERIOD, { hours: {} }),
+  periodOT: overtime(PERIOD, { options: ["cycleDays", "cycleStart"], hours: {} }),
   consecutiveDayOT: overtime(DAY, {
     terms: ["dayNumber", "thresholdHours"],
-    options: ["acrossWeeks"],
-    hours: { zero: true, below: 24 },
+    options: ["acrossWeeks", "anyOrder"],
+    hours: WITHIN_A_DAY,
     holdsOn: (rule) => (day, counts) => counts.daysInARow(day, rule.acrossWeeks) >= rule.dayNumber,
   }),
+  rollingOT: overtime(DAY, { hours: { below: 24 } }),
+  tierOT: overtime(DAY, { hours: { below: 24 } }),
+
   timeDiff: differential({
     terms: ["windowStart", "windowEnd"],
     options: ["weekdays"],
@@ -85,11 +94,31 @@ export const RULE_TYPES = {
     edges: (rule) => [rule.windowStart, rule.windowEnd],
   }),
   dayDiff: differential({ terms: ["weekdays"], matcher: calendarDayMatcher }),
-  dateDiff: differential({ terms: ["dates"], matcher: calendarDayMatcher }),
+  dateDiff: differential({ terms: ["dates"], options: ["yearly"], matcher: calendarDayMatcher }),
   tagDiff: differential({ terms: ["tag"], matcher: (rule) => (_, shift) => hasTag(shift, rule.tag) }),
-  minimumPay: adjustment({ terms: ["thresholdHours"], options: ["tag"], hours: { below: 24.01 } }),
-  punchRounding: adjustment({ terms: ["minutes"], minuteSteps: [5, 6, 10, 15, 30] }),
-  autoBreak: adjustment({ terms: ["thresholdHours", "minutes"], hours: { zero: true, below: 24 } }),
+  restDiff: differential({ terms: ["thresholdHours"], options: ["overnightOnly"], hours: { below: 168 } }),
+  splitDiff: differential({ terms: [] }),
+  spreadDiff: differential({ terms: ["thresholdHours"], hours: UP_TO_A_DAY }),
+  mealDiff: differential({ terms: ["thresholdHours", "minutes"], without: "coverage", hours: { below: 24 } }),
+
+  minimumPay: adjustment({
+    terms: ["thresholdHours"],
+    options: ["tag", "perDay", "multiplier"],
+    hours: UP_TO_A_DAY,
+  }),
+  punchRounding: adjustment({
+    terms: ["minutes"],
+    options: ["startMode", "endMode"],
+    minuteSteps: [5, 6, 10, 15, 30],
+  }),
+  lengthRounding: adjustment({ terms: ["minutes"], options: ["mode"], minuteSteps: [5, 6, 10, 15, 30, 60] }),
+  autoBreak: adjustment({ terms: ["thresholdHours", "minutes"], options: ["gradual"], hours: WITHIN_A_DAY }),
+
+  roleRate: other({ terms: ["tag", "rateMinor"] }),
+  standbyPay: other({ pays: ["perHourMinor", "shareOfRate", "perShiftMinor"], options: ["tag", ...DAYS] }),
+  unitPay: other({ terms: ["unit", "perUnitMinor"], options: ["outsideAverage"] }),
+  wageFloor: other({ terms: ["rateMinor"] }),
+  percentPay: other({ terms: ["percent"] }),
 };
 
 export const kindOf = (rule) => RULE_TYPES[rule.type].kind;
