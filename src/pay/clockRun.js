@@ -1,6 +1,12 @@
 // The arithmetic of a clocked shift. `clock` is its record, with the open `shift`.
 
-import { MINUTE_MS, dropSeconds } from "../utils/calendar";
+import { HOUR_MS, MINUTE_MS, dropSeconds } from "../utils/calendar";
+import { giveWay, isPlanned, partsWithin } from "./planned";
+
+export const LONG_SHIFT_HOURS = 16;
+
+/** Work this long is more often a slip than true, so it is queried before it counts. */
+export const isLong = ({ kind, start, end }) => kind === "work" && end - start > LONG_SHIFT_HOURS * HOUR_MS;
 
 const runningBreakMs = ({ breakStartedAt }, now) =>
   breakStartedAt === null ? 0 : Math.max(0, now - breakStartedAt);
@@ -9,30 +15,46 @@ export const breakMsAt = (clock, now) => clock.breakMs + runningBreakMs(clock, n
 
 export const workedMsAt = (clock, now) => Math.max(0, now - clock.shift.start - breakMsAt(clock, now));
 
+/** A break's punches drop their seconds, like the shift's own. */
 export function withBreakEnded(clock, now) {
   if (clock.breakStartedAt === null) return clock;
-  const breakMs = breakMsAt(clock, now);
-  const breakCount = clock.breakCount + 1;
+  const start = dropSeconds(clock.breakStartedAt);
+  const minutes = Math.max(0, dropSeconds(now) - start) / MINUTE_MS;
+  const { breaks, breakMinutes } = clock.shift;
+  const hasUntimedBreak = breakMinutes > 0 && breaks.length === 0;
   const shift = {
     ...clock.shift,
-    breakMinutes: Math.round(breakMs / MINUTE_MS),
-    breakStart: breakCount === 1 ? dropSeconds(clock.breakStartedAt) : null,
+    breakMinutes: breakMinutes + minutes,
+    breaks: minutes === 0 || hasUntimedBreak ? breaks : [...breaks, { start, minutes }],
   };
-  return { ...clock, shift, breakMs, breakCount, breakStartedAt: null };
+  return { ...clock, shift, breakMs: breakMsAt(clock, now), breakStartedAt: null };
 }
 
-/** The complete shift of a run that stopped at `now`. Even the shortest run keeps one paid minute. */
-export function finishedShift({ shift }, now) {
-  const start = dropSeconds(shift.start);
-  const end = now < shift.start ? dropSeconds(now) : Math.max(dropSeconds(now), start + MINUTE_MS);
-  const breakMinutes =
-    end > start ? Math.min(shift.breakMinutes, (end - start) / MINUTE_MS - 1) : shift.breakMinutes;
-  return {
-    ...shift,
-    start,
-    end,
-    breakMinutes,
-    breakStart: breakMinutes ? shift.breakStart : null,
-    status: "complete",
-  };
+/** The clock's shift if it ended `now`. A tag for part of a plan keeps the part that was worked. */
+export function shiftAt(clock, now) {
+  const { shift } = withBreakEnded(clock, now);
+  const [start, end] = [dropSeconds(shift.start), dropSeconds(now)];
+  return { ...shift, start, end, timedTags: partsWithin(shift.timedTags, start, end) };
+}
+
+export const finishedShift = (clock, now) => ({ ...shiftAt(clock, now), status: "complete" });
+
+export const isUnderAMinute = ({ shift }, now) => shift.start <= now && now - shift.start < MINUTE_MS;
+
+/** The shift on the clock as it counts `now`; null while it is stopped, has no paid minute, or has run long. */
+export function runningShift(clock, now) {
+  if (clock.stoppedAt !== null) return null;
+  const shift = shiftAt(clock, now);
+  return shift.end - shift.start > shift.breakMinutes * MINUTE_MS && !isLong(shift) ? shift : null;
+}
+
+/** A ledger's shifts as they count at its `now`: the one on its `clock` ends then, and plans give way to it. */
+export function countedShifts({ job, shifts, clock, now }) {
+  const open = clock && shifts.find(({ id, status }) => id === clock.shiftId && status === "open");
+  const running = open && runningShift({ ...clock, shift: open }, now);
+  if (!running) return shifts;
+  return shifts.flatMap((shift) => {
+    if (shift === open) return running;
+    return isPlanned(shift) && shift.kind === "work" ? (giveWay(shift, running, job.timezone) ?? []) : shift;
+  });
 }
