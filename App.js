@@ -9,6 +9,7 @@ import { useEffect } from "react";
 import FailureNotice from "./src/components/ui/FailureNotice";
 import AppFrame from "./src/navigation/AppFrame";
 import MainStack from "./src/navigation/MainStack";
+import ThemeRoot from "./src/navigation/ThemeRoot";
 import FirstRunScreen from "./src/screens/FirstRunScreen";
 import { useAppStore } from "./src/store/appStore";
 import { openApp } from "./src/store/session";
@@ -30,6 +31,13 @@ export default function App() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (failure) return <FailureNotice {...failure} action={{ title: "Try again", onPress: openApp }} />;
-  return <AppFrame>{hasAccepted ? <MainStack /> : <FirstRunScreen />}</AppFrame>;
+  return (
+    <ThemeRoot>
+      {failure ? (
+        <FailureNotice {...failure} action={{ title: "Try again", onPress: openApp }} />
+      ) : (
+        <AppFrame>{hasAccepted ? <MainStack /> : <FirstRunScreen />}</AppFrame>
+      )}
+    </ThemeRoot>
+  );
 }

@@ -1,6 +1,5 @@
 const APP_ID = "app.hourtally";
 const NAVY = "#0B2253";
-const PAGE = "#F8FAFC";
 
 const isDevelopment = process.env.APP_VARIANT === "development";
 // Its own id keeps a build that may use the network away from the release's records.
@@ -28,8 +27,9 @@ module.exports = {
   slug: "hourtally",
   version: "1.0.0",
   orientation: "portrait",
-  userInterfaceStyle: "light",
-  backgroundColor: PAGE,
+  userInterfaceStyle: "automatic",
+  // The splash screen's colour, until the app has painted its own.
+  backgroundColor: NAVY,
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: appId,

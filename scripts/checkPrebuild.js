@@ -120,9 +120,9 @@ describe("the default build, a release", () => {
     assert.match(read("ios/Podfile"), /^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$/m);
   });
 
-  test("both: the light style, and no barcode scanner", () => {
-    assert.match(read(ANDROID_MAIN, "res/values/strings.xml"), /user_interface_style"[^>]*>light</);
-    assert.match(read("ios/Hourtally/Info.plist"), /UIUserInterfaceStyle<\/key>\s*<string>Light</);
+  test("both: the system's style, and no barcode scanner", () => {
+    assert.match(read(ANDROID_MAIN, "res/values/strings.xml"), /user_interface_style"[^>]*>automatic</);
+    assert.match(read("ios/Hourtally/Info.plist"), /UIUserInterfaceStyle<\/key>\s*<string>Automatic</);
     assert.match(read("android/gradle.properties"), /barcode-scanner-enabled=false/);
     assert.match(read("ios/Podfile.properties.json"), /barcode-scanner-enabled": "false"/);
   });

@@ -1,6 +1,9 @@
-export const palette = {
+const LIGHT = {
   navy: "#0B2253",
+  heroEnd: "#173B8C",
+  tabBar: "#0B2253",
   blue: "#173B8C",
+  blueFill: "#173B8C",
   tint: "#EEF4FF",
   page: "#F8FAFC",
   card: "#FFFFFF",
@@ -14,27 +17,63 @@ export const palette = {
   onDarkSoft: "#C9D6F2",
   glass: "rgba(255, 255, 255, 0.12)",
   scrim: "rgba(11, 34, 83, 0.55)",
+  toast: "#0F172A",
   green: "#15803D",
   red: "#B91C1C",
+  redFill: "#B91C1C",
 };
 
-/** Text or icon colour on its own pale ground; each pair has 4.5:1 contrast. */
-export const tones = {
-  info: { ink: palette.blue, ground: palette.tint },
-  neutral: { ink: palette.textSoft, ground: palette.field },
-  success: { ink: "#166534", ground: "#DCFCE7" },
-  warning: { ink: "#92400E", ground: "#FEF3C7" },
-  danger: { ink: palette.red, ground: "#FEF2F2" },
+const DARK = {
+  ...LIGHT,
+  navy: "#10224D",
+  heroEnd: "#1B3777",
+  tabBar: "#16213A",
+  blue: "#9DBBFF",
+  blueFill: "#3260D2",
+  tint: "#1B2A4D",
+  page: "#090F1E",
+  card: "#121B2F",
+  field: "#1C2740",
+  border: "#2A3752",
+  outline: "#6B7A96",
+  text: "#E6ECF7",
+  textSoft: "#AAB7CD",
+  textFaint: "#93A1BA",
+  scrim: "rgba(2, 6, 16, 0.72)",
+  toast: "#303E5E",
+  red: "#FCA5A5",
 };
 
-/** One colour for each pay group: `ink` on light grounds, `bright` on navy. */
-export const groupTones = {
-  regular: { ink: "#1D4ED8", ground: "#DBEAFE", bright: "#93C5FD" },
-  overtime: { ink: "#C2410C", ground: "#FFEDD5", bright: "#FDBA74" },
-  differential: { ink: "#7E22CE", ground: "#F3E8FF", bright: "#D8B4FE" },
-  tips: { ink: "#15803D", ground: "#DCFCE7", bright: "#86EFAC" },
-  bonus: { ink: "#BE185D", ground: "#FCE7F3", bright: "#F9A8D4" },
-  leave: { ink: "#0E7490", ground: "#CFFAFE", bright: "#67E8F9" },
+// Each tone's ink and ground in the light theme, then in the dark one.
+const TONES = {
+  info: [LIGHT.blue, LIGHT.tint, DARK.blue, DARK.tint],
+  neutral: [LIGHT.textSoft, LIGHT.field, DARK.textSoft, DARK.field],
+  success: ["#166534", "#DCFCE7", "#86EFAC", "#12321F"],
+  warning: ["#92400E", "#FEF3C7", "#FCD34D", "#372A0E"],
+  danger: [LIGHT.red, "#FEF2F2", DARK.red, "#3B1820"],
+  regular: ["#1D4ED8", "#DBEAFE", "#93C5FD", "#172C52"],
+  overtime: ["#C2410C", "#FFEDD5", "#FDBA74", "#3D2412"],
+  differential: ["#7E22CE", "#F3E8FF", "#D8B4FE", "#2F1F4F"],
+  tips: ["#15803D", "#DCFCE7", "#86EFAC", "#12321F"],
+  bonus: ["#BE185D", "#FCE7F3", "#F9A8D4", "#3F1830"],
+  leave: ["#0E7490", "#CFFAFE", "#67E8F9", "#0F303B"],
+};
+
+const tonesFrom = (column) =>
+  Object.fromEntries(
+    Object.entries(TONES).map(([name, row]) => [
+      name,
+      { ink: row[column], ground: row[column + 1], bright: row[2] },
+    ]),
+  );
+
+/**
+ * In a palette, `blue` and `red` are inks, and `blueFill`, `redFill`, `green` and `navy` are grounds
+ * for `onDark`. A tone's `ink` has 4.5:1 contrast on its `ground` and on a card, and `bright` on navy.
+ */
+export const THEMES = {
+  light: { scheme: "light", palette: LIGHT, tones: tonesFrom(0) },
+  dark: { scheme: "dark", palette: DARK, tones: tonesFrom(2) },
 };
 
 export const JOB_COLORS = [

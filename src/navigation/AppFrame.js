@@ -1,6 +1,5 @@
-import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { AppState, StyleSheet, View } from "react-native";
+import { AppState, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -10,10 +9,11 @@ import CrashGuard from "../components/ui/CrashGuard";
 import QuestionDialog from "../components/ui/QuestionDialog";
 import ToastHost from "../components/ui/ToastHost";
 import { showError } from "../components/ui/toasts";
-import { APP_WIDTH, palette } from "../constants/tokens";
+import { APP_WIDTH } from "../constants/tokens";
 import { useAppStore } from "../store/appStore";
 import { resume, tick } from "../store/session";
 import { MINUTE_MS } from "../utils/calendar";
+import { themedStyles } from "../components/ui/theme";
 
 /** Keeps the store's time current: on each new minute, and on coming back to the front. */
 function useCurrentTime() {
@@ -33,6 +33,7 @@ function useCurrentTime() {
 
 /** What surrounds every screen: gestures, the keyboard, safe areas, questions and toasts. */
 export default function AppFrame({ children }) {
+  const styles = useStyles();
   const question = useAppStore((state) => state.question);
   const busy = useAppStore((state) => state.busy);
   const isCovered = question !== null || busy !== null;
@@ -41,7 +42,6 @@ export default function AppFrame({ children }) {
     <GestureHandlerRootView style={styles.backdrop}>
       <SafeAreaProvider style={styles.column}>
         <KeyboardProvider>
-          <StatusBar style="dark" />
           <View aria-hidden={isCovered} inert={isCovered} style={styles.screens}>
             <CrashGuard>{children}</CrashGuard>
           </View>
@@ -54,8 +54,8 @@ export default function AppFrame({ children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   backdrop: { flex: 1, alignItems: "center", backgroundColor: palette.border },
   column: { width: "100%", maxWidth: APP_WIDTH, overflow: "hidden" },
   screens: { flex: 1 },
-});
+}));

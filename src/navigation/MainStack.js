@@ -4,7 +4,6 @@ import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
 import { APP_NAME } from "../constants/disclaimer";
-import { palette } from "../constants/tokens";
 import AppSettingsScreen from "../screens/AppSettingsScreen";
 import BonusEditorScreen from "../screens/BonusEditorScreen";
 import ComparisonScreen from "../screens/ComparisonScreen";
@@ -17,13 +16,18 @@ import ShiftEditorScreen from "../screens/ShiftEditorScreen";
 import StubCaptureScreen from "../screens/StubCaptureScreen";
 import StubReviewScreen from "../screens/StubReviewScreen";
 import MainTabs from "./MainTabs";
+import { useTheme } from "../components/ui/theme";
 
 // On by default on a phone. In the browser it hides the tabs behind, so the Tab key cannot reach them.
 if (Platform.OS === "web") enableScreens();
 
 const Stack = createStackNavigator();
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+const navigationTheme = ({ scheme, palette }) => ({
+  ...DefaultTheme,
+  dark: scheme === "dark",
+  colors: { ...DefaultTheme.colors, background: palette.page },
+});
 
 // Without `flex`, a screen in the browser grows with its content and never scrolls.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
@@ -32,8 +36,9 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
 export default function MainStack() {
+  const theme = useTheme();
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => APP_NAME }}>
+    <NavigationContainer theme={navigationTheme(theme)} documentTitle={{ formatter: () => APP_NAME }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="JobEditor" component={JobEditorScreen} />

@@ -1,22 +1,24 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import Icon from "../components/ui/Icon";
 import Tappable from "../components/ui/Tappable";
 import Txt from "../components/ui/Txt";
-import { corner, depth, palette, space } from "../constants/tokens";
+import { corner, depth, space } from "../constants/tokens";
+import { themedStyles } from "../components/ui/theme";
 
 const ICONS = { Jobs: "briefcase", Home: "home", Shifts: "calendar" };
 
 const RISE = 14;
 
 export default function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
   return (
     <View role="tablist" style={[styles.tabs, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       <View style={styles.bar} />
       {state.routes.map(({ key, name }, index) => {
         const isActive = state.index === index;
         const isCentre = name === "Home";
-        const color = isActive ? palette.onDark : palette.onDarkSoft;
+        const color = isActive ? "onDark" : "onDarkSoft";
         const icon = isActive ? ICONS[name] : `${ICONS[name]}-outline`;
         return (
           <Tappable
@@ -28,7 +30,7 @@ export default function TabBar({ state, navigation, insets }) {
             style={styles.tab}
           >
             <View style={isCentre && styles.centre}>
-              <Icon name={icon} size={23} color={isCentre ? palette.onDark : color} />
+              <Icon name={icon} size={23} color={isCentre ? "onDark" : color} />
             </View>
             <Txt variant="caption" color={color} maxFontSizeMultiplier={1.3}>
               {name}
@@ -40,7 +42,7 @@ export default function TabBar({ state, navigation, insets }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   // The raised button stays inside these bounds, since Android ignores touches outside a parent.
   tabs: { flexDirection: "row", marginTop: -RISE, pointerEvents: "box-none" },
   bar: {
@@ -51,7 +53,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     borderTopLeftRadius: corner.hero,
     borderTopRightRadius: corner.hero,
-    backgroundColor: palette.navy,
+    backgroundColor: palette.tabBar,
   },
   tab: { flex: 1, alignItems: "center", justifyContent: "flex-end", gap: 2 },
   centre: {
@@ -65,4 +67,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.green,
     ...depth.raised,
   },
-});
+}));

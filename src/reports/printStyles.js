@@ -1,4 +1,6 @@
-import { palette, tones } from "../constants/tokens";
+import { THEMES } from "../constants/tokens";
+
+const { palette, tones } = THEMES.light;
 
 // Rules and type carry the layout, because printers leave backgrounds out.
 export const PRINT_STYLES = `

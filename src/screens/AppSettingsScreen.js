@@ -1,6 +1,7 @@
 import AboutPanels from "../components/settings/AboutPanels";
 import BackupPanel from "../components/settings/BackupPanel";
 import ReminderSetting from "../components/settings/ReminderSetting";
+import ThemeSetting from "../components/settings/ThemeSetting";
 import ActionButton from "../components/ui/ActionButton";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
@@ -51,6 +52,7 @@ export default function AppSettingsScreen() {
         />
       </Panel>
       <ReminderSetting />
+      <ThemeSetting />
       <BackupPanel />
       <AboutPanels />
       <ActionButton

@@ -1,4 +1,4 @@
-import { Image, StyleSheet } from "react-native";
+import { Image } from "react-native";
 
 import ActionButton from "../components/ui/ActionButton";
 import HeroPanel from "../components/ui/HeroPanel";
@@ -7,19 +7,21 @@ import Txt from "../components/ui/Txt";
 import { useAction } from "../components/ui/useAction";
 import AboutPanels from "../components/settings/AboutPanels";
 import { APP_NAME } from "../constants/disclaimer";
-import { corner, palette } from "../constants/tokens";
+import { corner } from "../constants/tokens";
 import { acceptDisclaimer } from "../store/session";
+import { themedStyles } from "../components/ui/theme";
 
 export default function FirstRunScreen() {
+  const styles = useStyles();
   const run = useAction();
   return (
     <Page footer={<ActionButton title="I understand" onPress={() => run(acceptDisclaimer)} />}>
       <HeroPanel>
         <Image source={require("../../assets/icon.png")} aria-hidden alt="" style={styles.icon} />
-        <Txt variant="hero" role="heading" aria-level={1} color={palette.onDark} maxFontSizeMultiplier={1.2}>
+        <Txt variant="hero" role="heading" aria-level={1} color="onDark" maxFontSizeMultiplier={1.2}>
           {APP_NAME}
         </Txt>
-        <Txt color={palette.onDarkSoft}>
+        <Txt color="onDarkSoft">
           Log your shifts, see what each pay period should come to, and check it against your paystub.
         </Txt>
       </HeroPanel>
@@ -28,6 +30,6 @@ export default function FirstRunScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   icon: { width: 56, height: 56, borderRadius: corner.field, borderWidth: 1, borderColor: palette.glass },
-});
+}));

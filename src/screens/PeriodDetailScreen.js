@@ -14,7 +14,6 @@ import Inline from "../components/ui/Inline";
 import Page from "../components/ui/Page";
 import Stepper from "../components/ui/Stepper";
 import Txt from "../components/ui/Txt";
-import { palette } from "../constants/tokens";
 import { statusOf } from "../pay/statements";
 import { paidSeconds } from "../pay/totals";
 import { useJob, useToday } from "../store/appStore";
@@ -52,7 +51,7 @@ export default function PeriodDetailScreen({ navigation, route }) {
           <Fragment key={statement.start}>
             <HeroPanel testID="period total">
               <Inline spread wrap>
-                <Txt variant="small" color={palette.onDark}>
+                <Txt variant="small" color="onDark">
                   {`${plural(statement.shifts.length, "shift")} · ${formatHours(paidSeconds(statement))}`}
                 </Txt>
                 <PeriodStatus status={status} />

@@ -7,6 +7,7 @@ export const NO_FLAGS = {
   disclaimerAcceptedAt: null,
   reminderRefused: false,
   lastJobId: null,
+  theme: "system",
   imagesUnsettled: false,
 };
 

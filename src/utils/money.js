@@ -17,6 +17,9 @@ export const currencyDigits = (currency) => DIGITS.get(currency);
 
 export const minorPerUnit = (currency) => 10 ** currencyDigits(currency);
 
+/** How many more decimals a rate has than its currency. */
+const RATE_DIGITS = 2;
+
 const formatters = new Map();
 
 function formatterFor(currency, mostDigits) {
@@ -37,7 +40,7 @@ export function formatMoney(minor, currency, extraDigits = 0) {
 export const formatMoneyChange = (minor, currency) =>
   `${minor > 0 ? "+" : ""}${formatMoney(minor, currency)}`;
 
-export const formatRate = (minor, currency, extraDigits = 2) =>
+export const formatRate = (minor, currency, extraDigits = RATE_DIGITS) =>
   `${formatMoney(minor, currency, extraDigits)}/h`;
 
 export const currencySymbol = (currency) => formatMoney(0, currency).replace(/[\d.\s]/g, "");
@@ -45,6 +48,13 @@ export const currencySymbol = (currency) => formatMoney(0, currency).replace(/[\
 /** "1234.50", for a form field or a spreadsheet; "" for no amount. */
 export const plainAmount = (minor, currency) =>
   minor == null ? "" : (minor / minorPerUnit(currency)).toFixed(currencyDigits(currency));
+
+/** "18.50" or "18.255", with no more of a rate's extra decimals than it needs. */
+export function plainRate(minor, currency) {
+  if (minor == null) return "";
+  const text = (minor / minorPerUnit(currency)).toFixed(currencyDigits(currency) + RATE_DIGITS);
+  return text.replace(/0{1,2}$/, "").replace(/\.$/, "");
+}
 
 const SIGN = "[$£¥￥₹€₩₪₫₱₦₴₺₽฿円]";
 const SIGN_IN_LETTERS = "(?:kr|Rs|Rp|Fr)\\.?|KD|RM|zł|Kč|Ft";
@@ -55,9 +65,8 @@ const SIGN_AT_EITHER_END = new RegExp(
 // "15.50/h", and "150:-" or "15,-" for a whole amount.
 const ENDING = /\s*\/\s*(h|hr|hour)$|[:,.][-–]$/i;
 
-/** Reads a typed amount into minor units: `{ value }`, null when blank, or `{ error }`. */
-export function parseAmount(input, currency) {
-  const digits = currencyDigits(currency);
+function parseMoney(input, currency, extraDigits, noun) {
+  const digits = currencyDigits(currency) + extraDigits;
   const number = input
     .trim()
     .replace(ENDING, "")
@@ -65,9 +74,13 @@ export function parseAmount(input, currency) {
     .trim()
     .replace(SIGN_AT_EITHER_END, "");
   if (number.trim() === "" && input.trim() !== "") return { error: "Add the amount in digits." };
-  return parseScaled(
-    number,
-    digits,
-    `${currency} amounts have ${digits ? `at most ${digits}` : "no"} decimals.`,
-  );
+  const tooPrecise = `${currency} ${noun} have ${digits ? `at most ${digits}` : "no"} decimals.`;
+  const { value, error } = parseScaled(number, digits, tooPrecise, currencyDigits(currency));
+  return error ? { error } : { value: value === null ? null : value / 10 ** extraDigits };
 }
+
+/** Reads a typed amount into minor units: `{ value }`, null when blank, or `{ error }`. */
+export const parseAmount = (input, currency) => parseMoney(input, currency, 0, "amounts");
+
+/** The same for a rate, which may hold a fraction of the minor unit: "18.255" is 1825.5 cents. */
+export const parseRate = (input, currency) => parseMoney(input, currency, RATE_DIGITS, "rates");

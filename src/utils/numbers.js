@@ -12,7 +12,7 @@ const inPlainDigits = (input) =>
   );
 
 /** Splits digits and separators into whole and decimal digits, or says why it cannot. */
-function splitNumber(text, decimals) {
+function splitNumber(text, decimals, usualDecimals) {
   const marks = text.match(/[.,]/g) ?? [];
   const lastMark = marks.at(-1);
   if (!lastMark) return { whole: text, part: "" };
@@ -23,7 +23,7 @@ function splitNumber(text, decimals) {
   if (marks.length === 1) {
     const isUsualDecimal = decimals >= 3 && (lastMark === "." || decimals > 3);
     if (!isGrouped(text) || isUsualDecimal) return { whole: before, part: after };
-    if (decimals === 0) return { whole: before + after, part: "" };
+    if (usualDecimals === 0) return { whole: before + after, part: "" };
     const fix = decimals >= 3 ? "use a point for decimals" : `use at most ${decimals} decimals`;
     return { error: `“${text}” could be thousands or decimals. Type ${before}${after}, or ${fix}.` };
   }
@@ -38,7 +38,7 @@ function splitNumber(text, decimals) {
  * Reads a number as people type it, exactly: `{ value }` counts its smallest decimal place, and is
  * null for blank text. What is ambiguous or too precise gets `{ error }`, never a guess.
  */
-export function parseScaled(input, decimals, tooPrecise) {
+export function parseScaled(input, decimals, tooPrecise, usualDecimals = decimals) {
   if (input.trim() === "") return { value: null };
   if (input.length > LONGEST_INPUT) return { error: "That is too long to be a number." };
   const text = inPlainDigits(input)
@@ -47,7 +47,7 @@ export function parseScaled(input, decimals, tooPrecise) {
   if (/^[-−(]/.test(text)) return { error: "This can't be negative." };
   if (!/^[\d.,]+$/.test(text) || !/\d/.test(text)) return { error: NOT_A_NUMBER };
 
-  const { whole, part, error } = splitNumber(text, decimals);
+  const { whole, part, error } = splitNumber(text, decimals, usualDecimals);
   if (error) return { error };
   if (/[1-9]/.test(part.slice(decimals))) {
     return { error: tooPrecise ?? (decimals ? `Use at most ${decimals} decimals.` : "Use a whole number.") };

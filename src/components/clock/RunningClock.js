@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { space, tones } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { useJob } from "../../store/appStore";
 import { clockOut, toggleBreak } from "../../store/actions/clock";
 import { formatDay, formatTime } from "../../utils/dates";
@@ -14,8 +14,8 @@ import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
 import Stopwatch from "./Stopwatch";
 
-const WORKING = { label: "On the clock", icon: "radio-button-on", tone: tones.success };
-const ON_BREAK = { label: "On break", icon: "cafe", tone: tones.warning };
+const WORKING = { label: "On the clock", icon: "radio-button-on", tone: "success" };
+const ON_BREAK = { label: "On break", icon: "cafe", tone: "warning" };
 
 export default function RunningClock({ clock }) {
   const navigation = useNavigation();

@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import Field from "./Field";
 import Tappable from "../ui/Tappable";
 import Txt from "../ui/Txt";
+import { themedStyles } from "../ui/theme";
 
 /**
  * A choice among `options` (`{ value, label, name }`, where `name` is what a screen reader says).
@@ -19,6 +20,7 @@ export default function Chips({
   value,
   onChange,
 }) {
+  const styles = useStyles();
   const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
   const choose = (option) => {
     if (!multiple) onChange(option.value);
@@ -43,7 +45,7 @@ export default function Chips({
         >
           <Txt
             variant="strong"
-            color={isChosen(option) ? palette.onDark : palette.textSoft}
+            color={isChosen(option) ? "onDark" : "textSoft"}
             numberOfLines={strip ? 1 : undefined}
             center
           >
@@ -65,7 +67,7 @@ export default function Chips({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   group: { flexDirection: "row", gap: space.sm },
   wrap: { flexWrap: "wrap" },
   strip: { flexGrow: 0 },
@@ -79,5 +81,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   stripChip: { maxWidth: 200 },
-  chosen: { borderColor: palette.blue, backgroundColor: palette.blue },
-});
+  chosen: { borderColor: palette.blueFill, backgroundColor: palette.blueFill },
+}));

@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 
-import { corner, palette, space, typeScale } from "../../constants/tokens";
+import { corner, space, typeScale } from "../../constants/tokens";
 import { useErrorScroll } from "../ui/errorScroll";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
+import { themedStyles } from "../ui/theme";
 
 /** A control under its label, with its error or else its hint beneath. */
 export default function Field({ label, hint, error, children }) {
@@ -16,8 +17,8 @@ export default function Field({ label, hint, error, children }) {
       {children}
       {error ? (
         <Inline role="alert" gap={space.xs} style={styles.error}>
-          <Icon name="alert-circle" size={17} color={palette.red} />
-          <Txt variant="small" color={palette.red} style={styles.errorText}>
+          <Icon name="alert-circle" size={17} color="red" />
+          <Txt variant="small" color="red" style={styles.errorText}>
             {error}
           </Txt>
         </Inline>
@@ -28,7 +29,7 @@ export default function Field({ label, hint, error, children }) {
 }
 
 /** The tinted box and the lettering that every control shares. */
-export const controlStyles = StyleSheet.create({
+export const useControlStyles = themedStyles(({ palette }) => ({
   box: {
     minHeight: 50,
     paddingHorizontal: space.md,
@@ -39,7 +40,7 @@ export const controlStyles = StyleSheet.create({
   },
   invalid: { borderColor: palette.red },
   text: { fontFamily: typeScale.strong.fontFamily, fontSize: 16, color: palette.text },
-});
+}));
 
 const styles = StyleSheet.create({
   error: { alignItems: "flex-start" },

@@ -1,10 +1,11 @@
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
-import { controlStyles } from "./Field";
+import { space } from "../../constants/tokens";
+import { useControlStyles } from "./Field";
 import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
 import Txt from "../ui/Txt";
+import { themedStyles } from "../ui/theme";
 
 /** A field's box that shows its value, and opens a picker. */
 export default function PickerButton({
@@ -15,6 +16,8 @@ export default function PickerButton({
   boxStyle,
   onPress,
 }) {
+  const controlStyles = useControlStyles();
+  const styles = useStyles();
   return (
     <Tappable
       label={`${label}: ${text ?? "not set"}`}
@@ -30,8 +33,8 @@ export default function PickerButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   button: { flexDirection: "row", alignItems: "center", gap: space.xs },
   text: { flex: 1 },
   unset: { color: palette.textFaint },
-});
+}));

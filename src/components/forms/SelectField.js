@@ -1,16 +1,20 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, View } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import ActionButton from "../ui/ActionButton";
 import BottomSheet from "../ui/BottomSheet";
-import Field, { controlStyles } from "./Field";
+import Field, { useControlStyles } from "./Field";
 import Icon from "../ui/Icon";
 import PickerButton from "./PickerButton";
+import { themedStyles, useTheme } from "../ui/theme";
 
 /** One of `options`, which are `{ value, label }`. */
 export default function SelectField({ label, hint, error, options, value, onChange }) {
+  const { palette } = useTheme();
+  const controlStyles = useControlStyles();
+  const styles = useStyles();
   // The picker knows options by position, since the browser would turn other values into strings.
   const selected = Math.max(
     0,
@@ -74,7 +78,7 @@ export default function SelectField({ label, hint, error, options, value, onChan
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   select: { width: "100%", paddingRight: 36, appearance: "none", textOverflow: "ellipsis" },
   arrow: {
     position: "absolute",
@@ -86,4 +90,4 @@ const styles = StyleSheet.create({
   },
   dropdownBox: { paddingHorizontal: 0, justifyContent: "center" },
   dropdown: { color: palette.text },
-});
+}));

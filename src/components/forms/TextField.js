@@ -1,10 +1,11 @@
 import { useState } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { TextInput } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
-import Field, { controlStyles } from "./Field";
+import { space } from "../../constants/tokens";
+import Field, { useControlStyles } from "./Field";
 import Inline from "../ui/Inline";
 import Txt from "../ui/Txt";
+import { themedStyles, useTheme } from "../ui/theme";
 
 /** `prefix` and `suffix` are units shown inside the box; `boxStyle` tints it. */
 export default function TextField({
@@ -18,6 +19,9 @@ export default function TextField({
   boxStyle,
   ...props
 }) {
+  const { palette } = useTheme();
+  const controlStyles = useControlStyles();
+  const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
@@ -25,7 +29,7 @@ export default function TextField({
         gap={space.xs}
         style={[controlStyles.box, boxStyle, isFocused && styles.focused, error && controlStyles.invalid]}
       >
-        {prefix ? <Txt color={palette.textSoft}>{prefix}</Txt> : null}
+        {prefix ? <Txt color="textSoft">{prefix}</Txt> : null}
         <TextInput
           aria-label={label}
           accessibilityHint={error || hint}
@@ -39,13 +43,13 @@ export default function TextField({
           {...props}
           style={[controlStyles.text, styles.input]}
         />
-        {suffix ? <Txt color={palette.textSoft}>{suffix}</Txt> : null}
+        {suffix ? <Txt color="textSoft">{suffix}</Txt> : null}
       </Inline>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   focused: { borderColor: palette.blue, backgroundColor: palette.card },
   // The box shows the focus, so the browser's own ring is switched off.
   input: {
@@ -56,4 +60,4 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-});
+}));

@@ -1,12 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import Stack from "../ui/Stack";
 import Tappable from "../ui/Tappable";
 import Txt from "../ui/Txt";
+import { themedStyles } from "../ui/theme";
 
 /** A switch whose whole row is its target. `bare` shows the switch alone. */
 export default function Toggle({ label, hint, bare = false, value, onChange }) {
+  const styles = useStyles();
   return (
     <Tappable
       role="switch"
@@ -29,9 +31,9 @@ export default function Toggle({ label, hint, bare = false, value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   track: { width: 48, padding: 3, borderRadius: corner.round, backgroundColor: palette.outline },
   trackOn: { alignItems: "flex-end", backgroundColor: palette.green },
-  thumb: { width: 22, height: 22, borderRadius: corner.round, backgroundColor: palette.card },
-});
+  thumb: { width: 22, height: 22, borderRadius: corner.round, backgroundColor: palette.onDark },
+}));

@@ -2,13 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 
-import { palette } from "../../constants/tokens";
 import { deviceRegion } from "../../device/region";
 import { formatClock, formatDate } from "../../utils/dates";
 import { localDate } from "../../utils/zones";
 import ActionButton from "../ui/ActionButton";
 import BottomSheet from "../ui/BottomSheet";
 import PickerButton from "./PickerButton";
+import { useTheme } from "../ui/theme";
 
 // The pickers run in UTC, where a date or a clock reading means the same wherever the phone is.
 const MODES = {
@@ -30,6 +30,7 @@ const MODES = {
 
 /** The platform's picker for a "YYYY-MM-DD" date or an "HH:MM" time. */
 export default function WhenControl({ mode, label, value, invalid, boxStyle, onChange }) {
+  const { scheme, palette } = useTheme();
   const { icon, iosDisplay, format, toDate, fromDate } = MODES[mode];
   const [picked, setPicked] = useState(null);
 
@@ -61,7 +62,7 @@ export default function WhenControl({ mode, label, value, invalid, boxStyle, onC
             display={iosDisplay}
             value={picked}
             timeZoneName="UTC"
-            themeVariant="light"
+            themeVariant={scheme}
             accentColor={palette.blue}
             onValueChange={(_, date) => setPicked(date)}
             style={styles.picker}

@@ -1,9 +1,10 @@
 import { StyleSheet, unstable_createElement as createElement } from "react-native-web";
 
 import { FIRST_DATE, LAST_DATE } from "../../utils/calendar";
-import { controlStyles } from "./Field";
+import { useControlStyles } from "./Field";
 
 export default function WhenControl({ mode, label, value, invalid, boxStyle, onChange }) {
+  const controlStyles = useControlStyles();
   return createElement("input", {
     type: mode,
     "aria-label": label,

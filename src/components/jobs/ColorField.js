@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { JOB_COLORS, corner, palette } from "../../constants/tokens";
+import { JOB_COLORS, corner } from "../../constants/tokens";
 import Field from "../forms/Field";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
@@ -19,7 +19,7 @@ export default function ColorField({ value, onChange }) {
             onPress={() => onChange(color)}
             style={[styles.swatch, { backgroundColor: color }]}
           >
-            {color === value && <Icon name="checkmark" size={22} color={palette.onDark} />}
+            {color === value && <Icon name="checkmark" size={22} color="onDark" />}
           </Tappable>
         ))}
       </Inline>

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { palette } from "../../constants/tokens";
 import { FREQUENCIES } from "../../pay/periods";
 import { rateOn } from "../../pay/engine/terms";
 import { useToday } from "../../store/appStore";
@@ -15,7 +14,7 @@ export default function JobRow({ job }) {
     <Panel tight>
       <ListRow
         icon="briefcase"
-        tone={{ ink: palette.onDark, ground: job.color }}
+        tone={job.color}
         title={job.name}
         detail={FREQUENCIES[job.payFrequency].label}
         value={formatRate(rateOn(job, today), job.currency)}

@@ -1,6 +1,4 @@
-import { StyleSheet } from "react-native";
-
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import { FREQUENCIES, periodContaining } from "../../pay/periods";
 import { addDays } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
@@ -11,6 +9,7 @@ import SelectField from "../forms/SelectField";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 import WhenField from "../forms/WhenField";
+import { themedStyles } from "../ui/theme";
 
 const PERIODS_SHOWN = 3;
 
@@ -27,6 +26,7 @@ function comingPeriods(job, today) {
 }
 
 export default function ScheduleFields({ form, today }) {
+  const styles = useStyles();
   const { values, errors } = form;
   const needsAnchor = values.payFrequency !== "semimonthly";
   return (
@@ -46,7 +46,7 @@ export default function ScheduleFields({ form, today }) {
       )}
       {!errors.anchorDate && (
         <Stack testID="coming periods" gap={space.xs} style={styles.coming}>
-          <Txt variant="label" color={palette.blue}>
+          <Txt variant="label" color="blue">
             This period and the next
           </Txt>
           {comingPeriods(values, today).map(({ start, end }) => (
@@ -64,6 +64,6 @@ export default function ScheduleFields({ form, today }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   coming: { padding: space.md, borderRadius: corner.field, backgroundColor: palette.tint },
-});
+}));

@@ -1,17 +1,19 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
+import { themedStyles } from "../ui/theme";
 
 /** A picture that fills the screen, between an instruction and its `buttons`. */
 export default function CaptureStage({ instruction, buttons, children }) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <>
       <View style={styles.stage}>
-        <Txt variant="small" color={palette.onDark} center style={styles.instruction}>
+        <Txt variant="small" color="onDark" center style={styles.instruction}>
           {instruction}
         </Txt>
         {children}
@@ -21,8 +23,8 @@ export default function CaptureStage({ instruction, buttons, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   stage: { flex: 1, backgroundColor: palette.navy },
   instruction: { paddingHorizontal: space.edge, paddingVertical: space.md },
   buttons: { paddingHorizontal: space.edge, paddingTop: space.md, backgroundColor: palette.card },
-});
+}));

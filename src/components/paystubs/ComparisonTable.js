@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { formatComparisonLine } from "../../paystub/check/comparison";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
@@ -8,11 +8,13 @@ import Pill from "../ui/Pill";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 import { STATUS_LOOKS } from "./comparisonLooks";
+import { themedStyles } from "../ui/theme";
 
 const COLUMNS = { tracked: "Tracked", stub: "Paystub", diff: "Difference" };
 
 /** Each line names its own columns, so that they can wrap on a narrow screen or with large text. */
 export default function ComparisonTable({ lines, currency }) {
+  const styles = useStyles();
   return (
     <Panel tight>
       {lines.map((line, index) => {
@@ -36,7 +38,7 @@ export default function ComparisonTable({ lines, currency }) {
                   <Txt
                     variant="strong"
                     figures
-                    color={column === "diff" && line.status === "mismatch" ? palette.red : undefined}
+                    color={column === "diff" && line.status === "mismatch" ? "red" : undefined}
                   >
                     {texts[column]}
                   </Txt>
@@ -50,9 +52,9 @@ export default function ComparisonTable({ lines, currency }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   line: { paddingVertical: space.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.border },
   cell: { minWidth: "32%" },
   lastCell: { flexGrow: 1, alignItems: "flex-end", minWidth: "26%" },
-});
+}));

@@ -1,13 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { TOUCH_TARGET, corner, palette } from "../../constants/tokens";
+import { TOUCH_TARGET, corner } from "../../constants/tokens";
+import { themedStyles } from "../ui/theme";
 
 const STEP = 0.05;
 const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
 
 /** The corner where the edges `across` and `down` meet. `size` is the picture's, in points. */
 export default function CropHandle({ across, down, area, size, onMove }) {
+  const styles = useStyles();
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -39,7 +41,7 @@ export default function CropHandle({ across, down, area, size, onMove }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   target: {
     position: "absolute",
     alignItems: "center",
@@ -55,4 +57,4 @@ const styles = StyleSheet.create({
     borderColor: palette.onDark,
     backgroundColor: palette.green,
   },
-});
+}));

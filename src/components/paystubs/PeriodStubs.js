@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { tones } from "../../constants/tokens";
 import { compareWithStubs } from "../../paystub/check/comparison";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
@@ -18,7 +17,7 @@ export default function PeriodStubs({ statement }) {
     <Panel title="Paystubs" tight>
       <ListRow
         icon="git-compare-outline"
-        tone={tones[verdict.tone]}
+        tone={verdict.tone}
         title="Comparison"
         detail={verdict.text}
         onPress={() => navigation.navigate("Comparison", { jobId: job.id, date })}

@@ -1,12 +1,15 @@
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import ActionButton from "../ui/ActionButton";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
 import Txt from "../ui/Txt";
+import { themedStyles, useTheme } from "../ui/theme";
 
 export default function ReadingProgress({ scan }) {
+  const { palette } = useTheme();
+  const styles = useStyles();
   const percent = Math.round(scan.progress * 100);
   return (
     <Panel title="Reading your paystub">
@@ -32,13 +35,13 @@ export default function ReadingProgress({ scan }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   track: {
     height: space.sm,
     borderRadius: corner.round,
     overflow: "hidden",
     backgroundColor: palette.border,
   },
-  done: { height: "100%", backgroundColor: palette.blue },
+  done: { height: "100%", backgroundColor: palette.blueFill },
   note: { flex: 1 },
-});
+}));

@@ -1,12 +1,13 @@
 import { useState } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { Image, View } from "react-native";
 
-import { TOUCH_TARGET, palette, space } from "../../constants/tokens";
+import { TOUCH_TARGET, space } from "../../constants/tokens";
 import ActionButton from "../ui/ActionButton";
 import Columns from "../ui/Columns";
 import CaptureStage from "./CaptureStage";
 import { WHOLE_PICTURE, moveEdges, toCrop } from "./cropArea";
 import CropHandle from "./CropHandle";
+import { themedStyles } from "../ui/theme";
 
 const CORNERS = ["top", "bottom"].flatMap((down) => ["left", "right"].map((across) => ({ down, across })));
 
@@ -24,6 +25,7 @@ function shadesAround({ left, top, right, bottom }) {
 }
 
 export default function StubCropper({ scan }) {
+  const styles = useStyles();
   const [area, setArea] = useState(WHOLE_PICTURE);
   const [room, setRoom] = useState(null);
   const width = room && Math.min(room.width - TOUCH_TARGET, (room.height - TOUCH_TARGET) * scan.aspect);
@@ -67,10 +69,10 @@ export default function StubCropper({ scan }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   // The margin keeps the handles clear of the system's own edge swipes.
   room: { flex: 1, alignItems: "center", justifyContent: "center", marginHorizontal: space.lg },
   // Android ignores touches outside a parent, so the frame includes the handles' overhang.
   frame: { padding: TOUCH_TARGET / 2 },
   shade: { position: "absolute", backgroundColor: palette.scrim },
-});
+}));

@@ -1,6 +1,3 @@
-import { StyleSheet } from "react-native";
-
-import { tones } from "../../constants/tokens";
 import AmountField from "../forms/AmountField";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
@@ -8,6 +5,7 @@ import Pill from "../ui/Pill";
 import Stack from "../ui/Stack";
 import TextField from "../forms/TextField";
 import WhenField from "../forms/WhenField";
+import { themedStyles } from "../ui/theme";
 
 const HOURS = { Control: TextField, inputMode: "decimal", suffix: "h" };
 const DATE = { Control: WhenField, optional: true };
@@ -32,6 +30,7 @@ export const DATE_INPUTS = [
 
 /** `doubtful` names the fields to highlight. */
 export default function StubFields({ title, inputs, form, currency, doubtful }) {
+  const styles = useStyles();
   return (
     <Panel title={title}>
       {inputs.map(({ name, Control, ...props }) => (
@@ -44,7 +43,7 @@ export default function StubFields({ title, inputs, form, currency, doubtful }) 
           />
           {doubtful.includes(name) && (
             <Inline>
-              <Pill icon="warning" tone={tones.warning} label={`Check ${props.label.toLowerCase()}`} />
+              <Pill icon="warning" tone="warning" label={`Check ${props.label.toLowerCase()}`} />
             </Inline>
           )}
         </Stack>
@@ -53,6 +52,6 @@ export default function StubFields({ title, inputs, form, currency, doubtful }) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ tones }) => ({
   doubtful: { borderColor: tones.warning.ink, backgroundColor: tones.warning.ground },
-});
+}));

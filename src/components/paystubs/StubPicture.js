@@ -1,20 +1,22 @@
 import { useState } from "react";
-import { Image, StyleSheet, View, useWindowDimensions } from "react-native";
+import { Image, View, useWindowDimensions } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 import Stack from "../ui/Stack";
 import { useStubPicture } from "./useStubPicture";
 import { FITTED, MOST_ZOOM, moveView } from "./zoomView";
+import { themedStyles } from "../ui/theme";
 
 const ZOOM_STEP = 1.6;
 const SHARE_OF_SCREEN = { idle: 0.3, typing: 0.14 };
 
 /** The stub's image, to drag, pinch or zoom by buttons. It makes room for the keyboard. */
 export default function StubPicture({ scanUri, imageName }) {
+  const styles = useStyles();
   const { uri, aspect, isMissing } = useStubPicture(scanUri, imageName);
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const height = useWindowDimensions().height * SHARE_OF_SCREEN[isTyping ? "typing" : "idle"];
@@ -77,7 +79,7 @@ export default function StubPicture({ scanUri, imageName }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   viewer: {
     flexDirection: "row",
     borderBottomWidth: 1,
@@ -87,4 +89,4 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   image: { position: "absolute", pointerEvents: "none" },
   zoomButtons: { flexDirection: "column-reverse", justifyContent: "center", padding: space.xs },
-});
+}));

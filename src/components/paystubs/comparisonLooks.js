@@ -1,10 +1,9 @@
-import { tones } from "../../constants/tokens";
 import { listInWords } from "../../utils/numbers";
 
 export const STATUS_LOOKS = {
-  match: { label: "Match", icon: "checkmark-circle", tone: tones.success },
-  mismatch: { label: "Mismatch", icon: "alert-circle", tone: tones.danger },
-  missing: { label: "Missing", icon: "remove-circle", tone: tones.neutral },
+  match: { label: "Match", icon: "checkmark-circle", tone: "success" },
+  mismatch: { label: "Mismatch", icon: "alert-circle", tone: "danger" },
+  missing: { label: "Missing", icon: "remove-circle", tone: "neutral" },
 };
 
 /** The whole comparison in one sentence, with the name of its tone. */

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import Txt from "../ui/Txt";
+import { colorIn, themedStyles, useTheme } from "../ui/theme";
 
 const HEIGHT = 88;
 
@@ -10,6 +11,8 @@ const HEIGHT = 88;
  * captions. `description` is what a screen reader gets instead.
  */
 export default function BarChart({ columns, description, leastScale = 1 }) {
+  const theme = useTheme();
+  const styles = useStyles();
   const scale = Math.max(
     leastScale,
     ...columns.map(({ parts }) => parts.reduce((sum, { amount }) => sum + amount, 0)),
@@ -31,7 +34,10 @@ export default function BarChart({ columns, description, leastScale = 1 }) {
           {top ? caption(top) : null}
           <View style={styles.bar}>
             {parts.map(({ color, amount }) => (
-              <View key={color} style={{ height: (amount / scale) * HEIGHT, backgroundColor: color }} />
+              <View
+                key={color}
+                style={{ height: (amount / scale) * HEIGHT, backgroundColor: colorIn(theme, color) }}
+              />
             ))}
           </View>
           {bottom ? caption(bottom) : null}
@@ -41,7 +47,7 @@ export default function BarChart({ columns, description, leastScale = 1 }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   chart: { flexDirection: "row", alignItems: "flex-end" },
   column: { flex: 1, gap: 2 },
   bar: {
@@ -54,4 +60,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.sm / 2,
     backgroundColor: palette.border,
   },
-});
+}));

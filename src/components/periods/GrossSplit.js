@@ -1,16 +1,19 @@
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import { formatMoney } from "../../utils/money";
 import Dot from "../ui/Dot";
 import Inline from "../ui/Inline";
 import Txt from "../ui/Txt";
 import { groupsWithPay } from "./groupLooks";
+import { themedStyles, useTheme } from "../ui/theme";
 
 const LONGEST_HERO_AMOUNT = 10;
 
 /** On a navy card: the gross, a bar of how it divides, and a tile for each part. */
 export default function GrossSplit({ totals, currency }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const gross = formatMoney(totals.grossEstimate, currency);
   const groups = groupsWithPay(totals);
@@ -22,13 +25,13 @@ export default function GrossSplit({ totals, currency }) {
   return (
     <>
       <View>
-        <Txt variant="label" color={palette.onDarkSoft}>
+        <Txt variant="label" color="onDarkSoft">
           Estimated gross
         </Txt>
         <Txt
           testID="gross"
           variant={isLong ? "figure" : "hero"}
-          color={palette.onDark}
+          color="onDark"
           figures
           maxFontSizeMultiplier={1.1}
         >
@@ -41,7 +44,7 @@ export default function GrossSplit({ totals, currency }) {
             key={key}
             style={[
               styles.part,
-              { flexGrow: (100 * totals[pay]) / totals.grossEstimate, backgroundColor: tone.bright },
+              { flexGrow: (100 * totals[pay]) / totals.grossEstimate, backgroundColor: tones[tone].bright },
             ]}
           />
         ))}
@@ -51,12 +54,12 @@ export default function GrossSplit({ totals, currency }) {
           {groups.map(({ key, label, pay, tone }) => (
             <View key={key} style={[styles.tile, isGrid ? styles.gridTile : { minWidth: 92 * fontScale }]}>
               <Inline gap={6}>
-                <Dot color={tone.bright} />
-                <Txt variant="caption" color={palette.onDarkSoft}>
+                <Dot color={tones[tone].bright} />
+                <Txt variant="caption" color="onDarkSoft">
                   {label}
                 </Txt>
               </Inline>
-              <Txt variant="strong" color={palette.onDark} figures>
+              <Txt variant="strong" color="onDark" figures>
                 {formatMoney(totals[pay], currency)}
               </Txt>
             </View>
@@ -67,7 +70,7 @@ export default function GrossSplit({ totals, currency }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   bar: {
     flexDirection: "row",
     gap: 2,
@@ -80,4 +83,4 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   gridTile: { flexBasis: "40%" },
   tile: { flexGrow: 1, gap: 2, padding: space.sm, borderRadius: corner.md, backgroundColor: palette.glass },
-});
+}));

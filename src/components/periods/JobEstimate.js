@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import { timeBeforeOvertime } from "../../pay";
 import { statementsOf } from "../../pay/statements";
 import { paidSeconds } from "../../pay/totals";
@@ -21,6 +21,7 @@ import Txt from "../ui/Txt";
 import GrossSplit from "./GrossSplit";
 import NoOvertimeNotice from "./NoOvertimeNotice";
 import PlannedSplit from "./PlannedSplit";
+import { themedStyles } from "../ui/theme";
 
 const SPAN_WORDS = { day: "today", week: "this week", period: "this period" };
 
@@ -38,6 +39,7 @@ function overtimeFacts(ledger, period, now) {
 
 /** Home's card for a job's current period. */
 export default function JobEstimate({ job }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday(job.timezone);
   const now = useAppStore((state) => state.now);
@@ -61,22 +63,22 @@ export default function JobEstimate({ job }) {
           <Inline gap={space.md}>
             <View style={[styles.jobColor, { backgroundColor: job.color }]} />
             <Stack grow gap={0}>
-              <Txt variant="heading" color={palette.onDark}>
+              <Txt variant="heading" color="onDark">
                 {job.name}
               </Txt>
-              <Txt variant="small" color={palette.onDarkSoft}>
+              <Txt variant="small" color="onDarkSoft">
                 {formatRange(statement)}
               </Txt>
             </Stack>
-            <Icon name="chevron-forward" color={palette.onDarkSoft} />
+            <Icon name="chevron-forward" color="onDarkSoft" />
           </Inline>
           <GrossSplit totals={statement} currency={job.currency} />
           <PlannedSplit statement={statement} today={today} />
           <Stack gap={space.xs}>
             {facts.map(([icon, words]) => (
               <Inline key={words}>
-                <Icon name={icon} size={15} color={palette.onDarkSoft} />
-                <Txt variant="small" color={palette.onDark} style={styles.fact}>
+                <Icon name={icon} size={15} color="onDarkSoft" />
+                <Txt variant="small" color="onDark" style={styles.fact}>
                   {words}
                 </Txt>
               </Inline>
@@ -89,7 +91,7 @@ export default function JobEstimate({ job }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   jobColor: {
     width: 18,
     height: 18,
@@ -98,4 +100,4 @@ const styles = StyleSheet.create({
     borderColor: palette.onDark,
   },
   fact: { flex: 1 },
-});
+}));

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { MINUTES_REMARK, needsMinutes } from "../../words/lineWords";
 import { formatHours } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
@@ -11,9 +11,11 @@ import FigureLine from "./FigureLine";
 import { linesOfGroup } from "./groupLines";
 import { GROUPS } from "./groupLooks";
 import PayLine from "./PayLine";
+import { themedStyles } from "../ui/theme";
 
 /** A period's pay groups, each of which opens into its lines. */
 export default function PayBreakdown({ statement }) {
+  const styles = useStyles();
   const money = (minor) => formatMoney(minor, statement.job.currency);
   const groups = GROUPS.filter(({ key }) => key !== "leave" || statement.leaveSeconds > 0);
   return (
@@ -48,6 +50,6 @@ export default function PayBreakdown({ statement }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   total: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: palette.border },
-});
+}));

@@ -1,12 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import Fold from "../ui/Fold";
 import Txt from "../ui/Txt";
 import FigureLine from "./FigureLine";
+import { themedStyles } from "../ui/theme";
 
 /** One line of a pay group, which opens into the `parts` (`{ key, label, value }`) behind it. */
 export default function PayLine({ title, sum, workings = [], parts, footnote }) {
+  const styles = useStyles();
   const summary = (
     <>
       <Txt figures>{sum}</Txt>
@@ -29,6 +31,6 @@ export default function PayLine({ title, sum, workings = [], parts, footnote }) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   line: { paddingHorizontal: space.md, borderRadius: corner.field, backgroundColor: palette.page },
-});
+}));

@@ -1,4 +1,4 @@
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { plannedTotals } from "../../pay/statements";
 import { useAppStore } from "../../store/appStore";
 import { formatMoney } from "../../utils/money";
@@ -12,12 +12,8 @@ export default function PlannedSplit({ statement, today }) {
   const money = (minor) => formatMoney(minor, statement.job.currency);
   return (
     <Stack gap={space.xs}>
-      <FigureLine
-        label="Earned so far"
-        value={money(statement.grossEstimate - planned)}
-        color={palette.onDark}
-      />
-      <FigureLine label="Planned" value={money(planned)} color={palette.onDarkSoft} />
+      <FigureLine label="Earned so far" value={money(statement.grossEstimate - planned)} color="onDark" />
+      <FigureLine label="Planned" value={money(planned)} color="onDarkSoft" />
     </Stack>
   );
 }

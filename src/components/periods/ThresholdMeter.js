@@ -1,17 +1,20 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, groupTones, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import { formatHours } from "../../utils/hours";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
+import { colorIn, themedStyles, useTheme } from "../ui/theme";
 
 /** A count of seconds against its overtime threshold. The words say all that the bar shows. */
 export default function ThresholdMeter({ name, counted, threshold, carriedIn = 0 }) {
+  const theme = useTheme();
+  const styles = useStyles();
   const carried = Math.min(carriedIn, threshold);
   const parts = [
-    [palette.outline, carried],
-    [groupTones.regular.ink, Math.min(counted, threshold) - carried],
-    [groupTones.overtime.ink, Math.max(0, counted - threshold)],
+    ["outline", carried],
+    ["regular", Math.min(counted, threshold) - carried],
+    ["overtime", Math.max(0, counted - threshold)],
   ];
   const gap =
     counted > threshold
@@ -23,18 +26,21 @@ export default function ThresholdMeter({ name, counted, threshold, carriedIn = 0
         {parts.map(([color, seconds]) => (
           <View
             key={color}
-            style={{ width: `${(100 * seconds) / Math.max(counted, threshold)}%`, backgroundColor: color }}
+            style={{
+              width: `${(100 * seconds) / Math.max(counted, threshold)}%`,
+              backgroundColor: colorIn(theme, color),
+            }}
           />
         ))}
       </View>
-      <Txt variant="small" color={palette.text}>
+      <Txt variant="small" color="text">
         {`${name}: ${formatHours(counted)} of ${formatHours(threshold)}, ${gap}.`.replace(/ h\b/g, "\u00a0h")}
       </Txt>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   track: {
     flexDirection: "row",
     height: 8,
@@ -42,4 +48,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     backgroundColor: palette.border,
   },
-});
+}));

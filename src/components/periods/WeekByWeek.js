@@ -1,4 +1,4 @@
-import { groupTones, palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { isInForce } from "../../pay/rules/ruleTypes";
 import { formatDateAs, formatDay, formatRange } from "../../utils/dates";
 import { HOUR_SECONDS, formatHours, secondsOf } from "../../utils/hours";
@@ -12,10 +12,10 @@ import FigureLine from "./FigureLine";
 import ThresholdMeter from "./ThresholdMeter";
 
 const PARTS = [
-  { field: "otherPeriod", label: "Another period", color: palette.outline },
-  { field: "regular", label: "Regular", color: groupTones.regular.ink },
-  { field: "overtime", label: "Overtime", color: groupTones.overtime.ink },
-  { field: "leave", label: "Paid leave", color: groupTones.leave.ink },
+  { field: "otherPeriod", label: "Another period", color: "outline" },
+  { field: "regular", label: "Regular", color: "regular" },
+  { field: "overtime", label: "Overtime", color: "overtime" },
+  { field: "leave", label: "Paid leave", color: "leave" },
 ];
 
 const partsOf = (day) => PARTS.filter(({ field }) => day[field] > 0);

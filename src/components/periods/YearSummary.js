@@ -1,4 +1,4 @@
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { paidSeconds, sumTotals } from "../../pay/totals";
 import { formatDateAs, formatRange } from "../../utils/dates";
 import { formatHours } from "../../utils/hours";
@@ -14,7 +14,7 @@ import { groupsWithPay } from "./groupLooks";
 
 const toColumn = (statement) => ({
   key: statement.start,
-  parts: groupsWithPay(statement).map(({ pay, tone }) => ({ color: tone.ink, amount: statement[pay] })),
+  parts: groupsWithPay(statement).map(({ pay, tone }) => ({ color: tone, amount: statement[pay] })),
 });
 
 /** The year's total over a bar for each of its periods. */
@@ -25,7 +25,7 @@ export default function YearSummary({ year, statements, currency }) {
   return (
     <>
       <HeroPanel testID="year total">
-        <Txt variant="small" color={palette.onDark}>
+        <Txt variant="small" color="onDark">
           {`${plural(statements.length, "period")} ending in ${year} · ${formatHours(paidSeconds(total))}`}
         </Txt>
         <GrossSplit totals={total} currency={currency} />

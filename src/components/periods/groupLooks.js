@@ -1,4 +1,3 @@
-import { groupTones } from "../../constants/tokens";
 import { PAY_GROUPS } from "../../pay/totals";
 
 const ICONS = {
@@ -14,7 +13,7 @@ const ICONS = {
 export const GROUPS = PAY_GROUPS.map((group) => ({
   ...group,
   icon: ICONS[group.key],
-  tone: groupTones[group.key],
+  tone: group.key,
 }));
 
 export const GROUP_BY_KEY = Object.fromEntries(GROUPS.map((group) => [group.key, group]));

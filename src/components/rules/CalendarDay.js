@@ -1,11 +1,11 @@
-import { StyleSheet } from "react-native";
-
-import { corner, palette } from "../../constants/tokens";
+import { corner } from "../../constants/tokens";
 import { formatDate } from "../../utils/dates";
 import Tappable from "../ui/Tappable";
 import Txt from "../ui/Txt";
+import { themedStyles } from "../ui/theme";
 
 export default function CalendarDay({ date, marking, onPress }) {
+  const styles = useStyles();
   const isPicked = Boolean(marking?.selected);
   return (
     <Tappable
@@ -15,14 +15,14 @@ export default function CalendarDay({ date, marking, onPress }) {
       onPress={() => onPress(date)}
       style={[styles.day, isPicked && styles.picked]}
     >
-      <Txt variant="strong" color={isPicked ? palette.onDark : palette.text} maxFontSizeMultiplier={1.3}>
+      <Txt variant="strong" color={isPicked ? "onDark" : "text"} maxFontSizeMultiplier={1.3}>
         {date.day}
       </Txt>
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   day: {
     alignSelf: "stretch",
     minWidth: 0,
@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: corner.md,
   },
-  picked: { backgroundColor: palette.blue },
-});
+  picked: { backgroundColor: palette.blueFill },
+}));

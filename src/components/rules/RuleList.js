@@ -42,8 +42,8 @@ export default function RuleList({ job, rules, onOpen }) {
           ofKind.length > 0 && (
             <Stack key={kind}>
               <Inline gap={space.xs}>
-                <Icon name={icon} size={15} color={tone.ink} />
-                <Txt variant="label" color={tone.ink}>
+                <Icon name={icon} size={15} color={tone} />
+                <Txt variant="label" color={tone}>
                   {label}
                 </Txt>
               </Inline>

@@ -1,6 +1,4 @@
-import { StyleSheet } from "react-native";
-
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { ruleWarnings } from "../../words/ruleWarnings";
 import { ruleName, ruleSentence } from "../../words/ruleWords";
 import { rateForRule } from "../../pay/engine/terms";
@@ -13,9 +11,11 @@ import Tappable from "../ui/Tappable";
 import Toggle from "../forms/Toggle";
 import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
+import { themedStyles } from "../ui/theme";
 
 /** A rule in a job's list: its sentence, which opens it, and unless it `hasEnded` its switch. */
 export default function RuleRow({ rule, rules, job, today, hasEnded = false, onEdit }) {
+  const styles = useStyles();
   const run = useAction();
   const name = ruleName(rule);
   const rate = rateForRule(job, rule, today);
@@ -25,7 +25,7 @@ export default function RuleRow({ rule, rules, job, today, hasEnded = false, onE
       <Inline gap={space.md}>
         <Tappable onPress={() => onEdit(rule)} style={styles.words}>
           <Inline gap={space.xs}>
-            <Txt variant="strong" color={rule.enabled ? palette.text : palette.textSoft} style={styles.name}>
+            <Txt variant="strong" color={rule.enabled ? "text" : "textSoft"} style={styles.name}>
               {rule.enabled ? name : `${name} (off)`}
             </Txt>
             <Icon name="create-outline" size={15} />
@@ -50,8 +50,8 @@ export default function RuleRow({ rule, rules, job, today, hasEnded = false, onE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   rule: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: palette.field },
   words: { flex: 1, gap: 2 },
   name: { flexShrink: 1 },
-});
+}));

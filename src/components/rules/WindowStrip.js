@@ -1,4 +1,4 @@
-import { groupTones, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { DAY_MINUTES, minuteOfClock } from "../../utils/calendar";
 import { formatClock } from "../../utils/dates";
 import TimeStrip from "../shifts/TimeStrip";
@@ -18,7 +18,7 @@ export default function WindowStrip({ windowStart, windowEnd }) {
           [0, closes],
           [opens, DAY_MINUTES],
         ];
-  const runs = stretches.map(([from, until]) => ({ from, until, color: groupTones.differential.ink }));
+  const runs = stretches.map(([from, until]) => ({ from, until, color: "differential" }));
   return (
     <Stack aria-hidden gap={space.xs}>
       <TimeStrip start={0} end={DAY_MINUTES} runs={runs} />

@@ -1,8 +1,7 @@
-import { tones } from "../../constants/tokens";
 import { GROUP_BY_KEY } from "../periods/groupLooks";
 
 export const KIND_LOOKS = {
   overtime: GROUP_BY_KEY.overtime,
   differential: GROUP_BY_KEY.differential,
-  adjustment: { label: "Paid time", icon: "timer-outline", tone: tones.info },
+  adjustment: { label: "Paid time", icon: "timer-outline", tone: "info" },
 };

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import { paidSeconds } from "../../pay/totals";
 import { formatRange } from "../../utils/dates";
 import { formatHours } from "../../utils/hours";
@@ -14,6 +14,7 @@ import ListRow from "../ui/ListRow";
 import Txt from "../ui/Txt";
 import SwipeShiftRow from "./SwipeShiftRow";
 import { usePeriodPages } from "./usePeriodPages";
+import { themedStyles } from "../ui/theme";
 
 function rowsOf(statement) {
   const rows = [
@@ -26,6 +27,7 @@ function rowsOf(statement) {
 }
 
 const Row = memo(function Row({ statement, totals, bonus, isLast }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { job } = statement;
   if (totals || bonus) {
@@ -63,6 +65,7 @@ const renderRow = ({ item: { key, ...row } }) => <Row {...row} />;
 
 /** Shifts under their pay periods, newest first. Each card is cut into rows, so only those near the screen are drawn. */
 export default function ShiftList({ jobIds, whenEmpty }) {
+  const styles = useStyles();
   const { statements, loadMore } = usePeriodPages(jobIds);
   if (!statements) return null;
   return (
@@ -79,7 +82,7 @@ export default function ShiftList({ jobIds, whenEmpty }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   content: { paddingHorizontal: space.edge, paddingVertical: space.lg },
   slice: {
     overflow: "hidden",
@@ -102,4 +105,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: corner.card,
   },
   jobName: { flex: 1 },
-});
+}));

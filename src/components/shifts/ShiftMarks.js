@@ -1,4 +1,4 @@
-import { space, tones } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { isPlanned } from "../../pay/statements";
 import { useAppStore } from "../../store/appStore";
 import { formatHours } from "../../utils/hours";
@@ -12,7 +12,7 @@ export default function ShiftMarks({ totals }) {
   const { icon, tone } = GROUP_BY_KEY.overtime;
   return (
     <Inline wrap gap={space.xs}>
-      {planned && <Pill label="Planned" icon="calendar-outline" tone={tones.info} />}
+      {planned && <Pill label="Planned" icon="calendar-outline" tone="info" />}
       {totals.otSeconds > 0 && (
         <Pill label={`${formatHours(totals.otSeconds)} overtime`} icon={icon} tone={tone} />
       )}

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { groupTones, palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { explainShift } from "../../words/shiftWords";
 import { formatTime } from "../../utils/dates";
 import { formatHours } from "../../utils/hours";
@@ -13,14 +13,16 @@ import Inline from "../ui/Inline";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 import TimeStrip from "./TimeStrip";
+import { themedStyles } from "../ui/theme";
 
-const COLORS = { regular: groupTones.regular.ink, overtime: groupTones.overtime.ink, break: palette.outline };
+const COLORS = { regular: "regular", overtime: "overtime", break: "outline" };
 
 /** How one shift was paid: a strip of its time, the same in words, and its pay by group. */
 export default function ShiftStory({ totals, job }) {
+  const styles = useStyles();
   const { stretches, differentials, notes } = explainShift(totals, job);
   const { start, end } = totals.detail;
-  const color = groupTones.differential.ink;
+  const color = "differential";
   const remarks = [
     ...stretches.map(({ group, words }) => ({ words, color: COLORS[group] })),
     ...differentials.map(({ words }) => ({ words, color })),
@@ -61,7 +63,7 @@ export default function ShiftStory({ totals, job }) {
                 <Icon name="information-circle-outline" size={14} />
               )}
             </View>
-            <Txt variant="small" color={remark.color && palette.text} style={styles.words}>
+            <Txt variant="small" color={remark.color && "text"} style={styles.words}>
               {remark.words}
             </Txt>
           </Inline>
@@ -71,7 +73,7 @@ export default function ShiftStory({ totals, job }) {
         {groupsWithPay(totals).map(({ key, label, pay, seconds, tone }) => (
           <FigureLine
             key={key}
-            dot={tone.ink}
+            dot={tone}
             label={seconds ? `${label} · ${formatHours(totals[seconds])}` : label}
             value={formatMoney(totals[pay], job.currency)}
           />
@@ -81,9 +83,9 @@ export default function ShiftStory({ totals, job }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   remark: { alignItems: "flex-start" },
   marker: { width: 14, height: 19, alignItems: "center", justifyContent: "center" },
   words: { flex: 1 },
   pay: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: palette.field },
-});
+}));

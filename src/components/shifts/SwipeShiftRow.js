@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { deleteShift } from "../../store/actions/shifts";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
@@ -12,21 +12,28 @@ import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
 import ShiftMarks from "./ShiftMarks";
 import { shiftRowText } from "./shiftRowText";
+import { themedStyles } from "../ui/theme";
 
 const ACTION_WIDTH = 110;
 const SCREEN_READER_ACTIONS = [{ name: "delete", label: "Delete shift" }];
 
-const renderDelete = () => (
-  <View aria-hidden style={styles.delete}>
-    <Icon name="trash-outline" color={palette.onDark} />
-    <Txt variant="caption" color={palette.onDark}>
-      Delete
-    </Txt>
-  </View>
-);
+function DeleteAction() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.delete}>
+      <Icon name="trash-outline" color="onDark" />
+      <Txt variant="caption" color="onDark">
+        Delete
+      </Txt>
+    </View>
+  );
+}
+
+const renderDelete = () => <DeleteAction />;
 
 /** A row of the Shifts list. A tap edits the shift; a swipe to the left deletes it, with undo. */
 export default function SwipeShiftRow({ totals, job }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const run = useAction();
   const swipeable = useRef(null);
@@ -63,12 +70,12 @@ export default function SwipeShiftRow({ totals, job }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   row: { paddingHorizontal: space.lg, backgroundColor: palette.card },
   delete: {
     width: ACTION_WIDTH,
     alignItems: "center",
     justifyContent: "center",
-    backgroundColor: palette.red,
+    backgroundColor: palette.redFill,
   },
-});
+}));

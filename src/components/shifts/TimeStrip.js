@@ -1,9 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, palette } from "../../constants/tokens";
+import { corner } from "../../constants/tokens";
+import { colorIn, themedStyles, useTheme } from "../ui/theme";
 
 /** Coloured `runs` (`{ from, until, color }`) along the stretch `start` to `end`. */
 export default function TimeStrip({ start, end, runs, height = 16 }) {
+  const theme = useTheme();
+  const styles = useStyles();
   const percent = (length) => `${(100 * length) / (end - start)}%`;
   return (
     <View style={[styles.strip, { height }]}>
@@ -12,7 +15,11 @@ export default function TimeStrip({ start, end, runs, height = 16 }) {
           key={index}
           style={[
             styles.run,
-            { left: percent(from - start), width: percent(until - from), backgroundColor: color },
+            {
+              left: percent(from - start),
+              width: percent(until - from),
+              backgroundColor: colorIn(theme, color),
+            },
           ]}
         />
       ))}
@@ -20,7 +27,7 @@ export default function TimeStrip({ start, end, runs, height = 16 }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   strip: { overflow: "hidden", borderRadius: corner.sm, backgroundColor: palette.field },
   run: { position: "absolute", top: 0, bottom: 0 },
-});
+}));

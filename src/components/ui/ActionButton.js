@@ -1,20 +1,22 @@
 import { StyleSheet } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
 import Txt from "./Txt";
+import { useTheme } from "./theme";
 
 const VARIANTS = {
-  primary: { ground: palette.blue, ink: palette.onDark },
-  go: { ground: palette.green, ink: palette.onDark },
-  secondary: { ground: palette.tint, ink: palette.blue },
-  outline: { ground: palette.card, ink: palette.blue, edge: palette.border },
-  danger: { ground: palette.red, ink: palette.onDark },
-  dangerOutline: { ground: palette.card, ink: palette.red, edge: palette.border },
+  primary: { ground: "blueFill", ink: "onDark" },
+  go: { ground: "green", ink: "onDark" },
+  secondary: { ground: "tint", ink: "blue" },
+  outline: { ground: "card", ink: "blue", edge: "border" },
+  danger: { ground: "redFill", ink: "onDark" },
+  dangerOutline: { ground: "card", ink: "red", edge: "border" },
 };
 
 export default function ActionButton({ title, icon, variant = "primary", compact = false, style, ...props }) {
+  const { palette } = useTheme();
   const { ground, ink, edge = ground } = VARIANTS[variant];
   return (
     <Tappable
@@ -22,7 +24,7 @@ export default function ActionButton({ title, icon, variant = "primary", compact
       style={[
         styles.button,
         compact ? styles.compact : styles.full,
-        { backgroundColor: ground, borderColor: edge },
+        { backgroundColor: palette[ground], borderColor: palette[edge] },
         style,
       ]}
     >

@@ -1,22 +1,24 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import ActionButton from "./ActionButton";
 import Icon from "./Icon";
 import Panel from "./Panel";
 import Txt from "./Txt";
+import { themedStyles } from "./theme";
 
 /** An empty or failed state, and the one thing to do next. `action` is an ActionButton's props. */
 export default function BlankSlate({ icon, title, message, action }) {
+  const styles = useStyles();
   return (
     <Panel style={styles.slate}>
       <View style={styles.circle}>
-        <Icon name={icon} size={44} color={palette.blue} />
+        <Icon name={icon} size={44} color="blue" />
       </View>
       <Txt variant="title" role="heading" aria-level={2} center>
         {title}
       </Txt>
-      <Txt color={palette.textSoft} center>
+      <Txt color="textSoft" center>
         {message}
       </Txt>
       {action ? <ActionButton {...action} /> : null}
@@ -24,7 +26,7 @@ export default function BlankSlate({ icon, title, message, action }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   slate: { paddingVertical: space.xxl, paddingHorizontal: space.xl },
   circle: {
     alignSelf: "center",
@@ -35,4 +37,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.round,
     backgroundColor: palette.tint,
   },
-});
+}));

@@ -1,15 +1,17 @@
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { Modal, Pressable, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { APP_WIDTH, corner, palette, space } from "../../constants/tokens";
+import { APP_WIDTH, corner, space } from "../../constants/tokens";
 import { PageRefsContext } from "./errorScroll";
 import IconButton from "./IconButton";
 import Inline from "./Inline";
 import Txt from "./Txt";
+import { themedStyles } from "./theme";
 
 /** Open for as long as it is rendered. It lies over questions and toasts, so close it before either. */
 export default function BottomSheet({ title, onClose, children }) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -40,7 +42,7 @@ export default function BottomSheet({ title, onClose, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   scrim: { flex: 1, backgroundColor: palette.scrim },
   sheet: {
     flexShrink: 1,
@@ -54,4 +56,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   title: { flex: 1 },
-});
+}));

@@ -1,12 +1,15 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, ActivityIndicator, BackHandler, Platform, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, ActivityIndicator, BackHandler, Platform, View } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import Panel from "./Panel";
 import Txt from "./Txt";
+import { themedStyles, useTheme } from "./theme";
 
 /** Keeps the screens out of reach during work that must not be left half-way. */
 export default function BusyCover({ message }) {
+  const { palette } = useTheme();
+  const styles = useStyles();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
     if (Platform.OS === "web") return;
@@ -26,7 +29,7 @@ export default function BusyCover({ message }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   cover: {
     position: "absolute",
     inset: 0,
@@ -34,4 +37,4 @@ const styles = StyleSheet.create({
     padding: space.xxl,
     backgroundColor: palette.scrim,
   },
-});
+}));

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
+import { colorIn, useTheme } from "./theme";
+
 export default function Dot({ color }) {
-  return <View style={[styles.dot, { backgroundColor: color }]} />;
+  const theme = useTheme();
+  return <View style={[styles.dot, { backgroundColor: colorIn(theme, color) }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import BlankSlate from "./BlankSlate";
+import { themedStyles } from "./theme";
 
 /** Fills the screen when the app cannot go on, with one way forward. */
 export default function FailureNotice({ title, message, action }) {
+  const styles = useStyles();
   return (
     <View style={styles.screen}>
       <BlankSlate icon="alert-circle-outline" title={title} message={message} action={action} />
@@ -12,6 +14,6 @@ export default function FailureNotice({ title, message, action }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   screen: { flex: 1, justifyContent: "center", padding: space.edge, backgroundColor: palette.page },
-});
+}));

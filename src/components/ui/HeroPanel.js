@@ -1,12 +1,14 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet } from "react-native";
 
-import { corner, depth, palette, space } from "../../constants/tokens";
+import { corner, depth, space } from "../../constants/tokens";
+import { themedStyles, useTheme } from "./theme";
 
 export default function HeroPanel({ children, ...props }) {
+  const { palette } = useTheme();
+  const styles = useStyles();
   return (
     <LinearGradient
-      colors={[palette.navy, palette.blue]}
+      colors={[palette.navy, palette.heroEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       {...props}
@@ -17,7 +19,7 @@ export default function HeroPanel({ children, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   hero: {
     gap: space.md,
     padding: space.edge,
@@ -25,4 +27,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.navy,
     ...depth.raised,
   },
-});
+}));

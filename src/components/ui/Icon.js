@@ -1,7 +1,8 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 
-import { palette } from "../../constants/tokens";
+import { colorIn, useTheme } from "./theme";
 
-export default function Icon({ name, size = 20, color = palette.textSoft }) {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+export default function Icon({ name, size = 20, color = "textSoft" }) {
+  const theme = useTheme();
+  return <Ionicons name={name} size={size} color={colorIn(theme, color)} aria-hidden />;
 }

@@ -1,18 +1,18 @@
-import { StyleSheet } from "react-native";
-
-import { corner, palette } from "../../constants/tokens";
+import { corner } from "../../constants/tokens";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
+import { themedStyles } from "./theme";
 
 export default function IconButton({ icon, label, filled = false, ...props }) {
+  const styles = useStyles();
   return (
     <Tappable label={label} {...props} style={[styles.button, filled && styles.filled]}>
-      <Icon name={icon} size={22} color={filled ? palette.onDark : palette.text} />
+      <Icon name={icon} size={22} color={filled ? "onDark" : "text"} />
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   button: {
     alignItems: "center",
     justifyContent: "center",
@@ -21,5 +21,5 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
     backgroundColor: palette.page,
   },
-  filled: { backgroundColor: palette.blue, borderColor: palette.blue },
-});
+  filled: { backgroundColor: palette.blueFill, borderColor: palette.blueFill },
+}));

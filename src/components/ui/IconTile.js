@@ -1,12 +1,15 @@
 import { StyleSheet, View } from "react-native";
 
-import { corner, tones } from "../../constants/tokens";
+import { corner } from "../../constants/tokens";
 import Icon from "./Icon";
+import { useTheme } from "./theme";
 
-export default function IconTile({ icon, tone = tones.info }) {
+/** `tone` is a tone's name, or a solid colour such as a job's. */
+export default function IconTile({ icon, tone = "info" }) {
+  const { tones } = useTheme();
   return (
-    <View style={[styles.tile, { backgroundColor: tone.ground }]}>
-      <Icon name={icon} color={tone.ink} />
+    <View style={[styles.tile, { backgroundColor: tones[tone]?.ground ?? tone }]}>
+      <Icon name={icon} color={tones[tone] ? tone : "onDark"} />
     </View>
   );
 }

@@ -1,12 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
 import Inline from "./Inline";
 import Stack from "./Stack";
 import Tappable from "./Tappable";
 import Txt from "./Txt";
+import { themedStyles } from "./theme";
 
 /**
  * An icon, then a title and its bold value (which drops below if there is no room) over a detail. With
@@ -24,6 +25,7 @@ export default function ListRow({
   children,
   ...props
 }) {
+  const styles = useStyles();
   const Row = onPress ? Tappable : View;
   const arrowName = expanded === undefined ? "chevron-forward" : expanded ? "chevron-up" : "chevron-down";
   const arrow = onPress ? <Icon name={arrowName} size={16} /> : null;
@@ -56,9 +58,9 @@ export default function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: space.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.field },
   headline: { flex: 1, rowGap: 0 },
   title: { flexShrink: 1 },
-});
+}));

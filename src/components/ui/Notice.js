@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
 
-import { corner, space, tones } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import ActionButton from "./ActionButton";
 import Icon from "./Icon";
 import Inline from "./Inline";
 import Stack from "./Stack";
 import Txt from "./Txt";
+import { useTheme } from "./theme";
 
 const ICONS = {
   info: "information-circle",
@@ -16,6 +17,7 @@ const ICONS = {
 
 /** A tinted remark. `action` is `{ title, onPress }`. */
 export default function Notice({ tone = "info", action, children }) {
+  const { tones } = useTheme();
   const { ink, ground } = tones[tone];
   return (
     <Stack style={[styles.notice, { backgroundColor: ground }]}>

@@ -1,11 +1,12 @@
 import { useMemo, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { palette, space } from "../../constants/tokens";
+import { space } from "../../constants/tokens";
 import { PageRefsContext } from "./errorScroll";
 import TopBar from "./TopBar";
+import { themedStyles } from "./theme";
 
 // Leaves room under a focused field for its error.
 const FIELD_CLEARANCE = 56;
@@ -15,6 +16,7 @@ const FIELD_CLEARANCE = 56;
  * the keyboard. A screen that brings its own list sets `scrolls` to false.
  */
 export default function Page({ pinned, footer, scrolls = true, children, ...bar }) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const scroller = useRef(null);
@@ -53,7 +55,7 @@ export default function Page({ pinned, footer, scrolls = true, children, ...bar 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   page: { flex: 1, backgroundColor: palette.page },
   content: { gap: space.lg, paddingHorizontal: space.edge, paddingTop: space.lg },
   footer: {
@@ -64,4 +66,4 @@ const styles = StyleSheet.create({
     borderTopColor: palette.border,
     backgroundColor: palette.card,
   },
-});
+}));

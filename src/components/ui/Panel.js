@@ -1,10 +1,12 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { corner, depth, palette, space } from "../../constants/tokens";
+import { corner, depth, space } from "../../constants/tokens";
 import Txt from "./Txt";
+import { themedStyles } from "./theme";
 
 /** A white card. `tight` suits a run of rows, which bring their own spacing. */
 export default function Panel({ title, tight = false, style, children, ...props }) {
+  const styles = useStyles();
   return (
     <View {...props} style={[styles.panel, tight && styles.tight, style]}>
       {title ? (
@@ -17,7 +19,7 @@ export default function Panel({ title, tight = false, style, children, ...props 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   panel: {
     gap: space.lg,
     padding: space.lg,
@@ -29,4 +31,4 @@ const styles = StyleSheet.create({
   },
   tight: { gap: 0, paddingVertical: space.sm },
   tightTitle: { paddingVertical: space.sm },
-});
+}));

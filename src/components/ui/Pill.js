@@ -1,15 +1,17 @@
 import { StyleSheet } from "react-native";
 
-import { corner, space, tones } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import Icon from "./Icon";
 import Inline from "./Inline";
 import Txt from "./Txt";
+import { useTheme } from "./theme";
 
-export default function Pill({ label, icon, tone = tones.neutral }) {
+export default function Pill({ label, icon, tone = "neutral" }) {
+  const { tones } = useTheme();
   return (
-    <Inline gap={space.xs} style={[styles.pill, { backgroundColor: tone.ground }]}>
-      <Icon name={icon} size={14} color={tone.ink} />
-      <Txt variant="caption" color={tone.ink}>
+    <Inline gap={space.xs} style={[styles.pill, { backgroundColor: tones[tone].ground }]}>
+      <Icon name={icon} size={14} color={tone} />
+      <Txt variant="caption" color={tone}>
         {label}
       </Txt>
     </Inline>

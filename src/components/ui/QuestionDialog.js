@@ -1,17 +1,9 @@
 import { useEffect, useRef, useState } from "react";
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import { dateRule, errorsOf } from "../../records/validation";
 import ActionButton from "./ActionButton";
 import SelectField from "../forms/SelectField";
@@ -21,6 +13,7 @@ import { hideToast } from "./toasts";
 import Txt from "./Txt";
 import WhenField from "../forms/WhenField";
 import { WEEKDAY_OPTIONS } from "../forms/weekdayOptions";
+import { themedStyles } from "./theme";
 
 const INPUTS = {
   date: { Control: WhenField, accepts: (value) => !errorsOf({ value: dateRule }, { value }).value },
@@ -37,6 +30,7 @@ const INPUTS = {
  * a modal that opens while another is closing, and questions often follow one another.
  */
 export default function QuestionDialog({ question }) {
+  const styles = useStyles();
   const { title, message, input, choices, cancelLabel = "Cancel", answer } = question;
   const { Control, props, accepts } = INPUTS[input?.kind] ?? {};
   const [value, setValue] = useState(input?.initial);
@@ -73,7 +67,7 @@ export default function QuestionDialog({ question }) {
           <Txt variant="title" role="heading" aria-level={2}>
             {title}
           </Txt>
-          <Txt color={palette.textSoft}>{message}</Txt>
+          <Txt color="textSoft">{message}</Txt>
           {Control ? <Control label={input.label} value={value} onChange={setValue} {...props} /> : null}
           <Stack>
             {choices.map(({ key, label, variant }, index) => (
@@ -93,7 +87,7 @@ export default function QuestionDialog({ question }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   scrim: {
     position: "absolute",
     inset: 0,
@@ -109,4 +103,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   content: { gap: space.lg, padding: space.edge },
-});
+}));

@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { corner, palette, space } from "../../constants/tokens";
+import { corner, space } from "../../constants/tokens";
 import IconButton from "./IconButton";
 import Stack from "./Stack";
 import Txt from "./Txt";
+import { themedStyles } from "./theme";
 
 /** A tab's bar opens Settings where any other screen's goes back. `action` is an IconButton's props. */
 export default function TopBar({ tag, title, isTab = false, action }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
@@ -23,13 +25,7 @@ export default function TopBar({ tag, title, isTab = false, action }) {
         <IconButton icon="arrow-back" label="Back" onPress={() => navigation.goBack()} />
       )}
       <Stack grow gap={2}>
-        <Txt
-          variant="label"
-          color={palette.blue}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.tag}
-        >
+        <Txt variant="label" color="blue" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.tag}>
           {tag}
         </Txt>
         <Txt variant="title" role="heading" aria-level={1} numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -41,7 +37,7 @@ export default function TopBar({ tag, title, isTab = false, action }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ palette }) => ({
   bar: {
     flexDirection: "row",
     alignItems: "center",
@@ -59,4 +55,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.sm,
     backgroundColor: palette.tint,
   },
-});
+}));

@@ -1,12 +1,14 @@
 import { StyleSheet, Text } from "react-native";
 
-import { palette, typeScale } from "../../constants/tokens";
+import { typeScale } from "../../constants/tokens";
+import { colorIn, useTheme } from "./theme";
 
 const SOFT_VARIANTS = ["small", "caption", "label"];
 
-/** All text. `figures` lines digits up in columns. */
+/** All text. `color` names a palette colour or a tone, and `figures` lines digits up in columns. */
 export default function Txt({ variant = "body", color, figures = false, center = false, style, ...props }) {
-  const ink = color ?? (SOFT_VARIANTS.includes(variant) ? palette.textSoft : palette.text);
+  const theme = useTheme();
+  const ink = color ?? (SOFT_VARIANTS.includes(variant) ? "textSoft" : "text");
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -14,7 +16,7 @@ export default function Txt({ variant = "body", color, figures = false, center =
       style={[
         styles.text,
         styles[variant],
-        { color: ink },
+        { color: colorIn(theme, ink) },
         figures && styles.figures,
         center && styles.center,
         style,
