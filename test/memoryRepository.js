@@ -1,21 +1,8 @@
-import { TABLES, fromRow, toRow } from "../src/storage/sql/tables";
+import { RECORDS } from "../src/records";
+import { matchesQuery } from "../src/storage/matchesQuery";
+import { TABLES } from "../src/storage/sql/tables";
 
-// The schema's one ON DELETE SET NULL. Every other child goes with its parent.
-const OUTLIVES_PARENT = new Set(["paystubs.periodId"]);
-
-const stored = (value) => (typeof value === "boolean" ? Number(value) : value);
-
-function matches(row, { where = {}, range }) {
-  const isEqual = Object.entries(where).every(([field, wanted]) =>
-    [wanted].flat().some((value) => stored(value) === row[field]),
-  );
-  if (!isEqual || !range) return isEqual;
-  const value = row[range.field];
-  return (
-    (range.from == null || (value !== null && value >= range.from)) &&
-    (range.to == null || (value !== null && value <= range.to))
-  );
-}
+const linksOf = (name) => Object.entries(RECORDS[name].fields).filter(([, { parent }]) => parent);
 
 /** Nulls come first, as in SQLite. */
 function compare(a, b) {
@@ -25,9 +12,9 @@ function compare(a, b) {
 
 function tableAccess(tables) {
   function putRow(name, record) {
-    const { columns, parents } = TABLES[name];
-    const row = Object.fromEntries(toRow(TABLES[name], record).map((value, at) => [columns[at], value]));
-    for (const [field, parent] of Object.entries(parents)) {
+    const { columns, toRow } = TABLES[name];
+    const row = Object.fromEntries(toRow(record).map((value, at) => [columns[at], value]));
+    for (const [field, { parent }] of linksOf(name)) {
       if (row[field] !== null && !tables[parent].has(row[field]))
         throw new Error("FOREIGN KEY constraint failed");
     }
@@ -36,11 +23,11 @@ function tableAccess(tables) {
 
   function deleteRow(name, id) {
     tables[name].delete(id);
-    for (const [child, { parents }] of Object.entries(TABLES)) {
-      const field = Object.keys(parents).find((key) => parents[key] === name);
+    for (const child of Object.keys(TABLES)) {
+      const [field, link] = linksOf(child).find(([, { parent }]) => parent === name) ?? [];
       for (const row of field ? [...tables[child].values()] : []) {
         if (row[field] !== id) continue;
-        if (OUTLIVES_PARENT.has(`${child}.${field}`)) tables[child].set(row.id, { ...row, [field]: null });
+        if (link.isOptional) tables[child].set(row.id, { ...row, [field]: null });
         else deleteRow(child, row.id);
       }
     }
@@ -49,15 +36,18 @@ function tableAccess(tables) {
   const access = {
     async list(name, query = {}) {
       const { orderBy, descending, limit } = query;
-      const rows = [...tables[name].values()].filter((row) => matches(row, query));
+      const rows = [...tables[name].values()]
+        .map((row) => TABLES[name].fromRow({ ...row }))
+        .filter((record) => matchesQuery(record, query));
       if (orderBy) rows.sort((a, b) => compare(a[orderBy], b[orderBy]));
       if (orderBy && descending) rows.reverse();
-      return rows.slice(0, limit).map((row) => fromRow(TABLES[name], { ...row }));
+      return rows.slice(0, limit);
     },
     get: async (name, id) => (await access.list(name, { where: { id } }))[0] ?? null,
     put: async (name, record) => putRow(name, record),
     putAll: async (name, records) => records.forEach((record) => putRow(name, record)),
     delete: async (name, id) => deleteRow(name, id),
+    deleteAll: async (name, ids) => ids.forEach((id) => deleteRow(name, id)),
     clear: async () => Object.values(tables).forEach((rows) => rows.clear()),
   };
   return access;

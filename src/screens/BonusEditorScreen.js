@@ -8,7 +8,7 @@ import { useEditor } from "../components/forms/useEditor";
 import { parseFields, useForm } from "../components/forms/useForm";
 import WhenField from "../components/forms/WhenField";
 import { newId } from "../device/ids";
-import { validateBonus } from "../records/validation";
+import { validateBonus } from "../records/bonus";
 import { useJob } from "../store/appStore";
 import { deleteBonus, saveBonus } from "../store/actions/bonuses";
 import { parseAmount, plainAmount } from "../utils/money";

@@ -5,7 +5,7 @@ import { localDate } from "../utils/zones";
 
 /**
  * Holds only what stays small however long the app is used. Shifts, bonuses, periods and paystubs
- * are read by date range through `useQuery`, which reads again whenever `revision` rises.
+ * are read by date range through `useQuery`.
  */
 export const useAppStore = create(() => ({
   repository: null,
@@ -17,7 +17,6 @@ export const useAppStore = create(() => ({
   rules: [],
   /** The clock's record, with its open `shift`. */
   clock: null,
-  revision: 0,
   now: Date.now(),
   /** The job being set up, `{ job, rules }`, which the rule editor adds to before it is saved. */
   draft: null,

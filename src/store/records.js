@@ -1,10 +1,13 @@
-import { dequal } from "dequal";
+import { replaceEqualDeep } from "@tanstack/react-query";
 
 import { deviceRegion } from "../device/region";
+import { SETTINGS } from "../records/settings";
 import { hasErrors } from "../records/validation";
 import { writeFlags } from "../storage/flags";
 import { isCurrency } from "../utils/money";
 import { appState, useAppStore } from "./appStore";
+import { invalidateAll, invalidateWritten } from "./queries/queryCache";
+import { withWritesLogged } from "./writeLog";
 
 /** A refused record. `fields` has a message for each field at fault. */
 export class InputError extends Error {
@@ -22,13 +25,7 @@ export const repository = () => appState().repository;
 
 function regionSettings() {
   const { currency, weekStart } = deviceRegion();
-  return {
-    id: "settings",
-    currency: isCurrency(currency) ? currency : "USD",
-    weekStart,
-    rounding: "none",
-    reminderHours: null,
-  };
+  return SETTINGS.blank({ currency: isCurrency(currency) ? currency : "USD", weekStart });
 }
 
 async function readClock(reader) {
@@ -36,33 +33,43 @@ async function readClock(reader) {
   return clock && { ...clock, shift: await reader.get("shifts", clock.shiftId) };
 }
 
-async function readSmallTables(reader) {
-  return {
-    settings: (await reader.get("settings", "settings")) ?? regionSettings(),
-    jobs: await reader.list("jobs", { orderBy: "createdAt" }),
-    rules: await reader.list("rules", { orderBy: "order" }),
-    clock: await readClock(reader),
-  };
-}
+/** The tables that the store holds whole. */
+const HELD = {
+  settings: async (reader) => (await reader.get("settings", "settings")) ?? regionSettings(),
+  jobs: (reader) => reader.list("jobs", { orderBy: "createdAt" }),
+  rules: (reader) => reader.list("rules", { orderBy: "order" }),
+  clock: readClock,
+};
 
-function publish(tables) {
+const readHeld = async (reader, names) =>
+  Object.fromEntries(await Promise.all(names.map(async (name) => [name, await HELD[name](reader)])));
+
+/** What has not changed keeps its identity, so its screens do not redraw. Returns the names of what has. */
+function publish(held) {
   const state = appState();
-  // What has not changed keeps its identity, so its screens do not redraw.
-  const changed = Object.entries(tables).filter(([name, value]) => !dequal(value, state[name]));
-  useAppStore.setState({ ...Object.fromEntries(changed), revision: state.revision + 1, now: Date.now() });
+  const changed = Object.entries(held)
+    .map(([name, value]) => [name, replaceEqualDeep(state[name], value)])
+    .filter(([name, value]) => value !== state[name]);
+  useAppStore.setState({ ...Object.fromEntries(changed), now: Date.now() });
+  return changed.map(([name]) => name);
 }
 
 export async function reloadRecords() {
-  publish(await readSmallTables(repository()));
+  publish(await readHeld(repository(), Object.keys(HELD)));
+  invalidateAll();
 }
 
 /** Runs one user action's writes as one transaction, then shows the result everywhere. */
 export async function commit(write) {
-  const tables = await repository().transaction(async (tx) => {
-    await write(tx);
-    return readSmallTables(tx);
+  const written = {};
+  const held = await repository().transaction(async (tx) => {
+    await write(withWritesLogged(tx, written));
+    const mayDiffer = (name) =>
+      name in written || (name === "clock" && "shifts" in written && appState().clock);
+    return readHeld(tx, Object.keys(HELD).filter(mayDiffer));
   });
-  publish(tables);
+  if (publish(held).some((name) => name !== "rules")) invalidateAll();
+  else invalidateWritten(written);
 }
 
 export async function setFlags(changes) {

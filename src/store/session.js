@@ -6,6 +6,7 @@ import { NewerFormatError } from "../storage/sql/sqlRepository";
 import { setClockStyle } from "../utils/dates";
 import { appState, useAppStore } from "./appStore";
 import { settleImages } from "./images";
+import { forgetUnseen, invalidateWritten, withReadsLogged } from "./queries/queryCache";
 import { commit, reloadRecords, setFlags } from "./records";
 import { syncReminder } from "./reminder";
 
@@ -30,7 +31,7 @@ export async function openApp() {
   try {
     if (!(await claimRecords())) return useAppStore.setState({ failure: OTHER_TAB });
     setClockStyle(deviceRegion().uses24hourClock);
-    useAppStore.setState({ repository: await openRepository(), flags: await readFlags() });
+    useAppStore.setState({ repository: withReadsLogged(await openRepository()), flags: await readFlags() });
     if (appState().flags.imagesUnsettled) await settleImages();
     await reloadRecords();
   } catch (error) {
@@ -44,7 +45,13 @@ export async function acceptDisclaimer() {
   await setFlags({ disclaimerAcceptedAt: Date.now() });
 }
 
-export const tick = () => useAppStore.setState({ now: Date.now() });
+export function tick() {
+  const { clock } = appState();
+  useAppStore.setState({ now: Date.now() });
+  forgetUnseen();
+  // A running shift has grown.
+  if (clock) invalidateWritten({ shifts: [clock.shift] });
+}
 
 /** The date, and the permission to remind, may have changed while the app was away. */
 export async function resume() {

@@ -1,4 +1,4 @@
-import { validateRaise } from "../../records/validation";
+import { validateRaise } from "../../records/job";
 import { parseAmount } from "../../utils/money";
 import ActionButton from "../ui/ActionButton";
 import AmountField from "../forms/AmountField";

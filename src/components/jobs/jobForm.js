@@ -1,6 +1,6 @@
 // A job as the editor's values, and back.
 
-import { validateJob } from "../../records/validation";
+import { validateJob } from "../../records/job";
 import { parseAmount, plainAmount } from "../../utils/money";
 import { parseFields } from "../forms/useForm";
 

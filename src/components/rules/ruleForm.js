@@ -1,7 +1,8 @@
 // A rule as the editor's values, and back.
 
 import { RULE_TYPES } from "../../pay/rules/ruleTypes";
-import { isSet, validateRule } from "../../records/validation";
+import { validateRule } from "../../records/rule";
+import { isSet } from "../../records/validation";
 import { parseHours, parseMinutes } from "../../utils/hours";
 import { parseAmount, plainAmount } from "../../utils/money";
 import { parseMultiplier } from "../../utils/numbers";

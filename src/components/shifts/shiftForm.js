@@ -1,7 +1,8 @@
 // A shift as the editor's values, and back. Each end is a date and a clock time in the job's zone,
 // plus a `…Pick`: the instant meant, for a time that the clocks repeat.
 
-import { LIMITS, dateRule, errorsOf, validateShift } from "../../records/validation";
+import { validateShift } from "../../records/shift";
+import { LIMITS, dateRule, errorsOf } from "../../records/validation";
 import { MINUTE_MS, addDays, daysBetween, isDate } from "../../utils/calendar";
 import { formatClock, formatDay } from "../../utils/dates";
 import { formatExactHours, parseDuration, parseMinutes } from "../../utils/hours";

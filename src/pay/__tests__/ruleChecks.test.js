@@ -1,7 +1,8 @@
 import { RULE_TYPES } from "../rules/ruleTypes";
 import { ruleWarnings } from "../../words/ruleWarnings";
 import { RULE_WORDS, ruleSentence } from "../../words/ruleWords";
-import { validateRule, validateShift } from "../../records/validation";
+import { validateRule } from "../../records/rule";
+import { validateShift } from "../../records/shift";
 
 const job = { currency: "USD", payFrequency: "weekly" };
 const weekly = { id: "weekly", order: 0, type: "weeklyOT", thresholdHours: 40, multiplier: 1.5 };

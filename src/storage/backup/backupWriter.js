@@ -1,17 +1,20 @@
 import { Zip, ZipPassThrough, strToU8 } from "fflate";
 
 import { APP_NAME } from "../../constants/disclaimer";
-import { BACKUP_FORMAT, MANIFEST, MARKER } from "./backupFormat";
-import { TABLES } from "../sql/tables";
+import { FORMAT, TABLE_NAMES } from "../../records";
+import { BACKUP_LIMITS, LIMITS_IN_WORDS, MANIFEST, MARKER } from "./backupFormat";
 
 const PAGE_ROWS = 500;
-// fflate writes no ZIP64, and past these it would wrap around without a word.
-const MOST_BYTES = 2 ** 32 - 1;
-const MOST_ENTRIES = 2 ** 16 - 2;
+// A zip can date its entries only from 1980 to 2099, and the phone's clock may say anything.
+const ENTRY_DATE = Date.UTC(2000, 0, 2);
 
-const MARKER_TEXT = `This is a ${APP_NAME} backup. Restore the zip file, as it is, from the app's Settings.\n`;
+const MARKER_TEXT = `This is a ${APP_NAME} backup. Restore the zip file from the app's Settings.\n`;
 
-function openZip(write, mtime) {
+function refuseIf(isTooMuch) {
+  if (isTooMuch) throw new Error(`${LIMITS_IN_WORDS} Delete some old paystubs and try again.`);
+}
+
+function startZip(write) {
   const chunks = [];
   let size = 0;
   let entries = 0;
@@ -22,14 +25,14 @@ function openZip(write, mtime) {
   async function flush() {
     for (const chunk of chunks.splice(0)) {
       size += chunk.length;
-      if (size > MOST_BYTES || entries > MOST_ENTRIES)
-        throw new Error("There is too much for one backup file. Delete some old paystubs and try again.");
+      refuseIf(size > BACKUP_LIMITS.fileBytes || entries > BACKUP_LIMITS.entries);
       await write(chunk);
     }
   }
   return {
     async add(name, bytes) {
-      const entry = Object.assign(new ZipPassThrough(name), { mtime });
+      refuseIf(bytes.length > BACKUP_LIMITS.entryBytes);
+      const entry = Object.assign(new ZipPassThrough(name), { mtime: ENTRY_DATE });
       zip.add(entry);
       entry.push(bytes, true);
       entries += 1;
@@ -59,26 +62,33 @@ async function forEachPage(records, table, take) {
 
 /**
  * Hands a backup to `write(bytes)` piece by piece. `records` has a repository's `list`, and should be a
- * transaction, so that nothing changes between pages. `readImage(name)` resolves to null if it is missing.
+ * transaction, so that nothing changes between pages. An image that `readImage(name)` rejects is left
+ * out. Resolves to the paystubs whose images were.
  */
 export async function writeBackup({ records, readImage, savedAt }, write) {
-  const zip = openZip(write, savedAt);
+  const zip = startZip(write);
   await zip.add(MARKER, strToU8(MARKER_TEXT));
 
-  const manifest = { format: BACKUP_FORMAT, savedAt, tables: {}, images: [] };
-  const imageNames = new Set();
-  for (const table of Object.keys(TABLES)) {
+  const manifest = { format: FORMAT, savedAt, tables: {}, images: [] };
+  const pictured = new Map();
+  let recordBytes = 0;
+  for (const table of TABLE_NAMES) {
     const pages = (manifest.tables[table] = []);
     await forEachPage(records, table, async (rows) => {
-      const entry = await zip.add(`records/${table}-${pages.length + 1}.json`, strToU8(JSON.stringify(rows)));
+      const bytes = strToU8(JSON.stringify(rows));
+      refuseIf((recordBytes += bytes.length) > BACKUP_LIMITS.recordBytes);
+      const entry = await zip.add(`records/${table}-${pages.length + 1}.json`, bytes);
       pages.push({ ...entry, count: rows.length });
-      for (const { imageName } of rows) if (imageName) imageNames.add(imageName);
+      for (const row of rows) if (row.imageName) pictured.set(row.imageName, row);
     });
   }
-  for (const name of imageNames) {
-    const bytes = await readImage(name);
+  const unpictured = [];
+  for (const [name, stub] of pictured) {
+    const bytes = await readImage(name).catch(() => null);
     if (bytes) manifest.images.push(await zip.add(name, bytes));
+    else unpictured.push(stub);
   }
   await zip.add(MANIFEST, strToU8(JSON.stringify(manifest)));
   await zip.end();
+  return unpictured;
 }

@@ -1,12 +1,18 @@
-import { FORMAT, MIGRATIONS } from "./migrations";
-import { TABLES, fromRow, toRow } from "./tables";
+import { FORMAT, TABLE_NAMES, upgradeTables } from "../../records";
+import { TABLES } from "./tables";
 
-const ROWS_PER_INSERT = 200;
+const ROWS_PER_STATEMENT = 200;
+const CHILDREN_FIRST = [...TABLE_NAMES].reverse();
 
 /** A database written by a later version of the app. */
 export class NewerFormatError extends Error {}
 
 const placeholders = (count) => `(${Array(count).fill("?").join(", ")})`;
+
+const inBatches = (items) =>
+  Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
+    items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+  );
 
 function selectQuery(name, { where = {}, range, orderBy, descending = false, limit }) {
   const conditions = [];
@@ -66,32 +72,44 @@ function tableAccess(db) {
   const access = {
     async list(name, query = {}) {
       const rows = await db.getAllAsync(...selectQuery(name, query));
-      return rows.map((row) => fromRow(TABLES[name], row));
+      return rows.map(TABLES[name].fromRow);
     },
     get: async (name, id) => (await access.list(name, { where: { id } }))[0] ?? null,
     put: (name, record) => access.putAll(name, [record]),
     async putAll(name, records) {
-      for (let index = 0; index < records.length; index += ROWS_PER_INSERT) {
-        const rows = records
-          .slice(index, index + ROWS_PER_INSERT)
-          .map((record) => toRow(TABLES[name], record));
-        await write(db, upsertQuery(name, rows.length), rows.flat());
-      }
+      for (const some of inBatches(records))
+        await write(db, upsertQuery(name, some.length), some.flatMap(TABLES[name].toRow));
     },
-    delete: (name, id) => write(db, `DELETE FROM ${name} WHERE id = ?`, [id]),
+    delete: (name, id) => access.deleteAll(name, [id]),
+    async deleteAll(name, ids) {
+      for (const some of inBatches(ids))
+        await write(db, `DELETE FROM ${name} WHERE id IN ${placeholders(some.length)}`, some);
+    },
     async clear() {
-      for (const name of Object.keys(TABLES).reverse()) await write(db, `DELETE FROM ${name}`, []);
+      for (const name of CHILDREN_FIRST) await write(db, `DELETE FROM ${name}`, []);
     },
   };
   return access;
 }
 
-async function migrate(db) {
+/** Makes a new file's tables, or makes an older file's again with its records upgraded. */
+async function migrate(db, access) {
   const [{ user_version: format }] = await db.getAllAsync("PRAGMA user_version");
   if (format > FORMAT) throw new NewerFormatError(`The database has format ${format}.`);
-  for (let next = format + 1; next <= FORMAT; next += 1) {
-    await inTransaction(db, () => db.execAsync(`${MIGRATIONS[next - 1]}; PRAGMA user_version = ${next}`));
-  }
+  if (format === FORMAT) return;
+
+  await inTransaction(db, async () => {
+    const existing = await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'");
+    const old = {};
+    for (const name of CHILDREN_FIRST.filter((table) => existing.some((found) => found.name === table))) {
+      old[name] = await access.list(name, { orderBy: "rowid" });
+      await db.execAsync(`DROP TABLE ${name}`);
+    }
+    const schema = TABLE_NAMES.map((name) => TABLES[name].createSql);
+    await db.execAsync([...schema, `PRAGMA user_version = ${FORMAT}`].join(";\n"));
+    const upgraded = upgradeTables(old, format || FORMAT, Date.now());
+    for (const name of TABLE_NAMES) await access.putAll(name, upgraded[name]);
+  });
 }
 
 /**
@@ -100,8 +118,8 @@ async function migrate(db) {
  */
 export async function createSqlRepository(db) {
   await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
-  await migrate(db);
   const access = tableAccess(db);
+  await migrate(db, access);
 
   // One connection, so one queue: no call may see or join another's unfinished transaction.
   let queue = Promise.resolve();

@@ -4,8 +4,9 @@ import { APP_NAME } from "../../constants/disclaimer";
 import { pickBackupFile } from "../../device/backupPicker";
 import { shareStream } from "../../device/exportFiles";
 import { cancelAll } from "../../device/reminders";
-import { listImages, readImageBytes, storeImageBytes } from "../../device/stubImages";
-import { BackupRefusal, openBackup } from "../../storage/backup/backupReader";
+import { readImageBytes, storeImageBytes } from "../../device/stubImages";
+import { openBackup } from "../../storage/backup/backupReader";
+import { BackupRefusal } from "../../storage/backup/backupRefusals";
 import { writeBackup } from "../../storage/backup/backupWriter";
 import { formatDate } from "../../utils/dates";
 import { listInWords, plural } from "../../utils/numbers";
@@ -17,24 +18,22 @@ import { syncReminder } from "../reminder";
 
 const deviceDate = (instant) => moment(instant).format("YYYY-MM-DD");
 
-async function writeSnapshot(records, savedAt, write) {
-  const stored = new Set(await listImages());
-  const readImage = (name) => (stored.has(name) ? readImageBytes(name) : null);
-  await writeBackup({ records, readImage, savedAt }, write);
-}
-
 export function saveBackup() {
   const savedAt = Date.now();
   const file = { fileName: `${APP_NAME} backup ${deviceDate(savedAt)}.zip`, mimeType: "application/zip" };
   return shareStream(file, (write) =>
     whileBusy("Saving your backup…", () =>
-      repository().transaction((tx) => writeSnapshot(tx, savedAt, write)),
+      repository().transaction((tx) =>
+        writeBackup({ records: tx, readImage: readImageBytes, savedAt }, write),
+      ),
     ),
   );
 }
 
-function confirmRestore({ savedAt, countOf }) {
-  const contents = listInWords(["job", "shift", "paystub"].map((noun) => plural(countOf(`${noun}s`), noun)));
+function confirmRestore({ savedAt, tables }) {
+  const contents = listInWords(
+    ["job", "shift", "paystub"].map((noun) => plural(tables[`${noun}s`].length, noun)),
+  );
   return confirm({
     title: "Replace everything with this backup?",
     message:
@@ -49,13 +48,13 @@ function confirmRestore({ savedAt, countOf }) {
 async function replaceRecords(backup) {
   await withImageChanges(async () => {
     const newNames = new Map();
-    await backup.forEachImage(async (name, bytes) => newNames.set(name, await storeImageBytes(bytes)));
+    for (const name of backup.imageNames)
+      newNames.set(name, await storeImageBytes(await backup.readImage(name)));
     const withNewImage = (stub) => ({ ...stub, imageName: newNames.get(stub.imageName) ?? null });
     await commit(async (tx) => {
       await tx.clear();
-      await backup.forEachPage((table, records) =>
-        tx.putAll(table, table === "paystubs" ? records.map(withNewImage) : records),
-      );
+      for (const [table, records] of Object.entries(backup.tables))
+        await tx.putAll(table, table === "paystubs" ? records.map(withNewImage) : records);
     });
     await cancelAll();
     await settleImages();
@@ -63,7 +62,7 @@ async function replaceRecords(backup) {
 }
 
 async function restoreFrom(file) {
-  const backup = await whileBusy("Checking the backup…", () => openBackup(file));
+  const backup = await whileBusy("Checking the backup…", () => openBackup(file, Date.now()));
   if (!(await confirmRestore(backup))) return false;
   await whileBusy("Restoring your backup…", () => replaceRecords(backup));
   await syncReminder();

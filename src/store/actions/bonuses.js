@@ -1,4 +1,4 @@
-import { validateBonus } from "../../records/validation";
+import { validateBonus } from "../../records/bonus";
 import { jobById } from "../appStore";
 import { confirmClosedChanges } from "./closedPeriods";
 import { assertValid, commit, repository } from "../records";

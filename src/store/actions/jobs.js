@@ -3,7 +3,7 @@ import { newId } from "../../device/ids";
 import { deviceRegion } from "../../device/region";
 import { cancel } from "../../device/reminders";
 import { deleteImage } from "../../device/stubImages";
-import { validateJob } from "../../records/validation";
+import { validateJob } from "../../records/job";
 import { startOfWeek } from "../../utils/calendar";
 import { isZone } from "../../utils/zones";
 import { appState, jobById, todayFor, useAppStore } from "../appStore";

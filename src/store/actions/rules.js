@@ -1,6 +1,6 @@
 import { newId } from "../../device/ids";
 import { hasEnded, replaceRule, replaceRuleFrom } from "../../pay/history";
-import { validateRule } from "../../records/validation";
+import { validateRule } from "../../records/rule";
 import { appState, jobById, rulesOf, todayFor, useAppStore } from "../appStore";
 import { assertValid, commit } from "../records";
 import { affectsEndedPeriods, askFromWhen, confirmRepricing } from "./repricing";

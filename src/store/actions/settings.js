@@ -1,7 +1,7 @@
 import { clearCachedFiles } from "../../device/exportFiles";
 import { cancelAll } from "../../device/reminders";
 import { hasWholeAmounts, relabelled } from "../../records/relabel";
-import { validateSettings } from "../../records/validation";
+import { validateSettings } from "../../records/settings";
 import { NO_FLAGS, clearFlags } from "../../storage/flags";
 import { currencyDigits, formatMoney, minorPerUnit } from "../../utils/money";
 import { listInWords } from "../../utils/numbers";

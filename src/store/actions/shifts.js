@@ -1,6 +1,7 @@
 import { newId } from "../../device/ids";
 import { finishedShift } from "../../pay/clockRun";
-import { LONGEST_SHIFT_MS, hasErrors, validateShift } from "../../records/validation";
+import { LONGEST_SHIFT_MS, validateShift } from "../../records/shift";
+import { hasErrors } from "../../records/validation";
 import { dropSeconds } from "../../utils/calendar";
 import { formatDay, formatTimes } from "../../utils/dates";
 import { localDate } from "../../utils/zones";

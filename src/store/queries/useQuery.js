@@ -1,27 +1,59 @@
-import { useEffect, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { keepPreviousData, notifyManager, useQuery as useCachedQuery } from "@tanstack/react-query";
+import { useCallback, useContext, useSyncExternalStore } from "react";
 
-import { useAppStore } from "../appStore";
+import { loadInTurn, queryClient } from "./queryCache";
+
+// By default each result waits for a timer of its own, which can cost a frame.
+notifyManager.setScheduler(queueMicrotask);
+
+const loaderIds = new Map();
+const idOf = (load) => loaderIds.get(load) ?? loaderIds.set(load, loaderIds.size).get(load);
+
+function optionsFor(load, args) {
+  const key = JSON.stringify([idOf(load), args]);
+  const queryFn = async () => ({ key, ...(await loadInTurn(() => load(...JSON.parse(key)[1]))) });
+  return { queryKey: [key], queryFn };
+}
+
+/** Outside any screen, such as in a dialog, it is always true. */
+function useIsShown() {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify) => {
+      const stops = ["focus", "blur"].map((event) => navigation?.addListener(event, notify));
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
 
 /**
- * The result of `load(...args)`, read again after every change to the records. `data` is undefined
- * until the first read, and is the previous result (with `isStale`) while new `args` load.
+ * The result of `load(...args)`, read again after a write that could change it; on a hidden screen, once
+ * that is shown. `load` must be declared outside the component, and `args` must survive JSON. `data` is
+ * undefined until the first read, and is the previous result (with `isStale`) while new `args` load.
+ * After a failed read it is undefined too, and `useFailedReads` offers the retry.
  */
 export function useQuery(load, ...args) {
-  const revision = useAppStore((state) => state.revision);
-  const key = JSON.stringify(args);
-  const [result, setResult] = useState({});
-
-  useEffect(() => {
-    let isLatest = true;
-    load(...JSON.parse(key)).then(
-      (data) => isLatest && setResult({ key, data }),
-      (error) => isLatest && setResult({ error }),
-    );
-    return () => {
-      isLatest = false;
-    };
-  }, [load, key, revision]);
-
-  if (result.error) throw result.error;
-  return { data: result.data, isStale: result.key !== key };
+  const options = optionsFor(load, args);
+  const { data: result, isError } = useCachedQuery(
+    { ...options, subscribed: useIsShown(), placeholderData: keepPreviousData },
+    queryClient,
+  );
+  return {
+    data: isError ? undefined : result?.data,
+    isStale: isError || result?.key !== options.queryKey[0],
+  };
 }
+
+/** Starts a read that a screen is about to want. */
+export const prefetch = (load, ...args) => queryClient.prefetchQuery(optionsFor(load, args));
+
+const FAILED = { type: "active", predicate: ({ state }) => state.status === "error" };
+const watchCache = (notify) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(notify));
+const firstFailure = () => queryClient.getQueryCache().findAll(FAILED)[0]?.state.error ?? null;
+const retry = () => queryClient.refetchQueries(FAILED);
+
+/** `{ error, retry }`: the error of a read that the shown screen needs, or null. */
+export const useFailedReads = () => ({ error: useSyncExternalStore(watchCache, firstFailure), retry });
