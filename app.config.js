@@ -31,6 +31,7 @@ module.exports = {
   // The splash screen's colour, until the app has painted its own.
   backgroundColor: NAVY,
   icon: "./assets/icon.png",
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },

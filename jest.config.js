@@ -2,7 +2,14 @@ const preset = require("jest-expo/jest-preset");
 
 const [untransformedPackages, ...otherPatterns] = preset.transformIgnorePatterns;
 
-const project = (options) => ({
+const project = (platform, options) => ({
+  // As Metro does, with the React Compiler for the app's own code.
+  transform: {
+    "/src/(components|screens|navigation)/.*\\.js$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: "react-native-worklets/jest/resolver.js",
   transformIgnorePatterns: [untransformedPackages.replace("(?!(", "(?!(@notifee|"), ...otherPatterns],
   ...options,
@@ -11,7 +18,7 @@ const project = (options) => ({
 module.exports = {
   testTimeout: 180_000,
   projects: [
-    project({ preset: "jest-expo", testMatch: ["**/__tests__/**/!(android*).test.js"] }),
-    project({ preset: "jest-expo/android", testMatch: ["**/__tests__/android*.test.js"] }),
+    project("ios", { preset: "jest-expo", testMatch: ["**/__tests__/**/!(android*).test.js"] }),
+    project("android", { preset: "jest-expo/android", testMatch: ["**/__tests__/android*.test.js"] }),
   ],
 };

@@ -5,7 +5,7 @@ import Panel from "../components/ui/Panel";
 import TextField from "../components/forms/TextField";
 import { offerUndo } from "../components/ui/toasts";
 import { useEditor } from "../components/forms/useEditor";
-import { parseFields, useForm } from "../components/forms/useForm";
+import { parseFields, useWholeForm } from "../components/forms/useForm";
 import WhenField from "../components/forms/WhenField";
 import { newId } from "../device/ids";
 import { validateBonus } from "../records/bonus";
@@ -17,7 +17,7 @@ import { parseAmount, plainAmount } from "../utils/money";
 export default function BonusEditorScreen({ route }) {
   const { jobId, date, bonus } = route.params;
   const { name, currency } = useJob(jobId);
-  const form = useForm(
+  const form = useWholeForm(
     () => ({
       id: newId(),
       jobId,

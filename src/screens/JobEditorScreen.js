@@ -18,7 +18,7 @@ import Panel from "../components/ui/Panel";
 import TextField from "../components/forms/TextField";
 import { showRefusal } from "../components/ui/toasts";
 import { useEditor } from "../components/forms/useEditor";
-import { useForm } from "../components/forms/useForm";
+import { useWholeForm } from "../components/forms/useForm";
 import { payFieldsOf } from "../pay/history";
 import { jobById, rulesOf, useAppStore, useToday } from "../store/appStore";
 import { blankJob, saveJob, setDraftJob } from "../store/actions/jobs";
@@ -26,7 +26,7 @@ import { blankJob, saveJob, setDraftJob } from "../store/actions/jobs";
 export default function JobEditorScreen({ navigation, route }) {
   const [original] = useState(() => jobById(route.params?.jobId) ?? blankJob());
   const isNew = !route.params?.jobId;
-  const form = useForm(() => toJobValues(original), readJobValues);
+  const form = useWholeForm(() => toJobValues(original), readJobValues);
   const { record, errors } = form;
   const today = useToday(record.timezone);
 

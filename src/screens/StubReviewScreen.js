@@ -9,7 +9,7 @@ import ActionButton from "../components/ui/ActionButton";
 import Page from "../components/ui/Page";
 import { showDone } from "../components/ui/toasts";
 import { useEditor } from "../components/forms/useEditor";
-import { useForm } from "../components/forms/useForm";
+import { useWholeForm } from "../components/forms/useForm";
 import { discardScan } from "../device/stubReader";
 import { useJob } from "../store/appStore";
 import { deleteStub, draftStub, saveStub } from "../store/actions/paystubs";
@@ -23,7 +23,7 @@ import { loadStubPeriods } from "../store/queries/stubPeriods";
 export default function StubReviewScreen({ navigation, route }) {
   const { jobId, date, stub, reading } = route.params;
   const { name, currency } = useJob(jobId);
-  const form = useForm(
+  const form = useWholeForm(
     () => ({
       ...toStubValues(stub ?? draftStub(jobId, reading), currency),
       link: stub ? (date ?? UNLINKED) : null,

@@ -3,7 +3,7 @@ import { claimRecords } from "../device/singleInstance";
 import { openRepository } from "../storage/sql/database";
 import { readFlags } from "../storage/flags";
 import { NewerFormatError } from "../storage/sql/sqlRepository";
-import { setClockStyle } from "../utils/dates";
+import { setRegion } from "../utils/locale";
 import { appState, useAppStore } from "./appStore";
 import { settleImages } from "./images";
 import { forgetUnseen, invalidateWritten, withReadsLogged } from "./queries/queryCache";
@@ -30,7 +30,7 @@ export async function openApp() {
   useAppStore.setState({ failure: null });
   try {
     if (!(await claimRecords())) return useAppStore.setState({ failure: OTHER_TAB });
-    setClockStyle(deviceRegion().uses24hourClock);
+    setRegion(deviceRegion());
     useAppStore.setState({ repository: withReadsLogged(await openRepository()), flags: await readFlags() });
     if (appState().flags.imagesUnsettled) await settleImages();
     await reloadRecords();

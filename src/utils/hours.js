@@ -1,4 +1,4 @@
-import { parseDecimal } from "./numbers";
+import { inPlainDigits, parseDecimal, typedNumber } from "./numbers";
 
 export const HOUR_SECONDS = 3600;
 const HUNDREDTH_SECONDS = 36;
@@ -10,7 +10,7 @@ export const toHundredths = (seconds) => Math.round(seconds / HUNDREDTH_SECONDS)
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** "7.33 h" */
-export const formatHours = (seconds) => `${(toHundredths(seconds) / HOUR_SECONDS).toFixed(2)} h`;
+export const formatHours = (seconds) => `${typedNumber((toHundredths(seconds) / HOUR_SECONDS).toFixed(2))} h`;
 
 /** "7:20:05" */
 export function formatStopwatch(seconds) {
@@ -33,9 +33,9 @@ const withoutUnit = (input) => input.replace(/(\d)\s*(h|hrs?|hours?)\s*$/i, "$1"
 
 /** Reads "7.5", "7,5 h" or "7:30" as `{ value }` in seconds, null when blank, or `{ error }`. */
 export function parseDuration(input) {
-  const [, hours, minutes] = input.trim().match(HOURS_AND_MINUTES) ?? [];
+  const [, hours, minutes] = inPlainDigits(input).trim().match(HOURS_AND_MINUTES) ?? [];
   if (hours) return { value: hours * HOUR_SECONDS + minutes * 60 };
-  const { value, error } = parseDecimal(withoutUnit(input), 2);
+  const { value, error } = parseDecimal(withoutUnit(inPlainDigits(input)), 2);
   return error ? { error } : { value: value === null ? null : secondsOf(value) };
 }
 
@@ -47,8 +47,15 @@ export function parseHours(input) {
   return { error: `Use hours with at most two decimals, such as ${formatHours(value)}.` };
 }
 
+/** Hours as a paystub counts them, to the nearest hundredth: "38:20" is 38.33. */
+export function parseRoundedHours(input) {
+  const { value, error } = parseDuration(input);
+  return error ? { error } : { value: value === null ? null : Math.round(value / HUNDREDTH_SECONDS) / 100 };
+}
+
 /** Reads "30", "30 min" or "0:30" as whole minutes. */
-export function parseMinutes(input) {
+export function parseMinutes(typed) {
+  const input = inPlainDigits(typed);
   if (/[:h]/i.test(input)) {
     const { value, error } = parseDuration(input);
     if (!error && value % 60 === 0) return { value: value / 60 };

@@ -1,6 +1,7 @@
 import currencyCodes from "currency-codes";
 
-import { parseScaled } from "./numbers";
+import { numberFormat } from "./locale";
+import { parseScaled, typedNumber } from "./numbers";
 
 // ISO 4217 as bundled, not the device's Intl data, so a currency's decimals are the same everywhere.
 export const CURRENCIES = currencyCodes.data.map(({ code, currency, digits }) => ({
@@ -20,18 +21,15 @@ export const minorPerUnit = (currency) => 10 ** currencyDigits(currency);
 /** How many more decimals a rate has than its currency. */
 const RATE_DIGITS = 2;
 
-const formatters = new Map();
+const formatterFor = (currency, mostDigits) =>
+  numberFormat(`${currency} ${mostDigits}`, {
+    style: "currency",
+    currency,
+    minimumFractionDigits: currencyDigits(currency),
+    maximumFractionDigits: mostDigits,
+  });
 
-function formatterFor(currency, mostDigits) {
-  const key = `${currency} ${mostDigits}`;
-  if (!formatters.has(key)) {
-    const digits = { minimumFractionDigits: currencyDigits(currency), maximumFractionDigits: mostDigits };
-    formatters.set(key, new Intl.NumberFormat("en-US", { style: "currency", currency, ...digits }));
-  }
-  return formatters.get(key);
-}
-
-/** "$1,234.50". `extraDigits` lets a fraction of the minor unit show, where there is one. */
+/** "$1,234.50" or "1.234,50 €". `extraDigits` lets a fraction of the minor unit show, where there is one. */
 export function formatMoney(minor, currency, extraDigits = 0) {
   const formatter = formatterFor(currency, currencyDigits(currency) + extraDigits);
   return `${minor < 0 ? "−" : ""}${formatter.format(Math.abs(minor) / minorPerUnit(currency))}`;
@@ -43,9 +41,17 @@ export const formatMoneyChange = (minor, currency) =>
 export const formatRate = (minor, currency, extraDigits = RATE_DIGITS) =>
   `${formatMoney(minor, currency, extraDigits)}/h`;
 
-export const currencySymbol = (currency) => formatMoney(0, currency).replace(/[\d.\s]/g, "");
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 
-/** "1234.50", for a form field or a spreadsheet; "" for no amount. */
+/** The currency's sign, on the side of the number where the region puts it. */
+export function currencySigns(currency) {
+  const [before, after] = formatMoney(0, currency)
+    .replace(DIRECTION_MARKS, "")
+    .split(/0(?:\D0+)?/);
+  return { before: before.trim(), after: after.trim() };
+}
+
+/** "1234.50", for a spreadsheet; "" for no amount. */
 export const plainAmount = (minor, currency) =>
   minor == null ? "" : (minor / minorPerUnit(currency)).toFixed(currencyDigits(currency));
 
@@ -55,6 +61,11 @@ export function plainRate(minor, currency) {
   const text = (minor / minorPerUnit(currency)).toFixed(currencyDigits(currency) + RATE_DIGITS);
   return text.replace(/0{1,2}$/, "").replace(/\.$/, "");
 }
+
+/** As `plainAmount` and `plainRate`, with the region's decimal mark, for a form field. */
+export const typedAmount = (minor, currency) => typedNumber(plainAmount(minor, currency));
+
+export const typedRate = (minor, currency) => typedNumber(plainRate(minor, currency));
 
 const SIGN = "[$£¥￥₹€₩₪₫₱₦₴₺₽฿円]";
 const SIGN_IN_LETTERS = "(?:kr|Rs|Rp|Fr)\\.?|KD|RM|zł|Kč|Ft";
@@ -67,10 +78,13 @@ const ENDING = /\s*\/\s*(h|hr|hour)$|[:,.][-–]$/i;
 
 function parseMoney(input, currency, extraDigits, noun) {
   const digits = currencyDigits(currency) + extraDigits;
+  const { before, after } = currencySigns(currency);
+  const signs = [currency, before || after].map((sign) => sign.replace(/[$.()]/g, "\\$&")).join("|");
   const number = input
+    .replace(DIRECTION_MARKS, "")
     .trim()
     .replace(ENDING, "")
-    .replace(new RegExp(`^${currency}|${currency}$`, "i"), "")
+    .replace(new RegExp(`^(?:${signs})|(?:${signs})$`, "i"), "")
     .trim()
     .replace(SIGN_AT_EITHER_END, "");
   if (number.trim() === "" && input.trim() !== "") return { error: "Add the amount in digits." };

@@ -1,12 +1,14 @@
+import { decimalMark, numberFormat } from "./locale";
+
 const GROUPED = /^[1-9]\d{0,2}(,\d{2,3})*,\d{3}$/;
 const LONGEST_INPUT = 30;
 const NOT_A_NUMBER = "Use digits, with a point or comma for decimals.";
 
 // What Arabic, Persian, Devanagari and Japanese keypads type. Each run of digits starts with its zero.
 const OTHER_DIGITS = "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९０１２３４５６７８９";
-const OTHER_MARKS = { "٫": ".", "٬": ",", "．": ".", "，": "," };
+const OTHER_MARKS = { "٫": ".", "٬": ",", "．": ".", "，": ",", "：": ":" };
 
-const inPlainDigits = (input) =>
+export const inPlainDigits = (input) =>
   input.replace(/[^ -~]/g, (sign) =>
     OTHER_DIGITS.includes(sign) ? OTHER_DIGITS.indexOf(sign) % 10 : (OTHER_MARKS[sign] ?? sign),
   );
@@ -21,10 +23,16 @@ function splitNumber(text, decimals, usualDecimals) {
   const [before, after] = [text.slice(0, cut), text.slice(cut + 1)];
   const isGrouped = (digits) => GROUPED.test(digits.replace(/\./g, ","));
   if (marks.length === 1) {
-    const isUsualDecimal = decimals >= 3 && (lastMark === "." || decimals > 3);
+    const isUsualDecimal =
+      usualDecimals > 3 ||
+      (usualDecimals === 3 && lastMark === ".") ||
+      (decimals >= 3 && lastMark === decimalMark());
     if (!isGrouped(text) || isUsualDecimal) return { whole: before, part: after };
     if (usualDecimals === 0) return { whole: before + after, part: "" };
-    const fix = decimals >= 3 ? "use a point for decimals" : `use at most ${decimals} decimals`;
+    const fix =
+      decimals >= 3
+        ? `use a ${decimalMark() === "," ? "comma" : "point"} for decimals`
+        : `use at most ${decimals} decimals`;
     return { error: `“${text}” could be thousands or decimals. Type ${before}${after}, or ${fix}.` };
   }
   if (new Set(marks).size === 1) {
@@ -62,6 +70,16 @@ export function parseDecimal(input, decimals) {
 
 /** "1.5", "1,5", "×1.5" or "1.5x". */
 export const parseMultiplier = (input) => parseDecimal(input.replace(/^\s*[x×]|[x×]\s*$/i, ""), 4);
+
+/** "1,234.5", as the region writes it. */
+export const formatNumber = (number, mostDecimals = 4, leastDecimals = 0) =>
+  numberFormat(`number ${leastDecimals} ${mostDecimals}`, {
+    minimumFractionDigits: leastDecimals,
+    maximumFractionDigits: mostDecimals,
+  }).format(number);
+
+/** "1234.5" or "1234,5", for a form field; "" for no number. */
+export const typedNumber = (number) => String(number ?? "").replace(".", decimalMark());
 
 export const plural = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 

@@ -1,6 +1,7 @@
-import { currencySymbol } from "../../utils/money";
+import { currencySigns } from "../../utils/money";
 import TextField from "./TextField";
 
-export default function AmountField({ currency, ...props }) {
-  return <TextField inputMode="decimal" prefix={currencySymbol(currency)} {...props} />;
+export default function AmountField({ currency, suffix = "", ...props }) {
+  const { before, after } = currencySigns(currency);
+  return <TextField inputMode="decimal" prefix={before} suffix={after + suffix} {...props} />;
 }

@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
 
 import { confirm } from "../../store/questions";
@@ -16,13 +16,48 @@ const DISCARD = {
   danger: true,
 };
 
-function useUnloadWarning(isOn) {
+function useLeaveGuard(navigation, progress, isChanged) {
+  const onLeave = useEffectEvent(async (event) => {
+    if (progress.isDone || !isChanged()) return;
+    event.preventDefault();
+    // A save under way will leave by itself.
+    if (!progress.isSaving && (await confirm(DISCARD))) navigation.dispatch(event.data.action);
+  });
+  const onUnload = useEffectEvent((event) => isChanged() && event.preventDefault());
+
+  useEffect(() => navigation.addListener("beforeRemove", (event) => onLeave(event)), [navigation]);
   useEffect(() => {
-    if (!isOn || Platform.OS !== "web") return;
-    const warn = (event) => event.preventDefault();
+    if (Platform.OS !== "web") return;
+    const warn = (event) => void onUnload(event);
     window.addEventListener("beforeunload", warn);
     return () => window.removeEventListener("beforeunload", warn);
-  }, [isOn]);
+  }, []);
+}
+
+function validRecord(form) {
+  form.reveal();
+  const { isValid, record } = form.getState();
+  if (!isValid) throw new InputError({});
+  return record;
+}
+
+async function attempt(progress, form, task, leave) {
+  if (progress.isDone) return;
+  hideToast();
+  progress.isSaving = true;
+  try {
+    const result = await task();
+    if (result === false) return;
+    progress.isDone = true;
+    leave(result);
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    form.refuse(error.fields);
+    scrollToFirstError();
+    showRefusal();
+  } finally {
+    progress.isSaving = false;
+  }
 }
 
 /**
@@ -30,44 +65,14 @@ function useUnloadWarning(isOn) {
  * `finish(task, leave)` runs a store action and leaves (by default, back) unless it resolves to false.
  * `save` does the same for a valid form, passing its record to `task`.
  */
-export function useEditor(form, isChanged = form.isChanged) {
+export function useEditor(form, hasOtherChanges = false) {
   const navigation = useNavigation();
   const run = useAction();
-  const isDone = useRef(false);
-  const isSaving = useRef(false);
+  const [progress] = useState({ isSaving: false, isDone: false });
+  useLeaveGuard(navigation, progress, () => hasOtherChanges || form.getState().isChanged);
 
-  useUnloadWarning(isChanged);
-  usePreventRemove(isChanged, async ({ data }) => {
-    // A save under way will leave by itself.
-    if (isDone.current || (!isSaving.current && (await confirm(DISCARD)))) navigation.dispatch(data.action);
-  });
-
-  const finish = (task, leave = () => navigation.goBack()) =>
-    run(async () => {
-      if (isDone.current) return;
-      hideToast();
-      isSaving.current = true;
-      try {
-        const result = await task();
-        if (result === false) return;
-        isDone.current = true;
-        leave(result);
-      } catch (error) {
-        if (!(error instanceof InputError)) throw error;
-        form.refuse(error.fields);
-        scrollToFirstError();
-        showRefusal();
-      } finally {
-        isSaving.current = false;
-      }
-    });
-
-  const save = (task, leave) =>
-    finish(() => {
-      form.reveal();
-      if (!form.isValid) throw new InputError({});
-      return task(form.record);
-    }, leave);
-
+  const goBack = () => navigation.goBack();
+  const finish = (task, leave) => run(() => attempt(progress, form, task, leave ?? goBack));
+  const save = (task, leave) => finish(() => task(validRecord(form)), leave);
   return { save, finish };
 }

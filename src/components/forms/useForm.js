@@ -1,41 +1,56 @@
-import { dequal } from "dequal";
-import { useState } from "react";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { useDeferredValue, useLayoutEffect, useState, useSyncExternalStore } from "react";
 
-import { hasErrors } from "../../records/validation";
+import { createForm } from "./formStore";
 
 /**
- * A form's values as typed. `read(values)` turns them into `{ record, errors }` on every change;
- * the errors are shown once a save has been tried, or from the start with `showsErrors`.
+ * A form's values as typed. `read(values)` turns them into `{ record, errors }` on every change; the
+ * errors are `shown` once a save has been tried, or from the start with `showsErrors`. The caller is
+ * not redrawn by typing: each part subscribes to what it shows.
  */
 export function useForm(makeInitial, read, { showsErrors = false } = {}) {
-  const [initial] = useState(makeInitial);
-  const [values, setValues] = useState(initial);
-  const [isRevealed, setRevealed] = useState(showsErrors);
-  const [refusals, setRefusals] = useState({});
+  const [form] = useState(() => createForm(makeInitial(), read, showsErrors));
+  useLayoutEffect(() => form.readWith(read), [form, read]);
+  return form;
+}
 
-  const reading = read(values);
-  const shown = { ...refusals, ...(isRevealed && reading.errors) };
-  const update = (changes) => {
-    setValues((current) => ({ ...current, ...changes }));
-    setRefusals({});
+/** Selects once for each state, and keeps what it last returned while that is equal. */
+function stableSelection() {
+  let last = {};
+  return (state, select) => {
+    if (state !== last.state || select !== last.select) {
+      last = { state, select, selected: replaceEqualDeep(last.selected, select(state)) };
+    }
+    return last.selected;
   };
+}
 
-  return {
-    ...reading,
-    values,
-    shown,
-    update,
-    isValid: !hasErrors(reading.errors),
-    isChanged: !dequal(values, initial),
-    reveal: () => setRevealed(true),
-    /** Shows the store's reasons beside their fields, until the next change. */
-    refuse: setRefusals,
-    field: (name) => ({
-      value: values[name],
-      error: shown[name],
-      onChange: (value) => update({ [name]: value }),
-    }),
-  };
+/** A part of `{ values, record, errors, shown, isValid, isChanged }`. Redraws only when that part differs. */
+export function useFormState(form, select) {
+  const [selection] = useState(stableSelection);
+  return useSyncExternalStore(form.subscribe, () => selection(form.getState(), select));
+}
+
+/** The same, drawn after the keystroke that changed it. */
+export const useFormPreview = (form, select) => useDeferredValue(useFormState(form, select));
+
+/** A control's `value`, `error` and `onChange`. */
+export function useField(form, name, errorName = name) {
+  const value = useFormState(form, ({ values }) => values[name]);
+  const error = useFormState(form, ({ shown }) => shown[errorName]);
+  return { value, error, onChange: (next) => form.update({ [name]: next }) };
+}
+
+/** A form whose owner is redrawn on every change. */
+export function useWholeForm(...args) {
+  const form = useForm(...args);
+  const state = useFormState(form, (whole) => whole);
+  const field = (name) => ({
+    value: state.values[name],
+    error: state.shown[name],
+    onChange: (value) => form.update({ [name]: value }),
+  });
+  return { ...form, ...state, field };
 }
 
 /** Runs a parser on each named text. A text that does not parse has an error, and no value. */

@@ -3,11 +3,11 @@ import { parseAmount } from "../../utils/money";
 import ActionButton from "../ui/ActionButton";
 import AmountField from "../forms/AmountField";
 import BottomSheet from "../ui/BottomSheet";
-import { parseFields, useForm } from "../forms/useForm";
+import { parseFields, useWholeForm } from "../forms/useForm";
 import WhenField from "../forms/WhenField";
 
 export default function RaiseSheet({ currency, today, onAdd, onClose }) {
-  const form = useForm(
+  const form = useWholeForm(
     () => ({ from: today, rateMinor: "" }),
     (values) => {
       const { parsed, errors } = parseFields(values, { rateMinor: (text) => parseAmount(text, currency) });

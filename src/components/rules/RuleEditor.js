@@ -11,7 +11,7 @@ import Page from "../ui/Page";
 import { offerUndo } from "../ui/toasts";
 import Txt from "../ui/Txt";
 import { useEditor } from "../forms/useEditor";
-import { useForm } from "../forms/useForm";
+import { useWholeForm } from "../forms/useForm";
 import RuleFields from "./RuleFields";
 import { fieldsOfRule, readRulesValues, toRulesValues } from "./ruleForm";
 import TermsPreview from "./TermsPreview";
@@ -21,7 +21,7 @@ import { useTermsPreview } from "./useTermsPreview";
 export default function RuleEditor({ rules: originals, isNew }) {
   const { job, rules } = termsOfJob(originals[0].jobId);
   const today = useToday(job.timezone);
-  const form = useForm(
+  const form = useWholeForm(
     () => toRulesValues(originals, job.currency),
     (values) => readRulesValues(values, originals, job),
   );

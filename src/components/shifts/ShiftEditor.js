@@ -24,7 +24,7 @@ import TextField from "../forms/TextField";
 import { offerUndo } from "../ui/toasts";
 import Txt from "../ui/Txt";
 import { useEditor } from "../forms/useEditor";
-import { useForm } from "../forms/useForm";
+import { useWholeForm } from "../forms/useForm";
 import WhenField from "../forms/WhenField";
 import ShiftEstimate from "./ShiftEstimate";
 import ShiftExtras from "./ShiftExtras";
@@ -46,7 +46,7 @@ export default function ShiftEditor({ shift, lastShifts, date, runProblem }) {
   const jobs = useAppStore((state) => state.jobs);
   const isNew = Boolean(lastShifts);
   const usualFor = (jobId) => usualTimes(lastShifts[jobId], jobById(jobId).timezone, appState().now, date);
-  const form = useForm(
+  const form = useWholeForm(
     () => toShiftValues(shift, jobById(shift.jobId), isNew ? usualFor(shift.jobId) : null),
     (values) => readShiftValues(values, shift, jobById(values.jobId)),
     { showsErrors: Boolean(runProblem) },

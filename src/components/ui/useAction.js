@@ -1,19 +1,24 @@
-import { useRef } from "react";
+import { useState } from "react";
 
 import { showError } from "./toasts";
 
-/** Returns `run(task)`, which ignores a second tap while a task is under way and shows a failure as a toast. */
-export function useAction() {
-  const isBusy = useRef(false);
+function oneAtATime() {
+  let isBusy = false;
   return async (task) => {
-    if (isBusy.current) return;
-    isBusy.current = true;
+    if (isBusy) return;
+    isBusy = true;
     try {
       await task();
     } catch (error) {
       showError(error);
     } finally {
-      isBusy.current = false;
+      isBusy = false;
     }
   };
+}
+
+/** Returns `run(task)`, which ignores a second tap while a task is under way and shows a failure as a toast. */
+export function useAction() {
+  const [run] = useState(oneAtATime);
+  return run;
 }

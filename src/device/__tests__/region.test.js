@@ -18,6 +18,7 @@ test("a German phone", () => {
     { timeZone: "Europe/Berlin", firstWeekday: 2, uses24hourClock: true },
   );
   expect(region).toEqual({
+    locale: "de-DE",
     currency: "EUR",
     weekStart: 1,
     timezone: "Europe/Berlin",
