@@ -1,59 +1,76 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
+import { EXPORT_FOLDER } from "./cacheFolders";
 import { deleteIfPresent, writeWholeFile } from "./wholeFile";
 
-const EXPORT_FOLDER = "Exports";
-export const PDF_PAGE_FOLDER = "PdfPages";
-// Where the app and Expo's modules leave copies. The rest of the cache holds fonts and the system's own files.
-const CACHE_FOLDERS = [
-  EXPORT_FOLDER,
-  PDF_PAGE_FOLDER,
-  "Camera",
-  "DocumentPicker",
-  "ImageManipulator",
-  "ImagePicker",
-  "Print",
-];
 // A file name may carry a job's name, and a path or a file URI cannot hold these.
 const UNSAFE_IN_NAME = /[\\/:*?"<>|%#^`[\]{}]/g;
 // In points, for iOS. Android takes its margins from the report's @page rule.
 const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
-// The file outlives the share sheet, because on Android the receiving app may read it later.
-async function writeAndShare({ fileName, mimeType }, write) {
-  const safeName = fileName.replace(UNSAFE_IN_NAME, "-");
-  const file = new File(Paths.cache, EXPORT_FOLDER, safeName);
-  await writeWholeFile(file, write);
-  if (!(await isAvailableAsync())) {
-    throw new Error(`Sharing isn't available on this device. ${safeName} was kept in the app's storage.`);
+/** The share sheet on iOS has "Save to Files" of its own. */
+export const canSaveToFolder = Platform.OS === "android";
+
+async function fill(file, { text, html, produce }) {
+  if (text !== undefined) return file.write(text);
+  if (html !== undefined) {
+    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS });
+    return new File(uri).move(file);
   }
-  await shareAsync(file.uri, { mimeType, dialogTitle: safeName });
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    await produce(async (bytes) => handle.writeBytes(bytes));
+  } finally {
+    handle.close();
+  }
 }
 
-export const shareCsv = ({ fileName, text }) =>
-  writeAndShare({ fileName, mimeType: "text/csv" }, (file) => file.write(text));
+/** Never replaces a file: a name that is taken gets a number. */
+async function copyInto(folder, file, name, count = 1) {
+  try {
+    await file.copy(folder);
+  } catch (error) {
+    if (error.code !== "ERR_DESTINATION_ALREADY_EXISTS") throw error;
+    const numbered = new File(file.parentDirectory, name.replace(/\.\w+$/, ` (${count + 1})$&`));
+    await file.move(numbered, { overwrite: true });
+    await copyInto(folder, file, name, count + 1);
+  }
+}
 
-export const sharePdf = ({ fileName, html }) =>
-  writeAndShare({ fileName, mimeType: "application/pdf" }, async (file) => {
-    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS });
-    await new File(uri).move(file);
-  });
+/**
+ * Writes a file to the cache, from `text`, from `html` printed as a PDF, or from all that `produce` hands
+ * to its `write(bytes)`. Resolves to `{ share, saveToFolder, discard }`.
+ */
+export async function prepareFile({ fileName, mimeType, ...contents }) {
+  const name = fileName.replace(UNSAFE_IN_NAME, "-");
+  const file = new File(Paths.cache, EXPORT_FOLDER, name);
+  await writeWholeFile(file, () => fill(file, contents));
+  return {
+    // The file outlives the share sheet, because on Android the receiving app may read it later.
+    async share() {
+      if (!(await isAvailableAsync())) {
+        throw new Error(`Sharing isn't available on this device. ${name} was kept in the app's storage.`);
+      }
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
 
-/** Shares all that `produce` hands to `write`. Each chunk goes straight to disk. */
-export const shareStream = ({ fileName, mimeType }, produce) =>
-  writeAndShare({ fileName, mimeType }, async (file) => {
-    file.create();
-    const handle = file.open(FileMode.WriteOnly);
-    try {
-      await produce(async (bytes) => handle.writeBytes(bytes));
-    } finally {
-      handle.close();
-    }
-  });
+    /** Resolves to whether a folder was chosen. */
+    async saveToFolder() {
+      try {
+        await copyInto(await Directory.pickDirectoryAsync(), file, name);
+        return true;
+      } catch (error) {
+        if (error.code !== "ERR_PICKER_CANCELLED") throw error;
+        return false;
+      } finally {
+        deleteIfPresent(file);
+      }
+    },
 
-/** Removes every export, and every temporary copy of a paystub or a backup. */
-export async function clearCachedFiles() {
-  for (const name of CACHE_FOLDERS) deleteIfPresent(new Directory(Paths.cache, name));
+    discard: () => deleteIfPresent(file),
+  };
 }

@@ -1,4 +1,5 @@
-const REPORT_FRAME_ID = "printed-report";
+import { REPORT_FRAME_ID, clearCachedFiles } from "./cachedFiles.web";
+
 // A browser may start reading a download well after the click.
 const DOWNLOAD_GRACE_MS = 60_000;
 
@@ -8,11 +9,9 @@ function download(fileName, blob) {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
 }
 
-const removeReportFrame = () => document.getElementById(REPORT_FRAME_ID)?.remove();
-
 // The frame stays until the next report, since some browsers return from print() before they print.
 function loadReportFrame(html) {
-  removeReportFrame();
+  clearCachedFiles();
   const frame = Object.assign(document.createElement("iframe"), {
     id: REPORT_FRAME_ID,
     srcdoc: html,
@@ -25,12 +24,8 @@ function loadReportFrame(html) {
   });
 }
 
-export async function shareCsv({ fileName, text }) {
-  download(fileName, new Blob([text], { type: "text/csv;charset=utf-8" }));
-}
-
 /** Opens the print dialog, whose "Save as PDF" names the file after the page's title. */
-export async function sharePdf({ fileName, html }) {
+async function print(fileName, html) {
   const frame = await loadReportFrame(html);
   const pageTitle = document.title;
   document.title = fileName.replace(/\.pdf$/, "");
@@ -38,15 +33,15 @@ export async function sharePdf({ fileName, html }) {
   document.title = pageTitle;
 }
 
-export async function shareStream({ fileName, mimeType }, produce) {
-  // As blobs, the chunks leave the JavaScript heap, and the browser may keep them on disk.
-  const parts = [];
-  await produce(async (bytes) => {
-    parts.push(new Blob([bytes]));
-  });
-  download(fileName, new Blob(parts, { type: mimeType }));
-}
+export const canSaveToFolder = false;
 
-export async function clearCachedFiles() {
-  removeReportFrame();
+export async function prepareFile({ fileName, mimeType, text, html, produce }) {
+  // As blobs, the chunks leave the JavaScript heap, and the browser may keep them on disk.
+  const parts = text === undefined ? [] : [text];
+  await produce?.(async (bytes) => void parts.push(new Blob([bytes])));
+  return {
+    share: async () =>
+      html ? print(fileName, html) : download(fileName, new Blob(parts, { type: mimeType })),
+    discard() {},
+  };
 }

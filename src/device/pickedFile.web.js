@@ -1,3 +1,5 @@
+export const ownCopy = async ({ uri }) => uri;
+
 export function openPickedFile({ uri, file }) {
   return {
     size: file.size,

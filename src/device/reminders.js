@@ -1,4 +1,9 @@
-import notifee, { AndroidImportance, AuthorizationStatus, TriggerType } from "@notifee/react-native";
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  TriggerType,
+} from "@notifee/react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 
@@ -39,8 +44,12 @@ export async function schedule(shiftId, fireAt) {
       android: { channelId: CHANNEL.id, smallIcon: "notification_icon", pressAction: { id: "default" } },
       ios: { sound: "default" },
     },
-    // No `alarmManager`: Android 14 silently drops exact alarms.
-    { type: TriggerType.TIMESTAMP, timestamp: fireAt },
+    // The default trigger waits out Doze, and Android 14 silently drops exact alarms. This needs no permission.
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: fireAt,
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    },
   );
 }
 

@@ -11,7 +11,8 @@ import { useAction } from "../components/ui/useAction";
 import { WEEKDAY_OPTIONS } from "../components/forms/weekdayOptions";
 import { APP_NAME } from "../constants/disclaimer";
 import { useAppStore } from "../store/appStore";
-import { deleteAllData, setCurrency, setPaySetting } from "../store/actions/settings";
+import { deleteAllData } from "../store/actions/erase";
+import { setCurrency, setPaySetting } from "../store/actions/settings";
 import { CURRENCIES } from "../utils/money";
 
 const ROUNDINGS = [

@@ -1,6 +1,7 @@
 import ClockPanel from "../components/clock/ClockPanel";
 import NoJobsYet from "../components/jobs/NoJobsYet";
 import JobEstimate from "../components/periods/JobEstimate";
+import BackupReminder from "../components/settings/BackupReminder";
 import Page from "../components/ui/Page";
 import { APP_NAME } from "../constants/disclaimer";
 import { useAppStore } from "../store/appStore";
@@ -13,6 +14,7 @@ export default function HomeScreen() {
       {jobs.map((job) => (
         <JobEstimate key={job.id} job={job} />
       ))}
+      <BackupReminder />
     </Page>
   );
 }

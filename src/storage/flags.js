@@ -8,7 +8,9 @@ export const NO_FLAGS = {
   reminderRefused: false,
   lastJobId: null,
   theme: "system",
-  imagesUnsettled: false,
+  lastBackupAt: null,
+  /** When the records first changed after that backup. */
+  unsavedSince: null,
 };
 
 export const readFlags = async () => ({ ...NO_FLAGS, ...JSON.parse(await AsyncStorage.getItem(KEY)) });

@@ -1,25 +1,36 @@
 import { deleteImage, listImages } from "../device/stubImages";
-import { repository, trySetFlags } from "./records";
+import { repository } from "./records";
+
+let lastTurn = Promise.resolve();
+
+/** An image that is stored but not yet named by a row must not be taken for a spare one. */
+function inTurn(work) {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+async function deleteSpareImages() {
+  const stored = await listImages();
+  if (stored.length === 0) return;
+  const named = await repository().list("paystubs", { only: "imageName" });
+  const inUse = new Set(named.map(({ imageName }) => imageName));
+  for (const name of stored) if (!inUse.has(name)) await deleteImage(name);
+}
 
 /** Deletes every stored image that no paystub names. */
-export async function settleImages() {
-  const inUse = new Set((await repository().list("paystubs")).map((stub) => stub.imageName));
-  for (const name of await listImages()) if (!inUse.has(name)) await deleteImage(name);
-  await trySetFlags({ imagesUnsettled: false });
-}
+export const settleImages = () => inTurn(deleteSpareImages);
 
 /**
- * For work that changes both images and rows, which no one transaction covers. Store an image before
- * the row that names it, and delete it after: then a failure or a kill can only leave a spare image,
- * which is removed here or at the next launch.
+ * For work that changes both images and rows, which no one transaction covers. Store an image before the
+ * row that names it, and delete none: then a failure or a kill can only leave a spare image, which is
+ * removed here or at the next launch.
  */
-export async function withImageChanges(work) {
-  await trySetFlags({ imagesUnsettled: true });
-  try {
-    await work();
-  } catch (error) {
-    await settleImages();
-    throw error;
-  }
-  await trySetFlags({ imagesUnsettled: false });
-}
+export const withImageChanges = (work) =>
+  inTurn(async () => {
+    try {
+      return await work();
+    } finally {
+      await deleteSpareImages().catch(() => {});
+    }
+  });

@@ -70,6 +70,8 @@ export async function commit(write) {
   });
   if (publish(held).some((name) => name !== "rules")) invalidateAll();
   else invalidateWritten(written);
+  const { lastBackupAt, unsavedSince } = appState().flags;
+  if (lastBackupAt !== null && unsavedSince === null) trySetFlags({ unsavedSince: Date.now() });
 }
 
 export async function setFlags(changes) {

@@ -1,9 +1,11 @@
+import { sweepCachedFiles } from "../device/cachedFiles";
+import { keepStorage } from "../device/keepStorage";
 import { deviceRegion } from "../device/region";
 import { claimRecords } from "../device/singleInstance";
 import { openRepository } from "../storage/sql/database";
 import { readFlags } from "../storage/flags";
-import { NewerFormatError } from "../storage/sql/sqlRepository";
 import { setRegion } from "../utils/locale";
+import { NewerFormatError } from "../storage/sql/migrate";
 import { appState, useAppStore } from "./appStore";
 import { settleImages } from "./images";
 import { forgetUnseen, invalidateWritten, withReadsLogged } from "./queries/queryCache";
@@ -32,12 +34,14 @@ export async function openApp() {
     if (!(await claimRecords())) return useAppStore.setState({ failure: OTHER_TAB });
     setRegion(deviceRegion());
     useAppStore.setState({ repository: withReadsLogged(await openRepository()), flags: await readFlags() });
-    if (appState().flags.imagesUnsettled) await settleImages();
     await reloadRecords();
   } catch (error) {
     useAppStore.setState({ failure: error instanceof NewerFormatError ? NEWER_FORMAT : wontOpen(error) });
   }
 }
+
+/** What can wait until the first screen is up. Whatever fails is tried again at the next launch. */
+export const tidyUp = () => Promise.allSettled([settleImages(), sweepCachedFiles(Date.now()), keepStorage()]);
 
 /** The settings are saved now, so that a later change of the phone's region cannot reprice anything. */
 export async function acceptDisclaimer() {

@@ -3,13 +3,20 @@ import { printToFileAsync } from "expo-print";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 
 import { filesUnder, fillDiskOnNextWrite, putCachedFile, resetFiles } from "../../../test/memoryFiles";
-import { clearCachedFiles, shareCsv, sharePdf, shareStream } from "../exportFiles";
+import { DAY_MS } from "../../utils/calendar";
+import { clearCachedFiles, sweepCachedFiles } from "../cachedFiles";
+import { prepareFile } from "../exportFiles";
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 
 const CSV = { fileName: "march.csv", text: "\uFEFFJob,Gross\r\nCafé,220.00\r\n" };
 const ZIP = { fileName: "backup.zip", mimeType: "application/zip" };
+
+const share = async (description) => (await prepareFile(description)).share();
+const shareCsv = (csv) => share({ ...csv, mimeType: "text/csv" });
+const sharePdf = (pdf) => share({ ...pdf, mimeType: "application/pdf" });
+const shareStream = (zip, produce) => share({ ...zip, produce });
 
 function lastShared() {
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
@@ -86,4 +93,13 @@ test("clearing removes exports and temporary copies, and spares the fonts", asyn
   await clearCachedFiles();
   await clearCachedFiles();
   expect(filesUnder(Paths.cache)).toEqual(["ExponentAsset-1.ttf"]);
+});
+
+test("a sweep takes files over a day old, and leaves one that another app may still read", async () => {
+  await shareCsv(CSV);
+  const writtenAt = new File(Paths.cache, "Exports/march.csv").lastModified;
+  await sweepCachedFiles(writtenAt + DAY_MS);
+  expect(filesUnder(Paths.cache)).toEqual(["Exports/march.csv"]);
+  await sweepCachedFiles(writtenAt + DAY_MS + 1);
+  expect(filesUnder(Paths.cache)).toEqual([]);
 });

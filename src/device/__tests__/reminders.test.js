@@ -4,6 +4,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 
+// As notifee numbers it.
+const SET_AND_ALLOW_WHILE_IDLE = 1;
 const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
 const inHours = (hours) => Date.now() + hours * 3_600_000;
 
@@ -72,5 +74,5 @@ test("an Android reminder has a channel, opens the app and needs no exact alarm"
   const [{ notification, trigger }] = native.triggers.values();
   expect(native.channels).toContain(notification.android.channelId);
   expect(notification.android.pressAction.launchActivity).toBe("default");
-  expect(trigger.alarmManager).toBeUndefined();
+  expect(trigger.alarmManager).toEqual({ type: SET_AND_ALLOW_WHILE_IDLE });
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
 
-import { PDF_PAGE_FOLDER } from "../exportFiles";
+import { PDF_PAGE_FOLDER } from "../cacheFolders";
 import { writeWholeFile } from "../wholeFile";
 import { openPdfChannel } from "./pdfChannel";
 

@@ -3,7 +3,8 @@ import { openSqlJsDatabase } from "../../../test/sqlJsDatabase";
 import { FORMAT } from "../../records";
 import { JOB } from "../../records/job";
 import { RULE } from "../../records/rule";
-import { NewerFormatError, createSqlRepository } from "../sql/sqlRepository";
+import { NewerFormatError } from "../sql/migrate";
+import { createSqlRepository } from "../sql/sqlRepository";
 import { TABLES } from "../sql/tables";
 
 const job = JOB.blank({

@@ -21,9 +21,9 @@ async function bytesOf(entry) {
  * a streaming reader would stop at any bytes in an image that look like a header.
  */
 export async function openZip(file) {
+  if (file.size > BACKUP_LIMITS.fileBytes) throw tooLarge();
   const head = strFromU8(await file.read(0, FIRST_NAME_OFFSET + MARKER.length), true);
   if (!head.startsWith("PK")) throw foreign();
-  if (file.size > BACKUP_LIMITS.fileBytes) throw tooLarge();
 
   const reader = {
     getLength: async () => file.size,

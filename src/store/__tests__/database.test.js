@@ -7,7 +7,8 @@ import { appState } from "../appStore";
 import { saveBonus } from "../actions/bonuses";
 import { clockIn } from "../actions/clock";
 import { loadPeriodPage } from "../queries/periodLists";
-import { deleteAllData, setReminderHours } from "../actions/settings";
+import { deleteAllData } from "../actions/erase";
+import { setReminderHours } from "../actions/settings";
 import { loadShiftToEdit } from "../actions/shifts";
 
 let db, job;

@@ -1,77 +1,77 @@
-import moment from "moment";
-
 import { APP_NAME } from "../../constants/disclaimer";
-import { pickBackupFile } from "../../device/backupPicker";
-import { shareStream } from "../../device/exportFiles";
+import { prepareFile } from "../../device/exportFiles";
+import { pickFile } from "../../device/filePicker";
 import { cancelAll } from "../../device/reminders";
 import { readImageBytes, storeImageBytes } from "../../device/stubImages";
 import { openBackup } from "../../storage/backup/backupReader";
 import { BackupRefusal } from "../../storage/backup/backupRefusals";
 import { writeBackup } from "../../storage/backup/backupWriter";
-import { formatDate } from "../../utils/dates";
-import { listInWords, plural } from "../../utils/numbers";
+import { restoreQuestion, unreadablePicturesQuestion } from "../../words/backupWords";
+import { appState } from "../appStore";
+import { deviceDate } from "../backupAge";
 import { whileBusy } from "../busy";
-import { settleImages, withImageChanges } from "../images";
+import { withImageChanges } from "../images";
 import { ask, confirm } from "../questions";
-import { commit, repository } from "../records";
+import { commit, repository, trySetFlags } from "../records";
 import { syncReminder } from "../reminder";
+import { handOver } from "./files";
 
-const deviceDate = (instant) => moment(instant).format("YYYY-MM-DD");
+const noteBackup = (savedAt) => trySetFlags({ lastBackupAt: savedAt, unsavedSince: null });
 
-export function saveBackup() {
+/** Resolves as `handOver` does. */
+export async function saveBackup() {
   const savedAt = Date.now();
-  const file = { fileName: `${APP_NAME} backup ${deviceDate(savedAt)}.zip`, mimeType: "application/zip" };
-  return shareStream(file, (write) =>
-    whileBusy("Saving your backup…", () =>
-      repository().transaction((tx) =>
-        writeBackup({ records: tx, readImage: readImageBytes, savedAt }, write),
-      ),
-    ),
+  const fileName = `${APP_NAME} backup ${deviceDate(savedAt)}.zip`;
+  let unpictured;
+  async function produce(write) {
+    unpictured = await repository().transaction((records) =>
+      writeBackup({ records, readImage: readImageBytes, savedAt }, write),
+    );
+  }
+  const file = await whileBusy("Saving your backup…", () =>
+    prepareFile({ fileName, mimeType: "application/zip", produce }),
   );
-}
 
-function confirmRestore({ savedAt, tables }) {
-  const contents = listInWords(
-    ["job", "shift", "paystub"].map((noun) => plural(tables[`${noun}s`].length, noun)),
-  );
-  return confirm({
-    title: "Replace everything with this backup?",
-    message:
-      `It was saved on ${formatDate(deviceDate(savedAt))}, and holds ${contents}. ` +
-      "All the records and settings now on this device will be erased. This can't be undone.",
-    action: "Restore backup",
-    danger: true,
-  });
+  if (unpictured.length > 0 && !(await confirm(unreadablePicturesQuestion(unpictured, appState().jobs)))) {
+    file.discard();
+    return false;
+  }
+  const outcome = await handOver(file, fileName);
+  if (outcome) await noteBackup(savedAt);
+  return outcome;
 }
 
 /** The images come in under new names, so the present records stay whole until the one commit. */
-async function replaceRecords(backup) {
-  await withImageChanges(async () => {
+const replaceRecords = ({ tables, imageNames, readImage }) =>
+  withImageChanges(async () => {
     const newNames = new Map();
-    for (const name of backup.imageNames)
-      newNames.set(name, await storeImageBytes(await backup.readImage(name)));
-    const withNewImage = (stub) => ({ ...stub, imageName: newNames.get(stub.imageName) ?? null });
+    for (const name of imageNames) newNames.set(name, await storeImageBytes(await readImage(name)));
+    const paystubs = tables.paystubs.map((stub) => ({
+      ...stub,
+      imageName: newNames.get(stub.imageName) ?? null,
+    }));
     await commit(async (tx) => {
       await tx.clear();
-      for (const [table, records] of Object.entries(backup.tables))
-        await tx.putAll(table, table === "paystubs" ? records.map(withNewImage) : records);
+      for (const [table, records] of Object.entries({ ...tables, paystubs })) await tx.putAll(table, records);
     });
-    await cancelAll();
-    await settleImages();
   });
-}
 
 async function restoreFrom(file) {
   const backup = await whileBusy("Checking the backup…", () => openBackup(file, Date.now()));
-  if (!(await confirmRestore(backup))) return false;
+  const { savedAt, tables, imageNames } = backup;
+  const unpictured = tables.paystubs.filter(({ imageName }) => imageName && !imageNames.has(imageName));
+  if (!(await confirm(restoreQuestion(deviceDate(savedAt), tables, unpictured)))) return false;
+
   await whileBusy("Restoring your backup…", () => replaceRecords(backup));
+  await noteBackup(savedAt);
+  await cancelAll();
   await syncReminder();
   return true;
 }
 
 /** Has the user pick a backup, and resolves to whether it was restored. */
 export async function restoreBackup() {
-  const file = await pickBackupFile();
+  const file = await pickFile();
   if (!file) return false;
   try {
     return await restoreFrom(file);

@@ -1,12 +1,13 @@
-import { shareCsv, sharePdf } from "../../device/exportFiles";
 import { csvReport } from "../../reports/csvReport";
 import { printedReport } from "../../reports/printedReport";
 import { buildReport } from "../../reports/report";
 import { loadStatement } from "../queries/ledgers";
+import { deliverFile } from "./files";
 
 const SHARERS = {
-  csv: (fileName, report) => shareCsv({ fileName, text: csvReport(report) }),
-  pdf: (fileName, report) => sharePdf({ fileName, html: printedReport(report) }),
+  csv: (fileName, report) => deliverFile({ fileName, mimeType: "text/csv", text: csvReport(report) }),
+  pdf: (fileName, report) =>
+    deliverFile({ fileName, mimeType: "application/pdf", html: printedReport(report) }),
 };
 
 /** Shares the period around a date as "csv" or "pdf". */

@@ -1,14 +1,10 @@
-import { clearCachedFiles } from "../../device/exportFiles";
-import { cancelAll } from "../../device/reminders";
 import { hasWholeAmounts, relabelled } from "../../records/relabel";
 import { validateSettings } from "../../records/settings";
-import { NO_FLAGS, clearFlags } from "../../storage/flags";
 import { currencyDigits, formatMoney, minorPerUnit } from "../../utils/money";
 import { listInWords } from "../../utils/numbers";
-import { appState, useAppStore } from "../appStore";
-import { settleImages, withImageChanges } from "../images";
-import { ask, confirm } from "../questions";
-import { InputError, assertValid, commit, reloadRecords, repository } from "../records";
+import { appState } from "../appStore";
+import { ask } from "../questions";
+import { InputError, assertValid, commit } from "../records";
 import { syncReminder } from "../reminder";
 import { confirmRepricing } from "./repricing";
 
@@ -74,27 +70,5 @@ export async function setCurrency(currency) {
     await tx.put("settings", settings);
     if (reply.choice === "relabel") for (const job of others) await relabelJob(tx, job, currency);
   });
-  return true;
-}
-
-export async function deleteAllData() {
-  const agreed = await confirm({
-    title: "Delete all data?",
-    message: "Every job, shift, rule and paystub on this device will be erased. This can't be undone.",
-    input: { kind: "text", label: "Type DELETE to confirm", initial: "", expected: "DELETE" },
-    action: "Delete everything",
-    danger: true,
-  });
-  if (!agreed) return false;
-
-  await withImageChanges(async () => {
-    await repository().deleteAll();
-    await reloadRecords();
-    await cancelAll();
-    await clearCachedFiles();
-    await settleImages();
-  });
-  await clearFlags();
-  useAppStore.setState({ flags: NO_FLAGS, draft: null });
   return true;
 }
