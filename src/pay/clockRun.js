@@ -1,5 +1,6 @@
 // The arithmetic of a clocked shift. `clock` is its record, with the open `shift`.
 
+import { MOST_PARTS } from "../records/shift";
 import { HOUR_MS, MINUTE_MS, dropSeconds } from "../utils/calendar";
 import { giveWay, isPlanned, partsWithin } from "./planned";
 
@@ -21,11 +22,12 @@ export function withBreakEnded(clock, now) {
   const start = dropSeconds(clock.breakStartedAt);
   const minutes = Math.max(0, dropSeconds(now) - start) / MINUTE_MS;
   const { breaks, breakMinutes } = clock.shift;
-  const hasUntimedBreak = breakMinutes > 0 && breaks.length === 0;
+  // Beside earlier breaks that have no time, one with a time would draw them all to itself.
+  const isTimed = minutes > 0 && breaks.length < MOST_PARTS && (breakMinutes === 0 || breaks.length > 0);
   const shift = {
     ...clock.shift,
     breakMinutes: breakMinutes + minutes,
-    breaks: minutes === 0 || hasUntimedBreak ? breaks : [...breaks, { start, minutes }],
+    breaks: isTimed ? [...breaks, { start, minutes }] : breaks,
   };
   return { ...clock, shift, breakMs: breakMsAt(clock, now), breakStartedAt: null };
 }

@@ -3,8 +3,8 @@
 let region;
 
 /** `locale` is a language and a region, such as "de-DE". Dates stay Gregorian, and digits 0 to 9. */
-export function setRegion({ locale, uses24hourClock }) {
-  region = { tag: `${locale}-u-ca-gregory-nu-latn`, uses24hourClock, made: new Map() };
+export function setRegion({ locale, uses24hourClock, timezone = "UTC" }) {
+  region = { tag: `${locale}-u-ca-gregory-nu-latn`, uses24hourClock, timezone, made: new Map() };
 }
 
 setRegion({ locale: "en-US", uses24hourClock: true });
@@ -13,6 +13,8 @@ function once(key, make) {
   if (!region.made.has(key)) region.made.set(key, make(region.tag));
   return region.made.get(key);
 }
+
+export const homeZone = () => region.timezone;
 
 export const uses24hourClock = () => region.uses24hourClock;
 

@@ -59,4 +59,7 @@ export function instantsAt({ date, time }, timezone) {
     .map((offset) => (reading - offset) * MINUTE_MS);
 }
 
+/** One instant for any reading: the first of a repeated one, or as far past a skipped one as the clocks jump. */
+export const instantAt = ({ date, time }, timezone) => moment.tz(`${date} ${time}`, timezone).valueOf();
+
 export const firstInstantOf = (date, timezone) => moment.tz(date, timezone).valueOf();

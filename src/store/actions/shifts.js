@@ -1,6 +1,6 @@
 import { newId } from "../../device/ids";
 import { finishedShift } from "../../pay/clockRun";
-import { LONGEST_SHIFT_MS, validateShift } from "../../records/shift";
+import { LONGEST_ENTRY_MS, validateShift } from "../../records/shift";
 import { hasErrors } from "../../records/validation";
 import { dropSeconds } from "../../utils/calendar";
 import { formatDay, formatTimes } from "../../utils/dates";
@@ -48,7 +48,7 @@ function describeShift({ jobId, start, end }) {
 
 /** Worked shifts of any job that share time with this one. A running clock reaches up to now. */
 async function findOverlaps(reader, shift) {
-  const range = { field: "start", from: shift.start - LONGEST_SHIFT_MS, to: shift.end - 1 };
+  const range = { field: "start", from: shift.start - LONGEST_ENTRY_MS, to: shift.end - 1 };
   const nearby = await reader.list("shifts", { where: { leave: false }, range });
   const runningUntil = appState().clock?.stoppedAt === null ? dropSeconds(Date.now()) : -Infinity;
   return nearby
