@@ -2,94 +2,51 @@
 
 import * as v from "valibot";
 
-import { FREQUENCIES } from "../pay/periods";
-import { PERIOD, RULE_TYPES, SPAN_NAMES } from "../pay/rules/ruleTypes";
+import { RULE_TYPES } from "../pay/rules/ruleTypes";
 import { declareRecord } from "./declare";
 import { date, flag, id, idIn, oneOf, optional, whole } from "./fields";
+import { CONTRADICTIONS, TERM_CHECKS } from "./ruleTerms";
 import { linkVersions } from "./ruleVersions";
-import {
-  LIMITS,
-  amountRule,
-  clockTimeRule,
-  dateRule,
-  errorsOf,
-  hasDecimals,
-  isSet,
-  rateRule,
-  textRule,
-  weekdayRule,
-  wholeNumberRule,
-} from "./validation";
+import { LIMITS, dateRule, errorsOf, isSet, textRule } from "./validation";
 
-function threshold({ hours, span }, job) {
-  const below = span === PERIOD ? FREQUENCIES[job.payFrequency].longestDays * 24 : hours.below;
-  const reach =
-    span === undefined
-      ? `A shift has at most 24 paid hours, so use ${hours.zero ? "fewer than" : "at most"} 24.`
-      : `A ${span === PERIOD ? "pay period" : SPAN_NAMES[span]} has only ${below} hours, so this would never be passed.`;
-  return v.pipe(
-    v.number("Enter a number of hours."),
-    v.check((value) => value > 0 || (value === 0 && Boolean(hours.zero)), "Enter more than 0 hours."),
-    v.check((value) => value < below, reach),
-    hasDecimals(2),
-  );
-}
+export const RULE_LIMITS = { rules: 100, dates: 400, yearly: 50 };
 
-const nonEmptyList = (item, message) => v.pipe(v.array(item, message), v.nonEmpty(message));
-
-const RULE_FIELDS = {
-  thresholdHours: threshold,
-  dayNumber: () => wholeNumberRule(2, 7, "Choose the 2nd to the 7th day."),
-  acrossWeeks: () => v.boolean(),
-  windowStart: () => clockTimeRule,
-  windowEnd: () => clockTimeRule,
-  weekdays: () => nonEmptyList(weekdayRule, "Choose at least one day of the week."),
-  dates: () => nonEmptyList(dateRule, "Choose at least one date."),
-  tag: () => textRule(LIMITS.name, "Give the tag a name."),
-  minutes: ({ minuteSteps }) =>
-    minuteSteps
-      ? v.picklist(minuteSteps, "Choose a step to round to.")
-      : wholeNumberRule(1, 480, "Enter whole minutes, from 1 to 480."),
-  coverage: () => v.picklist(["minutes", "majority", "start"]),
-  minHours: () =>
-    v.pipe(v.number(), v.minValue(0), v.maxValue(24, "A shift has at most 24 paid hours."), hasDecimals(2)),
-  exclusive: () => v.boolean(),
-  multiplier: () =>
-    v.pipe(
-      v.number("Enter a multiplier, such as 1.5."),
-      v.gtValue(1, "A multiplier must be above 1, or it adds nothing. For 10% more, enter 1.1."),
-      v.maxValue(LIMITS.multiplier, `The most this can be is ${LIMITS.multiplier}.`),
-      hasDecimals(4),
-    ),
-  extraPerHourMinor: (_, job) => rateRule(job.currency),
-  perShiftMinor: (_, job) => amountRule(job.currency, 1),
-};
-
-export function validateRule(rule, job) {
+function termErrors(rule, job) {
   const type = RULE_TYPES[rule.type];
-  if (!type) return { type: "Choose a kind of rule." };
   const pays = type.pays.filter((field) => rule[field] != null);
-  const checked = [...type.terms, ...type.options.filter((field) => isSet(rule[field])), ...pays];
-  const errors = errorsOf(
-    {
-      name: v.nullish(textRule(LIMITS.name)),
-      from: v.nullish(dateRule),
-      to: v.nullish(dateRule),
-      ...Object.fromEntries(checked.map((field) => [field, RULE_FIELDS[field](type, job)])),
-    },
-    rule,
-  );
+  const needed = type.terms.filter((field) => field !== "dates" || !isSet(rule.yearly));
+  const given = [...type.terms, ...type.options].filter((field) => isSet(rule[field]));
+  const checks = [...needed, ...given, ...pays].map((field) => [
+    field,
+    TERM_CHECKS[field]({ type, rule, job }),
+  ]);
+  const errors = errorsOf({ name: v.nullish(textRule(LIMITS.name)), ...Object.fromEntries(checks) }, rule);
   if (type.pays.length > 0 && pays.length !== 1) errors.pay = "Enter what this rule pays.";
-  if (isSet(rule.weekdays) && isSet(rule.dates)) errors.dates ??= "Use weekdays or dates, not both.";
-  if (rule.exclusive && rule.perShiftMinor != null)
-    errors.exclusive = "An amount for each shift always adds.";
-  if (rule.from && rule.to && rule.to < rule.from) errors.to ??= "The last day can't be before the first.";
   return errors;
 }
 
-// A rule can outlive the schedule that its threshold was checked against.
-const faultOf = (rule, job) =>
-  Object.keys(validateRule({ ...rule, from: null, to: null }, { ...job, payFrequency: "monthly" }))[0];
+export function validateRule(rule, job) {
+  if (!Object.hasOwn(RULE_TYPES, rule.type)) return { type: "Choose a kind of rule." };
+  const errors = {
+    ...errorsOf({ from: v.nullish(dateRule), to: v.nullish(dateRule) }, rule),
+    ...termErrors(rule, job),
+  };
+  // While the pay is still blank, there is nothing for its options to contradict.
+  const isAboutPay = (field) => field === "oncePerDay" || field === "lessPayAboveMinor";
+  for (const [field, holds, cause] of CONTRADICTIONS) {
+    if (holds(rule) && !(errors.pay && isAboutPay(field))) errors[field] ??= cause;
+  }
+  if (rule.dates?.length > RULE_LIMITS.dates || rule.yearly?.length > RULE_LIMITS.yearly) {
+    errors.dates = `A rule can have up to ${RULE_LIMITS.dates} dates and ${RULE_LIMITS.yearly} yearly days.`;
+  }
+  return errors;
+}
+
+function faultOf(rule, job) {
+  // A rule can outlive the schedule that its threshold was checked against.
+  const [field] = Object.keys(termErrors(rule, { ...job, payFrequency: "monthly" }));
+  return field ?? (rule.cycleDays != null && rule.cycleStart == null ? "cycleStart" : undefined);
+}
 
 export const RULE = declareRecord({
   fields: {
