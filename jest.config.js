@@ -11,7 +11,10 @@ const project = (platform, options) => ({
     ],
   },
   resolver: "react-native-worklets/jest/resolver.js",
-  transformIgnorePatterns: [untransformedPackages.replace("(?!(", "(?!(@notifee|"), ...otherPatterns],
+  transformIgnorePatterns: [
+    untransformedPackages.replace("(?!(", "(?!(@notifee|country-to-currency|"),
+    ...otherPatterns,
+  ],
   ...options,
 });
 

@@ -5,5 +5,9 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
 // A DOM component is compiled with its absolute path, so two checkouts must not share a cache.
 config.cacheVersion = __dirname;
+// A module is evaluated when it is first used, so a launch pays only for its first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

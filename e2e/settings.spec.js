@@ -27,7 +27,7 @@ test("a new currency relabels jobs at face value", async ({ app }) => {
 
 test("a new time zone says how the shifts will move, and they are edited in it", async ({ app }) => {
   await app.editJob();
-  await app.search("Time zone", "los ang", "America/Los Angeles");
+  await app.search("Time zone", "los ang", /^America\/Los Angeles/);
   await app.tap("Save job");
   await expect(app.dialog).toContainText("starts Fri, Jun 5 at 9:00am, and will read Fri, Jun 5 at 6:00am");
   await app.answer("Change zone");

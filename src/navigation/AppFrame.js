@@ -7,13 +7,17 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import BusyCover from "../components/ui/BusyCover";
 import CrashGuard from "../components/ui/CrashGuard";
 import QuestionDialog from "../components/ui/QuestionDialog";
+import TapShield from "../components/ui/TapShield";
 import ToastHost from "../components/ui/ToastHost";
 import { showError } from "../components/ui/toasts";
 import { APP_WIDTH } from "../constants/tokens";
 import { useAppStore } from "../store/appStore";
-import { resume, tick } from "../store/session";
+import { resume, tick, tidyUp } from "../store/session";
 import { MINUTE_MS } from "../utils/calendar";
 import { themedStyles } from "../components/ui/theme";
+
+// Long enough for the first screen to be up.
+const TIDY_AFTER_MS = 2000;
 
 /** Keeps the store's time current: on each new minute, and on coming back to the front. */
 function useCurrentTime() {
@@ -38,11 +42,16 @@ export default function AppFrame({ children }) {
   const busy = useAppStore((state) => state.busy);
   const isCovered = question !== null || busy !== null;
   useCurrentTime();
+  useEffect(() => {
+    const timer = setTimeout(tidyUp, TIDY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <GestureHandlerRootView style={styles.backdrop}>
       <SafeAreaProvider style={styles.column}>
         <KeyboardProvider>
-          <View aria-hidden={isCovered} inert={isCovered} style={styles.screens}>
+          {/* Were it flattened while it is not hidden, every question would reparent the native screens. */}
+          <View collapsable={false} aria-hidden={isCovered} inert={isCovered} style={styles.screens}>
             <CrashGuard>{children}</CrashGuard>
           </View>
           {busy && <BusyCover message={busy} />}
@@ -50,6 +59,7 @@ export default function AppFrame({ children }) {
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

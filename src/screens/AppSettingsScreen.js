@@ -5,7 +5,7 @@ import ThemeSetting from "../components/settings/ThemeSetting";
 import ActionButton from "../components/ui/ActionButton";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
-import SearchField from "../components/forms/SearchField";
+import CurrencyField from "../components/forms/CurrencyField";
 import SelectField from "../components/forms/SelectField";
 import { useAction } from "../components/ui/useAction";
 import { WEEKDAY_OPTIONS } from "../components/forms/weekdayOptions";
@@ -13,14 +13,11 @@ import { APP_NAME } from "../constants/disclaimer";
 import { useAppStore } from "../store/appStore";
 import { deleteAllData } from "../store/actions/erase";
 import { setCurrency, setPaySetting } from "../store/actions/settings";
-import { CURRENCIES } from "../utils/money";
 
 const ROUNDINGS = [
   { value: "none", label: "None" },
   { value: "hundredth", label: "Nearest 0.01 h" },
 ];
-
-const listCurrencies = () => CURRENCIES.map(({ code, name }) => ({ value: code, label: code, detail: name }));
 
 export default function AppSettingsScreen() {
   const run = useAction();
@@ -32,11 +29,9 @@ export default function AppSettingsScreen() {
   return (
     <Page tag={APP_NAME} title="Settings">
       <Panel title="Pay">
-        <SearchField
-          label="Currency"
-          text={settings.currency}
+        <CurrencyField
+          value={settings.currency}
           hint="For new jobs."
-          listOptions={listCurrencies}
           onChange={(code) => run(() => setCurrency(code))}
         />
         <SelectField

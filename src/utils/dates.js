@@ -30,6 +30,11 @@ export const formatMonth = dateWriter({ year: "numeric", month: "long" });
 /** "Jan" */
 export const formatShortMonth = dateWriter({ month: "short" });
 
+const formatLongMonth = dateWriter({ month: "long" });
+
+/** "January" for 1 */
+export const formatMonthName = (month) => formatLongMonth(`2000-${String(month).padStart(2, "0")}`);
+
 /** "Wed" */
 export const formatWeekday = dateWriter({ weekday: "short" });
 

@@ -4,7 +4,7 @@ import { DAY_MINUTES, MINUTE_MS, clockOfMinute, dateOf, dayOf, minuteOfClock } f
 
 export const isZone = (name) => moment.tz.zone(name) !== null;
 
-export const zoneNames = () => moment.tz.names();
+export const zoneLabel = (name) => name.replace(/_/g, " ");
 
 export const zoneAbbreviation = (instant, timezone) => moment.tz.zone(timezone).abbr(instant);
 

@@ -37,6 +37,7 @@ export default function Chips({
       {options.map((option) => (
         <Tappable
           key={String(option.value)}
+          repeats
           role={multiple ? "checkbox" : "radio"}
           label={option.name ?? option.label}
           aria-checked={isChosen(option)}

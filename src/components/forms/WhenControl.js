@@ -2,13 +2,17 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 
-import { deviceRegion } from "../../device/region";
+import { MINUTE_MS } from "../../utils/calendar";
 import { formatClock, formatDate } from "../../utils/dates";
-import { localDate } from "../../utils/zones";
+import { uses24hourClock } from "../../utils/locale";
 import ActionButton from "../ui/ActionButton";
 import BottomSheet from "../ui/BottomSheet";
+import { showError } from "../ui/toasts";
 import PickerButton from "./PickerButton";
 import { useTheme } from "../ui/theme";
+
+const phonesToday = () =>
+  new Date(Date.now() - new Date().getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
 
 // The pickers run in UTC, where a date or a clock reading means the same wherever the phone is.
 const MODES = {
@@ -16,14 +20,16 @@ const MODES = {
     icon: "calendar-outline",
     iosDisplay: "inline",
     format: formatDate,
-    toDate: (date) => new Date(`${date ?? localDate(Date.now(), "UTC")}T12:00:00Z`),
+    blank: phonesToday,
+    toDate: (date) => new Date(`${date}T12:00:00Z`),
     fromDate: (picked) => picked.toISOString().slice(0, 10),
   },
   time: {
     icon: "time-outline",
     iosDisplay: "spinner",
     format: formatClock,
-    toDate: (time) => new Date(`2020-01-01T${time ?? "12:00"}:00Z`),
+    blank: () => "12:00",
+    toDate: (time) => new Date(`2020-01-01T${time}:00Z`),
     fromDate: (picked) => picked.toISOString().slice(11, 16),
   },
 };
@@ -31,16 +37,18 @@ const MODES = {
 /** The platform's picker for a "YYYY-MM-DD" date or an "HH:MM" time. */
 export default function WhenControl({ mode, label, value, invalid, boxStyle, onChange }) {
   const { scheme, palette } = useTheme();
-  const { icon, iosDisplay, format, toDate, fromDate } = MODES[mode];
+  const { icon, iosDisplay, format, blank, toDate, fromDate } = MODES[mode];
   const [picked, setPicked] = useState(null);
 
   const open = () => {
-    if (Platform.OS === "ios") return setPicked(toDate(value));
+    const initial = toDate(value ?? blank());
+    if (Platform.OS === "ios") return setPicked(initial);
     DateTimePickerAndroid.open({
       mode,
-      value: toDate(value),
+      value: initial,
       timeZoneName: "UTC",
-      is24Hour: deviceRegion().uses24hourClock,
+      is24Hour: uses24hourClock(),
+      onError: () => showError(new Error(`The ${mode} picker did not open. Try again.`)),
       onValueChange: (_, date) => onChange(fromDate(date)),
     });
   };

@@ -5,7 +5,7 @@ import { Platform } from "react-native";
 import { confirm } from "../../store/questions";
 import { InputError } from "../../store/records";
 import { scrollToFirstError } from "../ui/errorScroll";
-import { hideToast, showRefusal } from "../ui/toasts";
+import { clearMessage, showRefusal } from "../ui/toasts";
 import { useAction } from "../ui/useAction";
 
 const DISCARD = {
@@ -43,7 +43,7 @@ function validRecord(form) {
 
 async function attempt(progress, form, task, leave) {
   if (progress.isDone) return;
-  hideToast();
+  clearMessage();
   progress.isSaving = true;
   try {
     const result = await task();

@@ -2,9 +2,8 @@ import { corner, space } from "../../constants/tokens";
 import { FREQUENCIES, periodContaining } from "../../pay/periods";
 import { addDays } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
-import { zoneNames } from "../../utils/zones";
 import Panel from "../ui/Panel";
-import SearchField from "../forms/SearchField";
+import ZoneField from "../forms/ZoneField";
 import SelectField from "../forms/SelectField";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
@@ -14,10 +13,6 @@ import { themedStyles } from "../ui/theme";
 const PERIODS_SHOWN = 3;
 
 const FREQUENCY_OPTIONS = Object.entries(FREQUENCIES).map(([value, { label }]) => ({ value, label }));
-
-const zoneLabel = (name) => name.replace(/_/g, " ");
-
-const listZones = () => zoneNames().map((value) => ({ value, label: zoneLabel(value) }));
 
 function comingPeriods(job, today) {
   const periods = [periodContaining(job, today)];
@@ -54,12 +49,7 @@ export default function ScheduleFields({ form, today }) {
           ))}
         </Stack>
       )}
-      <SearchField
-        label="Time zone"
-        text={zoneLabel(values.timezone)}
-        listOptions={listZones}
-        {...form.field("timezone")}
-      />
+      <ZoneField {...form.field("timezone")} />
     </Panel>
   );
 }

@@ -3,9 +3,11 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { APP_WIDTH, corner, space } from "../../constants/tokens";
+import { acceptTap } from "./doubleTap";
 import { PageRefsContext } from "./errorScroll";
 import IconButton from "./IconButton";
 import Inline from "./Inline";
+import TapShield from "./TapShield";
 import Txt from "./Txt";
 import { themedStyles } from "./theme";
 
@@ -25,7 +27,7 @@ export default function BottomSheet({ title, onClose, children }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => acceptTap(event) && onClose()}
           style={{ flex: 1, minHeight: insets.top + space.xl }}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.edge }]}>
@@ -38,6 +40,7 @@ export default function BottomSheet({ title, onClose, children }) {
           <PageRefsContext value={null}>{children}</PageRefsContext>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

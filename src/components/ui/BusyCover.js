@@ -3,6 +3,7 @@ import { AccessibilityInfo, ActivityIndicator, BackHandler, Platform, View } fro
 
 import { space } from "../../constants/tokens";
 import Panel from "./Panel";
+import { hideToast } from "./toasts";
 import Txt from "./Txt";
 import { themedStyles, useTheme } from "./theme";
 
@@ -11,6 +12,8 @@ export default function BusyCover({ message }) {
   const { palette } = useTheme();
   const styles = useStyles();
   useEffect(() => {
+    // Such work replaces the records, which leaves nothing to undo.
+    hideToast();
     AccessibilityInfo.announceForAccessibility(message);
     if (Platform.OS === "web") return;
     const backButton = BackHandler.addEventListener("hardwareBackPress", () => true);

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space } from "../../constants/tokens";
 import { PageRefsContext } from "./errorScroll";
+import FailedRead from "./FailedRead";
 import TopBar from "./TopBar";
 import { themedStyles } from "./theme";
 
@@ -26,6 +27,7 @@ export default function Page({ pinned, footer, scrolls = true, children, ...bar 
   return (
     <View style={styles.page}>
       {bar.title ? <TopBar {...bar} /> : <View style={{ height: insets.top }} />}
+      <FailedRead />
       {pinned}
       {scrolls ? (
         <KeyboardAwareScrollView

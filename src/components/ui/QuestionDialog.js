@@ -9,7 +9,7 @@ import ActionButton from "./ActionButton";
 import SelectField from "../forms/SelectField";
 import Stack from "./Stack";
 import TextField from "../forms/TextField";
-import { hideToast } from "./toasts";
+import { clearMessage } from "./toasts";
 import Txt from "./Txt";
 import WhenField from "../forms/WhenField";
 import { WEEKDAY_OPTIONS } from "../forms/weekdayOptions";
@@ -39,8 +39,7 @@ export default function QuestionDialog({ question }) {
 
   useEffect(() => {
     Keyboard.dismiss();
-    // An undo must not outlive a change that this question may bring.
-    hideToast();
+    clearMessage();
     if (Platform.OS === "web") return dialog.current.focus();
     AccessibilityInfo.announceForAccessibility(title);
     const backButton = BackHandler.addEventListener("hardwareBackPress", () => {

@@ -6,11 +6,23 @@ import Txt from "./Txt";
 export default function Stepper({ title, unit, onEarlier, onLater }) {
   return (
     <Inline>
-      <IconButton icon="chevron-back" label={`Earlier ${unit}`} disabled={!onEarlier} onPress={onEarlier} />
+      <IconButton
+        repeats
+        icon="chevron-back"
+        label={`Earlier ${unit}`}
+        disabled={!onEarlier}
+        onPress={onEarlier}
+      />
       <Txt variant="heading" center aria-live="polite" style={{ flex: 1 }}>
         {title}
       </Txt>
-      <IconButton icon="chevron-forward" label={`Later ${unit}`} disabled={!onLater} onPress={onLater} />
+      <IconButton
+        repeats
+        icon="chevron-forward"
+        label={`Later ${unit}`}
+        disabled={!onLater}
+        onPress={onLater}
+      />
     </Inline>
   );
 }

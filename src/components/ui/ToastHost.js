@@ -2,9 +2,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
 import { corner, depth, space } from "../../constants/tokens";
+import { useAppStore } from "../../store/appStore";
 import ActionButton from "./ActionButton";
 import Icon from "./Icon";
 import Inline from "./Inline";
+import Stack from "./Stack";
 import Txt from "./Txt";
 import { themedStyles } from "./theme";
 
@@ -12,20 +14,38 @@ import { themedStyles } from "./theme";
 const TOP_CLEARANCE = 76;
 const BOTTOM_CLEARANCE = 96;
 
-function Message({ text1, props }) {
+// Older offers come back into view as newer ones are taken.
+const MOST_SHOWN = 3;
+
+function Messages({ messages }) {
   const styles = useStyles();
+  // An undo must wait for an open question, whose figures it could change.
+  const isAsking = useAppStore((state) => state.question !== null);
+  if (isAsking) return null;
   return (
-    <Inline role="alert" style={[styles.toast, props.isError && styles.error]}>
-      <Icon name={props.isError ? "alert-circle" : "checkmark-circle"} color="onDark" />
-      <Txt color="onDark" style={styles.words}>
-        {text1}
-      </Txt>
-      {props.onUndo ? <ActionButton title="Undo" variant="secondary" compact onPress={props.onUndo} /> : null}
-    </Inline>
+    <Stack style={styles.stack}>
+      {messages.slice(-MOST_SHOWN).map(({ message, isError, onUndo }, index) => (
+        <Inline key={`${index} ${message}`} role="alert" style={[styles.toast, isError && styles.error]}>
+          <Icon name={isError ? "alert-circle" : "checkmark-circle"} color="onDark" />
+          <Txt color="onDark" style={styles.words}>
+            {message}
+          </Txt>
+          {onUndo ? (
+            <ActionButton
+              title="Undo"
+              accessibilityHint={message}
+              variant="secondary"
+              compact
+              onPress={onUndo}
+            />
+          ) : null}
+        </Inline>
+      ))}
+    </Stack>
   );
 }
 
-const LAYOUTS = { message: (toast) => toast.isVisible && <Message {...toast} /> };
+const LAYOUTS = { messages: ({ isVisible, props }) => isVisible && <Messages {...props} /> };
 
 export default function ToastHost() {
   const { top, bottom } = useSafeAreaInsets();
@@ -33,10 +53,9 @@ export default function ToastHost() {
 }
 
 const useStyles = themedStyles(({ palette }) => ({
+  stack: { alignSelf: "stretch", marginHorizontal: space.edge },
   toast: {
-    alignSelf: "stretch",
     minHeight: 56,
-    marginHorizontal: space.edge,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: corner.button,

@@ -1,40 +1,67 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
-// As SQLite, the file system and the browser each say it. SQLite reports a browser's quota as an I/O error.
-const STORAGE_FULL = /disk is full|disk I\/O error|SQLITE_FULL|no space|not enough space|ENOSPC|quota/i;
+import { isStorageFull } from "../../utils/errors";
 
-function show(message, options) {
-  AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({ type: "message", text1: message, position: "bottom", visibilityTime: 7000, ...options });
+const BRIEF_MS = 3000;
+const LONG_MS = 8000;
+
+/** What can still be undone, `{ message, onUndo }`, oldest first. It stays on show under any later message. */
+let undos = [];
+
+export function hideToast() {
+  undos = [];
+  Toast.hide();
+}
+
+function show({ message, isError = false, isBrief = false, position = "bottom" } = {}) {
+  Toast.show({
+    type: "messages",
+    position,
+    visibilityTime: isBrief && undos.length === 0 ? BRIEF_MS : LONG_MS,
+    props: { messages: message ? [...undos, { message, isError }] : undos },
+    onHide: () => (undos = []),
+  });
+}
+
+/** Takes down a message, and keeps what can be undone. */
+export const clearMessage = () => (undos.length > 0 ? show() : hideToast());
+
+function say(toast) {
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  show(toast);
 }
 
 export function showError(error) {
-  const isFull = STORAGE_FULL.test(`${error.name} ${error.message}`);
-  const message = isFull
+  const message = isStorageFull(error)
     ? "Storage is full, so nothing was saved. Free some space and try again."
     : error.message;
   // At the top, where the keyboard cannot cover it.
-  show(message, { position: "top", props: { isError: true } });
+  say({ message, isError: true, position: "top" });
 }
 
 /** Brief, and out of the way of the field that the page scrolls to. */
 export function showRefusal(message = "Not saved. Check what is marked in red.") {
   Keyboard.dismiss();
-  show(message, { visibilityTime: 3000, props: { isError: true } });
+  say({ message, isError: true, isBrief: true });
 }
 
-export const showDone = (message) => show(message, { visibilityTime: 3000 });
+export const showDone = (message) => say({ message, isBrief: true });
 
-/** Says that something was deleted, with a way to `undo` it. A deletion that was called off passes false. */
+/** Says what was done, with a way to `undo` it, beside any earlier offers. What was called off passes false. */
 export function offerUndo(message, undo) {
   if (!undo) return false;
-  const onUndo = () => {
-    Toast.hide();
-    undo().catch(showError);
+  const offer = {
+    message,
+    onUndo() {
+      if (!undos.includes(offer)) return;
+      undos = undos.filter((other) => other !== offer);
+      clearMessage();
+      undo().catch(showError);
+    },
   };
-  show(message, { props: { onUndo } });
+  undos = [...undos, offer];
+  AccessibilityInfo.announceForAccessibility(message);
+  show();
   return true;
 }
-
-export const hideToast = () => Toast.hide();
