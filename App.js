@@ -1,12 +1,13 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
-import Ionicons from "@expo/vector-icons/Ionicons";
+import Ionicons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 
 import FailureNotice from "./src/components/ui/FailureNotice";
+import { ICON_FONT } from "./src/constants/tokens";
 import AppFrame from "./src/navigation/AppFrame";
 import MainStack from "./src/navigation/MainStack";
 import ThemeRoot from "./src/navigation/ThemeRoot";
@@ -14,7 +15,7 @@ import FirstRunScreen from "./src/screens/FirstRunScreen";
 import { useAppStore } from "./src/store/appStore";
 import { openApp } from "./src/store/session";
 
-const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
+const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, [ICON_FONT]: Ionicons };
 
 SplashScreen.preventAutoHideAsync();
 

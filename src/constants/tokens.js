@@ -94,6 +94,8 @@ export const TOUCH_TARGET = 44;
 /** On anything wider than a phone, the app keeps to a column. */
 export const APP_WIDTH = 560;
 
+export const ICON_FONT = "ionicons";
+
 const fonts = {
   regular: "Inter_400Regular",
   medium: "Inter_600SemiBold",

@@ -1,11 +1,10 @@
 import { useEffect } from "react";
 import { AppState, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import BusyCover from "../components/ui/BusyCover";
 import CrashGuard from "../components/ui/CrashGuard";
+import { KeyboardProvider } from "../components/ui/keyboard";
 import QuestionDialog from "../components/ui/QuestionDialog";
 import TapShield from "../components/ui/TapShield";
 import ToastHost from "../components/ui/ToastHost";
@@ -35,7 +34,7 @@ function useCurrentTime() {
   }, []);
 }
 
-/** What surrounds every screen: gestures, the keyboard, safe areas, questions and toasts. */
+/** What surrounds every screen: the keyboard, safe areas, questions and toasts. The stack hosts gestures. */
 export default function AppFrame({ children }) {
   const styles = useStyles();
   const question = useAppStore((state) => state.question);
@@ -47,7 +46,7 @@ export default function AppFrame({ children }) {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <GestureHandlerRootView style={styles.backdrop}>
+    <View style={styles.backdrop}>
       <SafeAreaProvider style={styles.column}>
         <KeyboardProvider>
           {/* Were it flattened while it is not hidden, every question would reparent the native screens. */}
@@ -60,7 +59,7 @@ export default function AppFrame({ children }) {
         </KeyboardProvider>
       </SafeAreaProvider>
       <TapShield />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

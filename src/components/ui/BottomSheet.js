@@ -1,5 +1,4 @@
 import { Modal, Pressable, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { APP_WIDTH, corner, space } from "../../constants/tokens";
@@ -7,6 +6,7 @@ import { acceptTap } from "./doubleTap";
 import { PageRefsContext } from "./errorScroll";
 import IconButton from "./IconButton";
 import Inline from "./Inline";
+import { KeyboardAvoidingView } from "./keyboard";
 import TapShield from "./TapShield";
 import Txt from "./Txt";
 import { themedStyles } from "./theme";

@@ -1,11 +1,11 @@
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space } from "../../constants/tokens";
 import { PageRefsContext } from "./errorScroll";
 import FailedRead from "./FailedRead";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import TopBar from "./TopBar";
 import { themedStyles } from "./theme";
 

@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo, BackHandler, Keyboard, Platform, ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { corner, space } from "../../constants/tokens";
 import { dateRule, errorsOf } from "../../records/validation";
 import ActionButton from "./ActionButton";
 import SelectField from "../forms/SelectField";
+import { KeyboardAvoidingView } from "./keyboard";
 import Stack from "./Stack";
 import TextField from "../forms/TextField";
 import { clearMessage } from "./toasts";

@@ -1,0 +1,8 @@
+// A browser moves the page for its keyboard by itself.
+
+export { Fragment as KeyboardProvider } from "react";
+export {
+  View as KeyboardAvoidingView,
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardStickyView,
+} from "react-native";
