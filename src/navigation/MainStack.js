@@ -35,23 +35,24 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 // Where a picture is dragged, a drag from the edge must not leave the screen.
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
+// `getComponent` and Metro's inlined requires leave each screen's code unread until it is first opened.
 export default function MainStack() {
   const theme = useTheme();
   return (
     <NavigationContainer theme={navigationTheme(theme)} documentTitle={{ formatter: () => APP_NAME }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={MainTabs} />
-        <Stack.Screen name="JobEditor" component={JobEditorScreen} />
-        <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
-        <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
-        <Stack.Screen name="BonusEditor" component={BonusEditorScreen} />
-        <Stack.Screen name="PeriodDetail" component={PeriodDetailScreen} />
-        <Stack.Screen name="StubCapture" component={StubCaptureScreen} options={NO_SWIPE_BACK} />
-        <Stack.Screen name="StubReview" component={StubReviewScreen} options={NO_SWIPE_BACK} />
-        <Stack.Screen name="Comparison" component={ComparisonScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="PastPeriods" component={PastPeriodsScreen} />
-        <Stack.Screen name="Settings" component={AppSettingsScreen} />
+        <Stack.Screen name="JobEditor" getComponent={() => JobEditorScreen} />
+        <Stack.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
+        <Stack.Screen name="ShiftEditor" getComponent={() => ShiftEditorScreen} />
+        <Stack.Screen name="BonusEditor" getComponent={() => BonusEditorScreen} />
+        <Stack.Screen name="PeriodDetail" getComponent={() => PeriodDetailScreen} />
+        <Stack.Screen name="StubCapture" getComponent={() => StubCaptureScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="StubReview" getComponent={() => StubReviewScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        <Stack.Screen name="PastPeriods" getComponent={() => PastPeriodsScreen} />
+        <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

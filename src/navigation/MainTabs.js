@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useState } from "react";
 
 import HomeScreen from "../screens/HomeScreen";
 import JobsScreen from "../screens/JobsScreen";
@@ -8,17 +9,22 @@ import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
+const SCREEN_OPTIONS = { headerShown: false };
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
 export default function MainTabs() {
+  const [firstTab] = useState(() => (appState().jobs.length > 0 ? "Home" : "Jobs"));
   return (
     <Tabs.Navigator
-      initialRouteName={appState().jobs.length > 0 ? "Home" : "Jobs"}
+      initialRouteName={firstTab}
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={renderTabBar}
     >
-      <Tabs.Screen name="Jobs" component={JobsScreen} />
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Shifts" component={ShiftsScreen} />
+      <Tabs.Screen name="Jobs" getComponent={() => JobsScreen} />
+      <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tabs.Screen name="Shifts" getComponent={() => ShiftsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -8,7 +8,12 @@ import { colorIn, useTheme } from "./theme";
 export default function Icon({ name, size = 20, color = "textSoft" }) {
   const theme = useTheme();
   return (
-    <Text aria-hidden selectable={false} allowFontScaling={false} style={[styles.icon, { fontSize: size, color: colorIn(theme, color) }]}>
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: size, color: colorIn(theme, color) }]}
+    >
       {String.fromCodePoint(GLYPHS[name] ?? GLYPHS.help)}
     </Text>
   );
