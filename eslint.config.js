@@ -2,6 +2,8 @@ const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
+const HERMES_GAPS = require("./scripts/hermesGaps");
+
 const PURE = ["records", "pay", "paystub", "words", "imports", "reports"];
 const BASE = ["utils", "constants"];
 const TESTS = ["**/__tests__/**", "test/**"];
@@ -39,6 +41,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       "import/no-restricted-paths": ["error", { zones: [...zones, { target: "./src", from: "./test" }] }],
+      "no-restricted-syntax": ["error", ...HERMES_GAPS],
     },
   },
   {
@@ -55,10 +58,12 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-syntax": [
         "error",
+        ...HERMES_GAPS,
         { selector: "Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]", message: "Use a colour token." },
       ],
     },
   },
+  { files: ["src/device/**/*.web.js"], rules: { "no-restricted-syntax": "off" } },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ["*.config.js", "{bench,e2e,plugins,scripts}/**"],

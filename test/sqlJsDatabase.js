@@ -10,12 +10,13 @@ const loadSqlJs = () =>
   (loading ??= initSqlJs({ wasmBinary: readFileSync(require.resolve("sql.js/dist/sql-wasm.wasm")) }));
 
 /** As in expo-sqlite, finalizing a statement whose step failed rejects too, without the cause. */
-function prepare(db, sql) {
+function prepare(db, sql, beforeWrite) {
   const statement = db.prepare(sql);
   let hasFailed = false;
   return {
     async executeAsync(values) {
       hasFailed = true;
+      await beforeWrite(sql);
       statement.run(values);
       hasFailed = false;
     },
@@ -31,9 +32,19 @@ export async function openSqlJsDatabase(bytes) {
   const { Database } = await loadSqlJs();
   const db = new Database(bytes && Uint8Array.from(bytes));
   const pragma = (name) => db.exec(`PRAGMA ${name}`)[0].values[0][0];
+  let isFull = false;
+  let onWrite = null;
+  async function beforeWrite(sql) {
+    if (!/^(INSERT|DELETE|DROP|CREATE)/.test(sql)) return;
+    if (isFull && pragma("journal_mode") !== "memory") throw new Error("database or disk is full");
+    await onWrite?.();
+  }
   return {
-    execAsync: async (sql) => void db.exec(sql),
-    prepareAsync: async (sql) => prepare(db, sql),
+    async execAsync(sql) {
+      await beforeWrite(sql);
+      db.exec(sql);
+    },
+    prepareAsync: async (sql) => prepare(db, sql, beforeWrite),
     async getAllAsync(sql, values = []) {
       const [{ columns, values: rows } = { values: [] }] = db.exec(sql, values);
       return rows.map((row) => Object.fromEntries(row.map((value, index) => [columns[index], value])));
@@ -48,6 +59,13 @@ export async function openSqlJsDatabase(bytes) {
     },
     /** From now on, a write that needs another page fails as on a full disk. */
     fillDisk: () => void db.exec(`PRAGMA max_page_count = ${pragma("page_count")}`),
-    freeDisk: () => void db.exec("PRAGMA max_page_count = 1000000"),
+    /** From now on, there is not even room for a journal. */
+    fillDiskToTheBrim: () => void (isFull = true),
+    freeDisk() {
+      isFull = false;
+      db.exec("PRAGMA max_page_count = 1000000");
+    },
+    /** Has `interrupt` awaited before each write, to fail it or to stop there. */
+    beforeEachWrite: (interrupt) => void (onWrite = interrupt),
   };
 }

@@ -33,6 +33,7 @@ jest.mock("../src/storage/sql/database", () => ({ openRepository: jest.fn() }));
 export const ZONE = "America/New_York";
 
 const REGION = {
+  locale: "en-US",
   currency: "USD",
   weekStart: 1,
   timezone: ZONE,

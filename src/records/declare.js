@@ -20,6 +20,12 @@ export function declareRecord({ fields, rest = null, indexes = [], upgrades = {}
     schemas.get(currency) ?? schemas.set(currency, v.object(checksOf(fields, currency))).get(currency);
 
   const blank = (values) => ({ ...blanks, ...values });
+  const names = Object.keys(fields);
+  function asStored(record) {
+    const stored = rest ? { ...record } : {};
+    for (const name of names) stored[name] = record[name] ?? blanks[name];
+    return stored;
+  }
   return {
     ...others,
     fields,
@@ -28,6 +34,8 @@ export function declareRecord({ fields, rest = null, indexes = [], upgrades = {}
     upgrades,
     shape: group(fields).shape,
     blank,
+    /** The record as its table would give it back. */
+    asStored,
     /** The errors of each field taken alone. */
     fieldErrors: (record, currency) => errorsWith(schemaFor(currency), blank(record)),
   };

@@ -29,7 +29,7 @@ const mapTables = (take) => Object.fromEntries(TABLE_NAMES.map((name) => [name, 
 /** Brings `{ table: records }` from an earlier format to today's. `now` is the moment of the upgrade. */
 export function upgradeTables(tables, format, now) {
   const recordsOf = (name) => tables[name] ?? [];
-  if (format === FORMAT) return mapTables(({ blank }, name) => recordsOf(name).map(blank));
+  if (format === FORMAT) return mapTables(({ asStored }, name) => recordsOf(name).map(asStored));
   const upgraded = mapTables(
     ({ upgrades }, name) => upgrades[format + 1]?.(recordsOf(name), { now, tables }) ?? recordsOf(name),
   );

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { FREQUENCIES } from "../pay/periods";
+import { later } from "../utils/calendar";
 import { isCurrency } from "../utils/money";
 import { isZone, localDate } from "../utils/zones";
 import { declareRecord } from "./declare";
@@ -62,8 +63,10 @@ export function upgradeOptions(job, rules) {
 const toFormat2 = (jobs, { now, tables }) =>
   jobs.map((job) => {
     const { weekStart, dayStartsAt, overtimeBase, overtimeMinRateMinor } = job;
+    const dates = tables.shifts.filter(({ jobId }) => jobId === job.id).map(({ periodDate }) => periodDate);
+    const until = dates.reduce(later, localDate(now, job.timezone));
     const options = upgradeOptions(
-      { until: localDate(now, job.timezone), weekStart, dayStartsAt, overtimeBase, overtimeMinRateMinor },
+      { until, weekStart, dayStartsAt, overtimeBase, overtimeMinRateMinor },
       tables.rules.filter(({ jobId }) => jobId === job.id),
     );
     return { ...job, pastOptions: options.overtimeRankedOnOwnRate ? [options] : [] };

@@ -16,7 +16,7 @@ export function withWritesLogged(tx, written) {
   async function note(table, ids, records) {
     if (written[table] === null || ids.length > MOST_TRACED) return void (written[table] = null);
     const old = await tx.list(table, { where: { id: ids } });
-    written[table] = [...(written[table] ?? []), ...old, ...records.map(RECORDS[table].blank)];
+    written[table] = [...(written[table] ?? []), ...old, ...records.map(RECORDS[table].asStored)];
   }
 
   const logged = {
