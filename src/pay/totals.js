@@ -26,6 +26,10 @@ const NOTHING = { shift: null, detail: null, ...Object.fromEntries(FIELDS.map((f
 /** The figures of a shift, or of several. `tips` includes `cashTips` and has had `tipOut` taken off. */
 export const emptyTotals = () => ({ ...NOTHING });
 
+/** What a shift's tips come to: those on the paycheck and in cash, less those passed on. */
+export const tipsOf = (shift) =>
+  (shift.tipsMinor ?? 0) + (shift.cashTipsMinor ?? 0) - (shift.tipOutMinor ?? 0);
+
 export function sumTotals(list) {
   const sum = emptyTotals();
   for (const field of FIELDS) sum[field] = list.reduce((total, totals) => total + totals[field], 0);

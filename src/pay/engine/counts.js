@@ -1,18 +1,24 @@
-import { modulo, weekdayOfDay } from "../../utils/calendar";
+import { DAY_MINUTES, modulo, weekdayOfDay } from "../../utils/calendar";
 import { DAY, PERIOD, WEEK } from "../rules/ruleTypes";
+import { compare } from "./fraction";
+import { OF_CYCLE, OF_DAY, OF_PERIOD, OF_RUN, OF_WEEK } from "./overtimeRules";
+import { cutSpans } from "./spans";
 
-/** The day, week and period counts that overtime rules watch, over a range of work days. */
+/** The counts that overtime rules watch, over a range of work days. A work holds its period's and cycles'. */
 export class Counts {
   constructor(firstDay, lastDay, weekStart) {
     this.firstDay = firstDay - modulo(weekdayOfDay(firstDay) - weekStart, 7);
     const days = lastDay - this.firstDay + 1;
-    this.worked = new Uint8Array(days);
+    this.wholeDaySeconds = new Int32Array(days);
     this.daySeconds = new Int32Array(days);
+    this.dayOvertime = new Int32Array(days);
     this.weekSeconds = new Int32Array(Math.ceil(days / 7));
+    this.latestRuns = new Map();
 
     // What the latest `take` found.
     this.overtime = null;
     this.countedInWeek = false;
+    this.countedInPeriod = false;
   }
 
   weekOf(day) {
@@ -23,59 +29,124 @@ export class Counts {
     return this.firstDay + week * 7;
   }
 
-  markWorked(day) {
-    this.worked[day - this.firstDay] = 1;
+  /** Notes a shift's time ahead of counting it, for the rules that look at whole days. */
+  foresee({ spans }) {
+    for (let index = 0; index < spans.length; index += 1)
+      this.wholeDaySeconds[spans[index].workDay - this.firstDay] += spans[index].seconds;
   }
 
-  /** Which day in a row this is, if worked. No rule looks past the seventh. */
-  daysInARow(day, acrossWeeks) {
+  wholeDay(day) {
+    return this.wholeDaySeconds[day - this.firstDay];
+  }
+
+  countLeave({ day, seconds, periodCount, cycleCounts }) {
+    this.weekSeconds[this.weekOf(day)] += seconds;
+    for (const count of [periodCount, ...cycleCounts]) count.countedSeconds += seconds;
+  }
+
+  /** Puts each span in its run of 24 hours. Every week opens its own. */
+  joinRuns({ spans }) {
+    for (let index = 0; index < spans.length; index += 1) {
+      const span = spans[index];
+      const week = this.weekOf(span.workDay);
+      span.run = this.runAt(week, span.from);
+      this.latestRuns.set(week, span.run);
+      cutSpans(spans, span.run.until);
+    }
+  }
+
+  runAt(week, minute) {
+    const run = this.latestRuns.get(week);
+    return run && minute < run.until ? run : { until: minute + DAY_MINUTES, countedSeconds: 0 };
+  }
+
+  /** Whether this day, if worked, is at least the `dayNumber`-th in a row. */
+  isInARow(day, dayNumber, acrossWeeks) {
     const index = day - this.firstDay;
-    const most = acrossWeeks ? Math.min(7, index + 1) : (index % 7) + 1;
-    let run = 1;
-    while (run < most && this.worked[index - run] === 1) run += 1;
-    return run;
+    if ((acrossWeeks ? index : index % 7) < dayNumber - 1) return false;
+    for (let back = 1; back < dayNumber; back += 1)
+      if (this.wholeDaySeconds[index - back] === 0) return false;
+    return true;
   }
 
-  /** Seconds until an overtime rule covers work on this day: 0 or less once it does. */
-  secondsUntil({ span, threshold, holdsOn }, day, periodSeconds) {
-    if (span === WEEK) return threshold - this.weekSeconds[this.weekOf(day)];
-    if (span === PERIOD) return threshold - periodSeconds;
-    if (holdsOn !== null && !holdsOn(day, this)) return Infinity;
-    return threshold - this.daySeconds[day - this.firstDay];
+  /** Which worked day of its week this is, if worked. */
+  daysWorkedInWeek(day) {
+    const index = day - this.firstDay;
+    let days = 1;
+    for (let back = index % 7; back > 0; back -= 1) if (this.wholeDaySeconds[index - back] > 0) days += 1;
+    return days;
+  }
+
+  /** The count that an overtime rule watches, at a span of a work. */
+  secondsCounted({ count, cycleKey }, span, work) {
+    if (count === OF_DAY) return this.daySeconds[span.workDay - this.firstDay];
+    if (count === OF_WEEK) return this.weekSeconds[this.weekOf(span.workDay)];
+    if (count === OF_PERIOD) return work.periodCount.countedSeconds;
+    if (count === OF_RUN) return span.run.countedSeconds;
+    if (count === OF_CYCLE) return work.cycleCounts.find(({ key }) => key === cycleKey).countedSeconds;
+    return this.dayOvertime[span.workDay - this.firstDay];
+  }
+
+  /** Seconds until an overtime rule covers a span: 0 or less once it does. */
+  secondsUntil(overtime, span, work) {
+    const { threshold, holdsOn, margin } = overtime;
+    if (holdsOn !== null && !holdsOn(span.workDay, this)) return Infinity;
+    if (margin > 0 && this.wholeDay(span.workDay) <= threshold + margin) return Infinity;
+    return threshold - this.secondsCounted(overtime, span, work);
   }
 
   /**
-   * Counts up to `seconds` of work, stopping where the paying rule could change, and returns how
-   * many it took. `ranked` has the best-paying rule first; `period` holds the period's count.
+   * Counts up to `seconds` of a span, stopping where the paying rule could change, and returns how
+   * many it took. `ranked` and `tiers` each have the best-paying rule first.
    */
-  take(day, seconds, ranked, period) {
+  take(span, seconds, work, ranked, tiers) {
     let paying = null;
     let dayRuleLeads = false;
     let weekLeft = seconds;
     let periodLeft = seconds;
     for (let index = 0; index < ranked.length; index += 1) {
       const overtime = ranked[index];
-      const left = this.secondsUntil(overtime, day, period.countedSeconds);
+      const left = this.secondsUntil(overtime, span, work);
       if (left <= 0) {
         paying ??= overtime;
         if (overtime.span === PERIOD) continue;
         dayRuleLeads = overtime.span === DAY;
         break;
       }
-      if (overtime.span === DAY) seconds = Math.min(seconds, left);
+      if (left >= seconds) continue;
+      if (overtime.span === DAY) seconds = left;
       else if (overtime.span === WEEK) weekLeft = Math.min(weekLeft, left);
       else periodLeft = Math.min(periodLeft, left);
     }
 
-    const countedInPeriod = paying === null || paying.span === PERIOD;
-    if (countedInPeriod) seconds = Math.min(seconds, periodLeft);
-    if (!dayRuleLeads) seconds = Math.min(seconds, weekLeft);
-
-    this.daySeconds[day - this.firstDay] += seconds;
-    if (!dayRuleLeads) this.weekSeconds[this.weekOf(day)] += seconds;
-    if (countedInPeriod) period.countedSeconds += seconds;
     this.overtime = paying;
     this.countedInWeek = !dayRuleLeads;
+    this.countedInPeriod = paying === null || paying.span === PERIOD;
+    if (this.countedInPeriod && periodLeft < seconds) seconds = periodLeft;
+    if (!dayRuleLeads && weekLeft < seconds) seconds = weekLeft;
+    if (paying !== null && tiers.length > 0) seconds = this.raiseToTier(span, seconds, work, tiers);
+    this.add(span, seconds, work);
     return seconds;
+  }
+
+  raiseToTier(span, seconds, work, tiers) {
+    for (const tier of tiers) {
+      if (compare(tier.extra, this.overtime.extra) <= 0) break;
+      const left = this.secondsUntil(tier, span, work);
+      if (left <= 0) this.overtime = tier;
+      else seconds = Math.min(seconds, left);
+    }
+    return seconds;
+  }
+
+  add({ workDay, run }, seconds, { periodCount, cycleCounts }) {
+    const index = workDay - this.firstDay;
+    this.daySeconds[index] += seconds;
+    if (run !== null) run.countedSeconds += seconds;
+    if (this.overtime !== null) this.dayOvertime[index] += seconds;
+    if (this.countedInWeek) this.weekSeconds[(index - (index % 7)) / 7] += seconds;
+    if (!this.countedInPeriod) return;
+    periodCount.countedSeconds += seconds;
+    for (let cycle = 0; cycle < cycleCounts.length; cycle += 1) cycleCounts[cycle].countedSeconds += seconds;
   }
 }

@@ -1,5 +1,8 @@
 import { HOUR_SECONDS } from "../../utils/hours";
-import { fraction, reduced, roundHalfUp, times, toNumber } from "./fraction";
+import { PAY_GROUPS, TIME_APART } from "../totals";
+import { hoursIn, reduced, roundHalfUp, times, toNumber, toText } from "./fraction";
+
+const GROUPS = new Map([...PAY_GROUPS, ...TIME_APART].map((group) => [group.key, group]));
 
 /** A group, a rule and an exact rate: each makes one line of a period. */
 class Price {
@@ -7,10 +10,17 @@ class Price {
     this.group = group;
     this.kind = kind;
     this.rule = rule;
+    this.payField = GROUPS.get(group).pay ?? null;
+    this.secondsField = GROUPS.get(group).seconds ?? null;
     this.exactRate = rate;
+    this.rateText = toText(rate);
     this.rate = toNumber(rate);
     this.top = Number(rate.top);
     this.bottom = Number(rate.bottom) * HOUR_SECONDS;
+  }
+
+  exactPayFor(seconds) {
+    return times(this.exactRate, hoursIn(seconds));
   }
 
   /** Time × rate, rounded half up. Doubles are exact up to 2^53; BigInt takes over from there. */
@@ -18,7 +28,7 @@ class Price {
     const doubled = 2 * seconds * this.top + this.bottom;
     return doubled <= Number.MAX_SAFE_INTEGER
       ? Math.floor(doubled / (2 * this.bottom))
-      : roundHalfUp(times(this.exactRate, fraction(seconds, HOUR_SECONDS)));
+      : roundHalfUp(this.exactPayFor(seconds));
   }
 }
 
@@ -29,10 +39,13 @@ export class PriceList {
     this.prices = new Map();
   }
 
-  /** `kind` is "hourly", "topUp" or "perShift"; the last has an amount for its rate. */
+  /**
+   * `kind` says what the rate is paid for: time ("hourly", "topUp", "perShiftHours", "standby",
+   * "banked"), each occasion ("perShift", "floor"), each of some "units", or other pay ("percent").
+   */
   get(group, rule, rate, kind = "hourly") {
     const exact = reduced(rate);
-    const key = `${group} ${this.rules.indexOf(rule)} ${exact.top}/${exact.bottom}`;
+    const key = `${group} ${this.rules.indexOf(rule)} ${toText(exact)}`;
     if (!this.prices.has(key)) this.prices.set(key, new Price(group, kind, rule, exact));
     return this.prices.get(key);
   }

@@ -1,7 +1,13 @@
 import { DAY_MINUTES, LAST_DATE, dateOf, dayOf, earlier, later, minuteOfClock } from "../../utils/calendar";
 import { secondsOf } from "../../utils/hours";
-import { compare, extraOf, fraction } from "./fraction";
-import { RULE_TYPES, isInForce, kindOf } from "../rules/ruleTypes";
+import { hasTag, isInForce, isWorked, kindOf } from "../rules/ruleTypes";
+import { prepareDifferential } from "./differentials";
+import { ZERO, fraction, larger } from "./fraction";
+import { MATCHERS } from "./matchers";
+import { prepareMinimum } from "./minimums";
+import { OF_OVERTIME, rankOvertime } from "./overtimeRules";
+import { prepareStandby } from "./standby";
+import { prepareUnit } from "./units";
 
 export function rateOn(job, date) {
   let latest = { from: "", rateMinor: job.baseRateMinor };
@@ -17,68 +23,46 @@ export const rateForRule = (job, { from, to }, today) =>
 
 export const weekStartOf = (job, settings) => job.weekStart ?? settings.weekStart;
 
-function prepareOvertime(rule, rate) {
-  const type = RULE_TYPES[rule.type];
-  return {
-    rule,
-    span: type.span,
-    threshold: secondsOf(rule.thresholdHours ?? 0),
-    holdsOn: type.holdsOn(rule),
-    extra: extraOf(rule, rate),
-    quotes: new Map(),
-  };
-}
-
-function prepareDifferential(rule, rate, prices) {
-  const isPerShift = rule.perShiftMinor != null;
-  const extra = isPerShift ? fraction(rule.perShiftMinor) : extraOf(rule, rate);
-  return {
-    rule,
-    matches: RULE_TYPES[rule.type].matcher(rule),
-    minSeconds: secondsOf(rule.minHours ?? 0),
-    isPerShift,
-    isExclusive: !isPerShift && Boolean(rule.exclusive),
-    extra,
-    price: prices.get("differential", rule, extra, isPerShift ? "perShift" : "hourly"),
-  };
-}
-
 /** The minutes of the day at which a differential or the work day can change, in order. */
 function clockEdges(job, differentials) {
-  const times = differentials.flatMap((rule) => RULE_TYPES[rule.type].edges(rule));
+  const times = differentials.flatMap((rule) => MATCHERS[rule.type].edges?.(rule) ?? []);
   if (job.dayStartsAt) times.push(job.dayStartsAt);
   if (times.length === 0 && differentials.length === 0) return null;
   return [...times.map(minuteOfClock), DAY_MINUTES].sort((a, b) => a - b);
 }
 
-/** The rules of one date at one rate, parsed and ranked. Sorting is stable, so ties keep the user's order. */
+/** The rules of one date at one rate, parsed and ranked. */
 function prepareTerms(job, rules, rateMinor, prices) {
   const rate = fraction(rateMinor);
-  const rankedOn = job.overtimeRankedOnOwnRate
-    ? rate
-    : fraction(Math.max(rateMinor, job.overtimeMinRateMinor ?? 0));
   const ofType = (type) => rules.filter((rule) => rule.type === type);
   const ofKind = (kind) => rules.filter((rule) => kindOf(rule) === kind);
+  const rankedOn = job.overtimeRankedOnOwnRate ? rate : larger(rate, fraction(job.overtimeMinRateMinor ?? 0));
+  const overtime = rankOvertime(ofKind("overtime"), rankedOn);
+  const [floor] = ofType("wageFloor");
   return {
     rate,
     regularPrice: prices.get("regular", null, rate),
     leavePrice: prices.get("leave", null, rate),
-    overtime: ofKind("overtime")
-      .map((rule) => prepareOvertime(rule, rankedOn))
-      .sort((a, b) => compare(b.extra, a.extra) || a.span - b.span),
+    bankedPrice: prices.get("banked", null, ZERO, "banked"),
+    overtime: overtime.filter(({ count }) => count !== OF_OVERTIME),
+    tiers: overtime.filter(({ count }) => count === OF_OVERTIME),
+    hasTaggedOvertime: overtime.some(({ rule }) => rule.tag),
     differentials: ofKind("differential").map((rule) => prepareDifferential(rule, rate, prices)),
     edges: clockEdges(job, ofKind("differential")),
-    minimums: ofType("minimumPay")
-      .map((rule) => ({
-        rule,
-        seconds: secondsOf(rule.thresholdHours),
-        price: prices.get("differential", rule, rate, "topUp"),
-      }))
-      .sort((a, b) => b.seconds - a.seconds),
+    minimums: ofType("minimumPay").map((rule) => prepareMinimum(rule, rate, prices)),
     punchRounding: ofType("punchRounding")[0] ?? null,
-    autoBreaks: ofType("autoBreak"),
+    lengthRounding: ofType("lengthRounding")[0] ?? null,
+    autoBreaks: ofType("autoBreak").map((rule) => ({ rule, threshold: secondsOf(rule.thresholdHours ?? 0) })),
+    roles: ofType("roleRate"),
+    standby: prepareStandby(ofType("standbyPay"), rate, prices),
+    units: ofType("unitPay").map((rule) => prepareUnit(rule, prices)),
+    floor: floor ? { rule: floor, rate: fraction(floor.rateMinor) } : null,
   };
 }
+
+/** The rule that sets a shift's rate, if one does. */
+export const roleOf = (shift, roles) =>
+  shift.rateMinor == null && isWorked(shift) ? roles.find(({ tag }) => hasTag(shift, tag)) : undefined;
 
 /** Finds the terms for a shift. They change only at a raise or a rule's dates, so each set is prepared once. */
 export class TermsFinder {
@@ -94,23 +78,25 @@ export class TermsFinder {
     this.era = null;
   }
 
-  find(day, rateMinor) {
+  /** The terms on a day, at the rate of a `shift` or else the job's. */
+  find(day, shift) {
     if (this.era === null || day < this.era.from || day >= this.era.until) this.era = this.eraAround(day);
-    const { rules, jobRate, termsByRate } = this.era;
-    const rate = rateMinor ?? jobRate;
-    let terms = termsByRate.get(rate);
-    if (terms === undefined)
-      termsByRate.set(rate, (terms = prepareTerms(this.job, rules, rate, this.prices)));
-    return terms;
+    const { rules, usual, termsByRate } = this.era;
+    const rate =
+      shift?.rateMinor ?? (shift && usual.roles.length > 0 ? roleOf(shift, usual.roles)?.rateMinor : null);
+    if (rate == null) return usual;
+    if (!termsByRate.has(rate)) termsByRate.set(rate, prepareTerms(this.job, rules, rate, this.prices));
+    return termsByRate.get(rate);
   }
 
   eraAround(day) {
     const date = dateOf(day);
+    const rules = this.rules.filter((rule) => isInForce(rule, date));
     return {
       from: Math.max(...this.changeDays.filter((change) => change <= day)),
       until: Math.min(...this.changeDays.filter((change) => change > day)),
-      rules: this.rules.filter((rule) => isInForce(rule, date)),
-      jobRate: rateOn(this.job, date),
+      rules,
+      usual: prepareTerms(this.job, rules, rateOn(this.job, date), this.prices),
       termsByRate: new Map(),
     };
   }

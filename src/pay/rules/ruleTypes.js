@@ -1,6 +1,3 @@
-import { DAY_MINUTES, minuteOfClock, modulo } from "../../utils/calendar";
-import { dayFilter } from "./listedDays";
-
 export const DAY = 0;
 export const WEEK = 1;
 export const PERIOD = 2;
@@ -10,21 +7,10 @@ export const sameTag = (a, b) => a.trim().toLowerCase() === b.trim().toLowerCase
 
 export const hasTag = (shift, tag) => shift.tags?.some((own) => sameTag(own, tag)) ?? false;
 
-function calendarDayMatcher(rule) {
-  const isListed = dayFilter(rule);
-  return (localMinute) => isListed?.(Math.floor(localMinute / DAY_MINUTES)) ?? false;
-}
+/** Whether a rule that may name a tag applies to this shift. */
+export const fitsTag = (rule, shift) => !rule.tag || hasTag(shift, rule.tag);
 
-function windowMatcher(rule) {
-  const opens = minuteOfClock(rule.windowStart);
-  const length = modulo(minuteOfClock(rule.windowEnd) - opens, DAY_MINUTES) || DAY_MINUTES;
-  const isListed = dayFilter(rule);
-  return (localMinute) => {
-    const openedOn = Math.floor((localMinute - opens) / DAY_MINUTES);
-    const sinceOpening = localMinute - opens - openedOn * DAY_MINUTES;
-    return sinceOpening < length && (isListed === null || isListed(openedOn));
-  };
-}
+export const isWorked = ({ kind }) => kind !== "leave" && kind !== "standby";
 
 const DAYS = ["weekdays", "dates", "yearly"];
 const WITHIN_A_DAY = { zero: true, below: 24 };
@@ -38,7 +24,6 @@ const overtime = (span, { options = [], ...entry }) => ({
   span,
   terms: ["thresholdHours"],
   options: [...options, ...DAYS, "tag"],
-  holdsOn: dayFilter,
   ...entry,
 });
 
@@ -56,7 +41,6 @@ const differential = ({ options = [], without, ...entry }) => ({
   kind: "differential",
   pays: ["multiplier", "extraPerHourMinor", "perShiftMinor", "perShiftHours"],
   options: [...options, ...DIFFERENTIAL_OPTIONS.filter((option) => option !== without)],
-  edges: () => [],
   ...entry,
 });
 
@@ -82,7 +66,6 @@ export const RULE_TYPES = {
     terms: ["dayNumber", "thresholdHours"],
     options: ["acrossWeeks", "anyOrder"],
     hours: WITHIN_A_DAY,
-    holdsOn: (rule) => (day, counts) => counts.daysInARow(day, rule.acrossWeeks) >= rule.dayNumber,
   }),
   rollingOT: overtime(DAY, { hours: { below: 24 } }),
   tierOT: overtime(DAY, { hours: { below: 24 } }),
@@ -90,12 +73,10 @@ export const RULE_TYPES = {
   timeDiff: differential({
     terms: ["windowStart", "windowEnd"],
     options: ["weekdays"],
-    matcher: windowMatcher,
-    edges: (rule) => [rule.windowStart, rule.windowEnd],
   }),
-  dayDiff: differential({ terms: ["weekdays"], matcher: calendarDayMatcher }),
-  dateDiff: differential({ terms: ["dates"], options: ["yearly"], matcher: calendarDayMatcher }),
-  tagDiff: differential({ terms: ["tag"], matcher: (rule) => (_, shift) => hasTag(shift, rule.tag) }),
+  dayDiff: differential({ terms: ["weekdays"] }),
+  dateDiff: differential({ terms: ["dates"], options: ["yearly"] }),
+  tagDiff: differential({ terms: ["tag"] }),
   restDiff: differential({ terms: ["thresholdHours"], options: ["overnightOnly"], hours: { below: 168 } }),
   splitDiff: differential({ terms: [] }),
   spreadDiff: differential({ terms: ["thresholdHours"], hours: UP_TO_A_DAY }),
