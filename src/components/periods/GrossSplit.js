@@ -5,7 +5,7 @@ import { formatMoney } from "../../utils/money";
 import Dot from "../ui/Dot";
 import Inline from "../ui/Inline";
 import Txt from "../ui/Txt";
-import { groupsWithPay } from "./groupLooks";
+import { groupsWithPay } from "../ui/groupLooks";
 import { themedStyles, useTheme } from "../ui/theme";
 
 const LONGEST_HERO_AMOUNT = 10;
@@ -19,9 +19,9 @@ export default function GrossSplit({ totals, currency }) {
   const groups = groupsWithPay(totals);
   const isLong = gross.length > LONGEST_HERO_AMOUNT;
   const isGrid = [2, 4].includes(groups.length) && !isLong && fontScale <= 1;
-  const shares = groups.map(
-    ({ label, pay }) => `${label} ${Math.round((totals[pay] / totals.grossEstimate) * 100)}%`,
-  );
+  const gains = groups.filter(({ pay }) => totals[pay] > 0);
+  const gained = gains.reduce((sum, { pay }) => sum + totals[pay], 0);
+  const shares = gains.map(({ label, pay }) => `${label} ${Math.round((totals[pay] / gained) * 100)}%`);
   return (
     <>
       <View>
@@ -39,12 +39,12 @@ export default function GrossSplit({ totals, currency }) {
         </Txt>
       </View>
       <View role="img" aria-label={shares.join(", ") || "No pay yet"} style={styles.bar}>
-        {groups.map(({ key, pay, tone }) => (
+        {gains.map(({ key, pay, tone }) => (
           <View
             key={key}
             style={[
               styles.part,
-              { flexGrow: (100 * totals[pay]) / totals.grossEstimate, backgroundColor: tones[tone].bright },
+              { flexGrow: (100 * totals[pay]) / gained, backgroundColor: tones[tone].bright },
             ]}
           />
         ))}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { corner, space } from "../../constants/tokens";
 import Fold from "../ui/Fold";
 import Txt from "../ui/Txt";
-import FigureLine from "./FigureLine";
+import FigureLine from "../ui/FigureLine";
 import { themedStyles } from "../ui/theme";
 
 /** One line of a pay group, which opens into the `parts` (`{ key, label, value }`) behind it. */

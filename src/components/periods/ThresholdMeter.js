@@ -1,25 +1,22 @@
 import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
-import { formatHours } from "../../utils/hours";
+import { countNotes, countSentence } from "../../words/weekWords";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 import { colorIn, themedStyles, useTheme } from "../ui/theme";
 
-/** A count of seconds against its overtime threshold. The words say all that the bar shows. */
-export default function ThresholdMeter({ name, counted, threshold, carriedIn = 0 }) {
+/** A week's, period's or cycle's count against its overtime threshold. The words say all that the bar shows. */
+export default function ThresholdMeter({ count }) {
   const theme = useTheme();
   const styles = useStyles();
-  const carried = Math.min(carriedIn, threshold);
+  const { counted, threshold } = count;
+  const leave = Math.min(count.leave, threshold);
   const parts = [
-    ["outline", carried],
-    ["regular", Math.min(counted, threshold) - carried],
+    ["leave", leave],
+    ["regular", Math.min(counted, threshold) - leave],
     ["overtime", Math.max(0, counted - threshold)],
   ];
-  const gap =
-    counted > threshold
-      ? `${formatHours(counted - threshold)} over`
-      : `${formatHours(threshold - counted)} under`;
   return (
     <Stack gap={space.xs}>
       <View style={styles.track}>
@@ -34,8 +31,13 @@ export default function ThresholdMeter({ name, counted, threshold, carriedIn = 0
         ))}
       </View>
       <Txt variant="small" color="text">
-        {`${name}: ${formatHours(counted)} of ${formatHours(threshold)}, ${gap}.`.replace(/ h\b/g, "\u00a0h")}
+        {countSentence(count).replace(/ h\b/g, "\u00a0h")}
       </Txt>
+      {countNotes(count).map((words) => (
+        <Txt key={words} variant="small">
+          {words}
+        </Txt>
+      ))}
     </Stack>
   );
 }

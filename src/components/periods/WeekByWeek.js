@@ -1,20 +1,23 @@
 import { space } from "../../constants/tokens";
-import { isInForce } from "../../pay/rules/ruleTypes";
-import { formatDateAs, formatDay, formatRange } from "../../utils/dates";
-import { HOUR_SECONDS, formatHours, secondsOf } from "../../utils/hours";
+import { weekdayOf } from "../../utils/calendar";
+import { formatDay, formatRange, weekdayName } from "../../utils/dates";
+import { HOUR_SECONDS, formatExactHours } from "../../utils/hours";
+import { formatNumber } from "../../utils/numbers";
+import { sharedSentence } from "../../words/weekWords";
 import Dot from "../ui/Dot";
+import FigureLine from "../ui/FigureLine";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 import BarChart from "./BarChart";
-import FigureLine from "./FigureLine";
 import ThresholdMeter from "./ThresholdMeter";
 
 const PARTS = [
   { field: "otherPeriod", label: "Another period", color: "outline" },
   { field: "regular", label: "Regular", color: "regular" },
   { field: "overtime", label: "Overtime", color: "overtime" },
+  { field: "banked", label: "Banked", color: "neutral" },
   { field: "leave", label: "Paid leave", color: "leave" },
 ];
 
@@ -25,22 +28,48 @@ const secondsIn = (day) => partsOf(day).reduce((sum, { field }) => sum + day[fie
 const toColumn = (day) => ({
   key: day.date,
   parts: partsOf(day).map(({ field, color }) => ({ color, amount: day[field] })),
-  top: secondsIn(day) > 0 && String(Number((secondsIn(day) / HOUR_SECONDS).toFixed(1))),
-  bottom: formatDateAs(day.date, "dd[\n]D"),
+  top: secondsIn(day) > 0 && formatNumber(secondsIn(day) / HOUR_SECONDS, 1),
+  bottom: `${weekdayName(weekdayOf(day.date), "narrow")}\n${Number(day.date.slice(8))}`,
 });
 
 function describeDays(days) {
   const words = (day) =>
-    partsOf(day).map(({ field, label }) => `${formatHours(day[field])} ${label.toLowerCase()}`);
+    partsOf(day).map(({ field, label }) => `${formatExactHours(day[field])} ${label.toLowerCase()}`);
   const worked = days.filter(secondsIn).map((day) => `${formatDay(day.date)}: ${words(day).join(", ")}`);
   return worked.join(". ") || "No hours";
 }
 
-/** Each week's days as stacked bars, and its count against the weekly threshold. */
-export default function WeekByWeek({ statement: { weeks, rules, end, countedSeconds } }) {
+function CountRemarks({ count }) {
+  const shared = sharedSentence(count);
+  return (
+    <>
+      {count.threshold !== null && count.counted > 0 && <ThresholdMeter count={count} />}
+      {shared ? <Txt variant="small">{shared}</Txt> : null}
+    </>
+  );
+}
+
+function Week({ week, tallest }) {
+  const seconds = week.days.reduce((sum, day) => sum + secondsIn(day), 0);
+  return (
+    <Stack>
+      <FigureLine strong label={formatRange(week)} value={formatExactHours(seconds)} />
+      {seconds > 0 && (
+        <BarChart
+          columns={week.days.map(toColumn)}
+          leastScale={tallest}
+          description={describeDays(week.days)}
+        />
+      )}
+      <CountRemarks count={week} />
+    </Stack>
+  );
+}
+
+/** Each week's days as stacked bars with its count against the threshold, and then the period's and cycles' counts. */
+export default function WeekByWeek({ statement: { weeks, longCounts } }) {
   const days = weeks.flatMap((week) => week.days);
   const tallest = Math.max(...days.map(secondsIn));
-  const periodRules = rules.filter((rule) => rule.type === "periodOT" && isInForce(rule, end));
 
   return (
     <Panel title="Week by week">
@@ -52,35 +81,19 @@ export default function WeekByWeek({ statement: { weeks, rules, end, countedSeco
           </Inline>
         ))}
       </Inline>
-      {weeks.map((week) => {
-        const seconds = week.days.reduce((sum, day) => sum + secondsIn(day) - day.otherPeriod, 0);
-        return (
-          <Stack key={week.start}>
-            <FigureLine strong label={formatRange(week)} value={formatHours(seconds)} />
-            {week.days.some(secondsIn) && (
-              <BarChart
-                columns={week.days.map(toColumn)}
-                leastScale={tallest}
-                description={describeDays(week.days)}
-              />
-            )}
-            {week.threshold !== null && week.counted > 0 && <ThresholdMeter name="Weekly count" {...week} />}
-            {week.carriedIn > 0 && (
-              <Txt variant="small">{`${formatHours(week.carriedIn)} carried in from the previous period.`}</Txt>
-            )}
-            {week.threshold !== null && week.uncounted > 0 && (
-              <Txt variant="small">{`${formatHours(week.uncounted)} of daily overtime is not counted again.`}</Txt>
-            )}
+      {weeks.map((week) => (
+        <Week key={week.start} week={week} tallest={tallest} />
+      ))}
+      {longCounts
+        .filter(({ counted }) => counted > 0)
+        .map((count, index) => (
+          <Stack key={index}>
+            <Txt variant="strong">
+              {count.span === "cycle" ? `Cycle of ${formatRange(count)}` : "The whole period"}
+            </Txt>
+            <CountRemarks count={count} />
           </Stack>
-        );
-      })}
-      {periodRules.length > 0 && (
-        <ThresholdMeter
-          name="Period count, without other overtime"
-          counted={countedSeconds}
-          threshold={secondsOf(Math.min(...periodRules.map((rule) => rule.thresholdHours)))}
-        />
-      )}
+        ))}
     </Panel>
   );
 }

@@ -51,7 +51,7 @@ export function detailOf(work, context, perShift, floor) {
     autoBreak: work.autoBreak,
     punchRounding: worked ? terms.punchRounding : null,
     lengthRounding: work.lengthMove === 0 ? null : { rule: terms.lengthRounding, minutes: work.lengthMove },
-    restEnded: stint?.previous ? stint.previous.end * MINUTE_MS : null,
+    gapSeconds: stint?.previous ? (stint.start - stint.previous.end) * 60 : null,
     spreadStart: stint ? stint.spreadStart * MINUTE_MS : null,
     segments: work.segments,
     perShift: perShift.map(({ rule, price, seconds, cut }) => ({
@@ -63,6 +63,7 @@ export function detailOf(work, context, perShift, floor) {
     topUp: topUp && { rule: topUp.rule, seconds: topUp.seconds },
     units: work.units.map(({ price, hundredths }) => ({ rule: price.rule, quantity: hundredths / 100 })),
     floor,
+    percentages: [],
     standby: work.standby && standbyDetail(work),
     leaveCounts: context.leaveCounts,
     missed: [...work.missed, ...(worked ? nearMissesOf(work, context) : NONE)],

@@ -112,8 +112,9 @@ export class PeriodBook {
       if (base === 0) continue;
       for (const price of prices) {
         const line = this.lineFor(price);
-        const pay = roundHalfUp(times(price.exactRate, fraction(line.quantity + base)));
-        this.raise(line, price, totals, 0, base, pay - line.pay);
+        const pay = roundHalfUp(times(price.exactRate, fraction(line.quantity + base))) - line.pay;
+        this.raise(line, price, totals, 0, base, pay);
+        totals.detail?.percentages.push({ rule: price.rule, pay });
       }
     }
   }

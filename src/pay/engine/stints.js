@@ -25,6 +25,7 @@ export class Stints {
       const followsOn = pause < FOLLOWS_WITHIN_MINUTES && before.day === work.day;
       this.current = {
         day: work.day,
+        start: work.start,
         previous: before && { day: before.day, end: before.end },
         followsOn,
         spreadStart: followsOn ? before.spreadStart : work.start,

@@ -8,9 +8,8 @@ const LONGEST_PERIOD_DAYS = 31;
 export function contextDays(rules) {
   const periodRules = rules.filter(({ type }) => type === "periodOT");
   const cycleDays = Math.max(0, ...periodRules.map((rule) => rule.cycleDays ?? 0));
-  // Cycles and tiers carry over what overtime an earlier period paid, which its own count decides.
-  const carriesOver = cycleDays > 0 || rules.some(({ type }) => type === "tierOT");
-  const needsEarlierPeriod = carriesOver && periodRules.some((rule) => !rule.cycleDays);
+  // Cycles, tiers and shared weeks carry over what overtime an earlier period paid, which its own count decides.
+  const needsEarlierPeriod = periodRules.some((rule) => !rule.cycleDays);
   return {
     before: USUAL_DAYS + cycleDays + (needsEarlierPeriod ? LONGEST_PERIOD_DAYS : 0),
     // Leave that counts toward a cycle can be dated at its very end.

@@ -18,4 +18,7 @@ export const GROUPS = PAY_GROUPS.map((group) => ({
 
 export const GROUP_BY_KEY = Object.fromEntries(GROUPS.map((group) => [group.key, group]));
 
-export const groupsWithPay = (totals) => GROUPS.filter(({ pay }) => totals[pay] > 0);
+export const TIME_APART_ICONS = { standby: "call-outline", banked: "hourglass-outline" };
+
+/** Tips can be below zero, when more was passed on than came in. */
+export const groupsWithPay = (totals) => GROUPS.filter(({ pay }) => totals[pay] !== 0);

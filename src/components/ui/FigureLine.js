@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import Dot from "../ui/Dot";
-import Inline from "../ui/Inline";
-import Txt from "../ui/Txt";
+import Dot from "./Dot";
+import Inline from "./Inline";
+import Txt from "./Txt";
 
 /** A label at the left and its figure at the right, after a dot if it has a pay group's colour. */
 export default function FigureLine({ label, value, dot, color, strong = false }) {

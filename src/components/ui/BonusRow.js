@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { formatDay } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
-import ListRow from "../ui/ListRow";
+import ListRow from "./ListRow";
 
 export default function BonusRow({ bonus, currency }) {
   const navigation = useNavigation();

@@ -1,0 +1,23 @@
+import { countEntries } from "../pay/planned";
+import { paidSeconds } from "../pay/totals";
+import { formatExactHours } from "../utils/hours";
+import { listInWords, plural } from "../utils/numbers";
+
+/** "4 shifts and 1 day of leave · 40.00 h" */
+export function entriesSummary(statement) {
+  const { work, leave } = countEntries(statement);
+  const counts = [
+    (work > 0 || leave === 0) && plural(work, "shift"),
+    leave > 0 && `${plural(leave, "day")} of leave`,
+  ];
+  return `${listInWords(counts.filter(Boolean))} · ${formatExactHours(paidSeconds(statement))}`;
+}
+
+/** The time that is not among the paid hours, or null when there is none. */
+export function timeApartSummary({ standbySeconds, bankedSeconds }) {
+  const parts = [
+    standbySeconds > 0 && `${formatExactHours(standbySeconds)} on call`,
+    bankedSeconds > 0 && `${formatExactHours(bankedSeconds)} of overtime worked and banked`,
+  ].filter(Boolean);
+  return parts.length > 0 ? `Also ${listInWords(parts)}.` : null;
+}
