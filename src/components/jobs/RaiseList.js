@@ -3,7 +3,7 @@ import { useState } from "react";
 import { withRaise } from "../../pay/history";
 import { formatDate } from "../../utils/dates";
 import { formatRate } from "../../utils/money";
-import FigureLine from "../periods/FigureLine";
+import FigureLine from "../ui/FigureLine";
 import ActionButton from "../ui/ActionButton";
 import Field from "../forms/Field";
 import IconButton from "../ui/IconButton";

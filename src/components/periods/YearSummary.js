@@ -10,7 +10,7 @@ import Panel from "../ui/Panel";
 import Txt from "../ui/Txt";
 import BarChart from "./BarChart";
 import GrossSplit from "./GrossSplit";
-import { groupsWithPay } from "./groupLooks";
+import { groupsWithPay } from "../ui/groupLooks";
 
 const toColumn = (statement) => ({
   key: statement.start,

@@ -1,7 +1,7 @@
 import { space } from "../../constants/tokens";
 import { DAY_MINUTES, minuteOfClock } from "../../utils/calendar";
 import { formatClock } from "../../utils/dates";
-import TimeStrip from "../shifts/TimeStrip";
+import TimeStrip from "../ui/TimeStrip";
 import Inline from "../ui/Inline";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";

@@ -4,7 +4,7 @@ import { formatMoneyChange } from "../../utils/money";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
 import Txt from "../ui/Txt";
-import ShiftStory from "./ShiftStory";
+import ShiftStory from "../ui/ShiftStory";
 
 /** The edited shift's real share of its period, and what it does to the shifts around it. */
 export default function ShiftEstimate({ preview: { statement, totals, knockOns } }) {

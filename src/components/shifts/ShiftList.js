@@ -7,7 +7,7 @@ import { paidSeconds } from "../../pay/totals";
 import { formatRange } from "../../utils/dates";
 import { formatHours } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
-import BonusRow from "../periods/BonusRow";
+import BonusRow from "../ui/BonusRow";
 import Dot from "../ui/Dot";
 import Inline from "../ui/Inline";
 import ListRow from "../ui/ListRow";

@@ -10,7 +10,7 @@ import ListRow from "../ui/ListRow";
 import { offerUndo } from "../ui/toasts";
 import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
-import ShiftMarks from "./ShiftMarks";
+import ShiftMarks from "../ui/ShiftMarks";
 import { shiftRowText } from "./shiftRowText";
 import { themedStyles } from "../ui/theme";
 

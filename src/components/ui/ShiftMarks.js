@@ -9,6 +9,7 @@ export default function ShiftMarks({ totals: { shift, otSeconds, bankedSeconds, 
   const { icon, tone } = GROUP_BY_KEY.overtime;
   const marks = [
     isPlanned(shift) && { label: "Planned", icon: "calendar-outline", tone: "info" },
+    shift.status === "open" && { label: "On the clock", icon: "time-outline", tone: "success" },
     otSeconds > 0 && { label: `${formatExactHours(otSeconds)} overtime`, icon, tone },
     bankedSeconds > 0 && {
       label: `${formatExactHours(bankedSeconds)} banked`,

@@ -1,0 +1,1 @@
+export { GROUP_BY_KEY } from "../ui/groupLooks";
