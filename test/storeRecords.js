@@ -2,10 +2,11 @@
 import { ZONE, at } from "./storeHarness";
 
 import { newId } from "../src/device/ids";
+import { SHIFT } from "../src/records/shift";
 import { jobById } from "../src/store/appStore";
-import { blankJob, saveJob } from "../src/store/actions/jobs";
-import { loadStatement } from "../src/store/queries/ledgers";
-import { closePeriod, storePeriod } from "../src/store/actions/periods";
+import { blankJob, changeJob, saveJob } from "../src/store/actions/jobs";
+import { loadStatement, periodRowAt } from "../src/store/queries/ledgers";
+import { closePeriod } from "../src/store/actions/periods";
 import { commit } from "../src/store/records";
 import { blankRule, saveRules } from "../src/store/actions/rules";
 import { blankShift, saveShift } from "../src/store/actions/shifts";
@@ -18,11 +19,13 @@ export async function addJob(fields) {
   return jobById(job.id);
 }
 
-export const editJob = (job, changes) => saveJob({ ...jobById(job.id), ...changes });
+/** `from` has the first day of each term, such as `{ rate: "2026-06-07" }`; null is always. */
+export const editJob = (job, set, from) => changeJob({ jobId: job.id, set, from });
 
+/** The rule holds from `terms.from`, or else always. */
 export async function addRule(job, terms) {
   const rule = blankRule(job.id, terms);
-  await saveRules([rule]);
+  await saveRules([rule], { from: { rules: terms.from ?? null } });
   return rule;
 }
 
@@ -41,11 +44,19 @@ export async function addShift(...details) {
   return shift;
 }
 
+/** Stores worked shifts on these dates, with no questions. */
+export async function logShifts(job, dates, times, fields) {
+  const shifts = dates.map((date) => SHIFT.blank(shiftOn(job, date, times, fields)));
+  await commit((tx) => tx.putAll("shifts", shifts));
+  return shifts;
+}
+
 /** Links a bare paystub row to the period around a date. */
 export async function linkStub(job, date, fields) {
   const stub = { id: newId(), jobId: job.id, rawText: "", confidence: {}, createdAt: Date.now(), ...fields };
+  const period = await periodRowAt(jobById(job.id), date);
   await commit(async (tx) => {
-    const period = await storePeriod(tx, jobById(job.id), date);
+    await tx.put("periods", period);
     await tx.put("paystubs", { ...stub, periodId: period.id });
   });
   return stub;

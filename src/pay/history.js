@@ -1,66 +1,110 @@
-// How changes to rules, rates and schedules leave earlier periods as they were.
+// A job's rate, schedule and options, and Settings' options, over time. A record's own fields are the
+// latest; each entry of its `pastSchedules` or `pastOptions` holds `until` its date.
 
-import { LAST_DATE, addDays, earlier, later } from "../utils/calendar";
+import { JOB_OPTIONS, JOB_PAY_FIELDS } from "../records/job";
+import { SETTINGS_OPTIONS } from "../records/settings";
+import { addDays } from "../utils/calendar";
+import { rateOn } from "./engine/terms";
+import { sameSchedule } from "./periods";
 
-/** `rules` with the one of this id replaced, added, or (when `next` is null) removed. */
-export function replaceRule(rules, id, next) {
-  return [...rules.filter((rule) => rule.id !== id), ...(next ? [next] : [])].sort(
-    (a, b) => a.order - b.order,
-  );
+export const SCHEDULE_FIELDS = ["payFrequency", "anchorDate"];
+
+const optionFieldsOf = (record) => Object.keys(record.id === "settings" ? SETTINGS_OPTIONS : JOB_OPTIONS);
+
+const fieldsOf = (record, past) => (past === "pastSchedules" ? SCHEDULE_FIELDS : optionFieldsOf(record));
+
+const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field] ?? null]));
+
+/** A job, or Settings, with the options of a period that starts on `date`. */
+export function optionsOn(record, date) {
+  const past = record.pastOptions?.find(({ until }) => date <= until);
+  if (!past) return record;
+  const { until, ...options } = past;
+  return { ...record, ...options };
 }
 
-/** The same change from a date on: the old rule ends the day before, under `endedId`. */
-export function replaceRuleFrom(rules, id, next, date, endedId) {
-  const old = rules.find((rule) => rule.id === id);
-  const started = next && { ...next, from: later(next.from ?? date, date) };
-  const changed = replaceRule(
-    rules,
-    id,
-    started && started.from <= (started.to ?? LAST_DATE) ? started : null,
-  );
-  if (!old?.enabled || (old.from && old.from >= date)) return changed;
-  return replaceRule(changed, endedId, {
-    ...old,
-    id: endedId,
-    to: earlier(old.to ?? LAST_DATE, addDays(date, -1)),
-  });
+/** The past entries before `from`, with whatever was in force ending on the day before. */
+function entriesBefore(entries, latest, from) {
+  if (from === null) return [];
+  const until = addDays(from, -1);
+  const inForce = entries.find((entry) => entry.until >= until) ?? latest;
+  return [...entries.filter((entry) => entry.until < until), { ...inForce, until }];
 }
 
-export const hasEnded = (rule, today) => Boolean(rule.to) && rule.to < today;
+/** The job or Settings with these options from a date on (null for always). Other options keep their dates. */
+export function withOptionsFrom(record, options, from) {
+  const latest = pick(record, optionFieldsOf(record));
+  const entries = [
+    ...entriesBefore(record.pastOptions, latest, from),
+    ...record.pastOptions
+      .filter(({ until }) => from === null || until >= from)
+      .map((entry) => ({ ...entry, ...options })),
+    { ...latest, ...options },
+  ];
+  const differ = (a, b) =>
+    Object.keys({ ...a, ...b }).some((field) => field !== "until" && a[field] !== b[field]);
+  const pastOptions = entries.slice(0, -1).filter((entry, index) => differ(entry, entries[index + 1]));
+  return { ...record, ...options, pastOptions };
+}
 
+/** The job with one schedule from a date on (null for always), which may cut the period before it short. */
+export function withScheduleFrom(job, schedule, from) {
+  const entries = entriesBefore(job.pastSchedules, pick(job, SCHEDULE_FIELDS), from);
+  const carriesOn = entries.length > 0 && sameSchedule(entries.at(-1), schedule);
+  return { ...job, ...schedule, pastSchedules: carriesOn ? entries.slice(0, -1) : entries };
+}
+
+/** The dated changes in a record's `past` list, oldest first: `{ from, fields, was, becomes }`. */
+export function changesIn(record, past) {
+  const entries = [...record[past], record];
+  return record[past]
+    .map((was, index) => {
+      const becomes = entries[index + 1];
+      const fields = fieldsOf(record, past).filter((field) => was[field] !== becomes[field]);
+      return { from: addDays(was.until, 1), fields, was, becomes };
+    })
+    .filter(({ fields }) => fields.length > 0);
+}
+
+/** The first day of the latest of those changes; null if there are none. */
+export const sinceOf = (record, past) => changesIn(record, past).at(-1)?.from ?? null;
+
+export function withoutLatest(record, past) {
+  const latest = changesIn(record, past).at(-1);
+  if (!latest) return record;
+  const change = past === "pastSchedules" ? withScheduleFrom : withOptionsFrom;
+  return change(record, pick(latest.was, fieldsOf(record, past)), latest.from);
+}
+
+/** The raise in force on a date; undefined while the starting rate is. */
+export const raiseOn = (job, date) => job.rateChanges.filter(({ from }) => from <= date).at(-1);
+
+/** The list with one more raise, in place of any on the same date. */
 export function withRaise(rateChanges, raise) {
   const others = rateChanges.filter(({ from }) => from !== raise.from);
   return [...others, raise].sort((a, b) => (a.from < b.from ? -1 : 1));
 }
 
-export const hasNewSchedule = (job, next) =>
-  job.payFrequency !== next.payFrequency ||
-  (job.anchorDate !== next.anchorDate && next.payFrequency !== "semimonthly");
-
-/** The job's past schedules once its present one stops applying on `firstOpenDate`. */
-export function retireSchedule({ pastSchedules, payFrequency, anchorDate }, firstOpenDate) {
-  const until = addDays(firstOpenDate, -1);
-  const stillPast = pastSchedules.filter((schedule) => schedule.until <= until);
-  const inForce = pastSchedules.find((schedule) => schedule.until > until) ?? { payFrequency, anchorDate };
-  return stillPast.at(-1)?.until === until ? stillPast : [...stillPast, { ...inForce, until }];
+/** The job with one rate from a date on (null for always), in place of every raise from then. */
+export function withRateFrom(job, rateMinor, from) {
+  if (from === null) return { ...job, baseRateMinor: rateMinor, rateChanges: [] };
+  const kept = { ...job, rateChanges: job.rateChanges.filter((raise) => raise.from < from) };
+  return rateOn(kept, from) === rateMinor
+    ? kept
+    : { ...kept, rateChanges: [...kept.rateChanges, { from, rateMinor }] };
 }
 
-const PAY_FIELDS = [
-  "baseRateMinor",
-  "rateChanges",
-  "timezone",
-  "weekStart",
-  "dayStartsAt",
-  "overtimeBase",
-  "overtimeMinRateMinor",
-];
-
-export const payFieldsOf = (job) =>
-  Object.fromEntries(PAY_FIELDS.map((field) => [field, job[field] ?? null]));
-
-/** What a closed period keeps, so that it is figured the same until it is reopened. */
-export const termsToSave = (job, rules, { weekStart, rounding }) => ({
-  job: payFieldsOf(job),
+/** What a closed period keeps of a statement, so that it is figured the same until it is reopened. */
+export const termsToSave = ({ job, rules, settings }) => ({
+  job: {
+    ...pick(job, Object.keys(JOB_PAY_FIELDS)),
+    ...(job.overtimeRankedOnOwnRate && { overtimeRankedOnOwnRate: true }),
+  },
   rules,
-  settings: { weekStart, rounding },
+  settings: pick(settings, Object.keys(SETTINGS_OPTIONS)),
 });
+
+export const replaceRule = (rules, id, next) =>
+  [...rules.filter((rule) => rule.id !== id), ...(next ? [next] : [])].sort((a, b) => a.order - b.order);
+
+export const hasEnded = (rule, today) => Boolean(rule.to) && rule.to < today;

@@ -26,11 +26,18 @@ function monthly(anchorDate, date) {
   return { start: startAfter(months), end: addDays(startAfter(months + 1), -1) };
 }
 
+const everyWeeks = (weeks) => ({
+  longestDays: 7 * weeks,
+  isWholeWeeks: true,
+  periodAt: everyDays(7 * weeks),
+});
+
 export const FREQUENCIES = {
-  weekly: { label: "Weekly", longestDays: 7, periodAt: everyDays(7) },
-  biweekly: { label: "Every two weeks", longestDays: 14, periodAt: everyDays(14) },
-  semimonthly: { label: "Twice a month", longestDays: 16, periodAt: semimonthly },
-  monthly: { label: "Monthly", longestDays: 31, periodAt: monthly },
+  weekly: everyWeeks(1),
+  biweekly: everyWeeks(2),
+  fourWeekly: everyWeeks(4),
+  semimonthly: { longestDays: 16, periodAt: semimonthly },
+  monthly: { longestDays: 31, periodAt: monthly },
 };
 
 export const LONGEST_PERIOD_DAYS = FREQUENCIES.monthly.longestDays;
@@ -38,6 +45,13 @@ export const LONGEST_PERIOD_DAYS = FREQUENCIES.monthly.longestDays;
 /** The period around a date on the job's current schedule. Both ends are inclusive. */
 export function periodContaining({ payFrequency, anchorDate }, date) {
   return FREQUENCIES[payFrequency].periodAt(anchorDate, date);
+}
+
+/** Whether two schedules draw the same periods. */
+export function sameSchedule(a, b) {
+  if (a.payFrequency !== b.payFrequency) return false;
+  if (a.payFrequency === "monthly") return a.anchorDate.slice(8) === b.anchorDate.slice(8);
+  return periodContaining(a, a.anchorDate).start === periodContaining(b, a.anchorDate).start;
 }
 
 /**

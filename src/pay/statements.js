@@ -1,48 +1,89 @@
-// A "ledger" is one job's records around the dates `from` to `to`:
-// `{ job, rules, settings, saved, shifts, bonuses, stubs, from, to }`, where `saved` are its stored
-// periods. A "statement" is a period's estimate with the terms it was figured on.
+// A "ledger" is one job's records around the dates `from` to `to`: `{ job, rules, settings, saved, shifts,
+// bonuses, stubs, clock, now, from, to }`, where `saved` are its stored periods. A "statement" is a
+// period's estimate with the terms it was figured on.
 
-import { addDays, isWithin } from "../utils/calendar";
+import { countedShifts } from "./clockRun";
 import { estimatePeriods } from "./engine/estimate";
+import { optionsOn } from "./history";
 import { periodsBetween } from "./periods";
+import { isPlanned } from "./planned";
+import { datesNeededFor } from "./rules/reach";
 import { kindOf } from "./rules/ruleTypes";
 import { sameTotals, sumTotals } from "./totals";
 
-/** The engine needs 14 days of shifts on each side; a held period date can be one day off. */
-export const CONTEXT_DAYS = 15;
-
-export const withContext = ({ start, end }) => ({
-  start: addDays(start, -CONTEXT_DAYS),
-  end: addDays(end, CONTEXT_DAYS),
-});
-
 export const isClosed = (saved) => Boolean(saved?.terms);
 
-/** A statement for each period of the ledger, in order. Closed periods use their saved terms. */
+/** Periods in a row that share their terms, as `{ terms, periods }`. A closed period stands alone. */
+function runsOf({ job, rules, settings }, periods, savedAt) {
+  const runs = [];
+  for (const period of periods) {
+    const closedOn = savedAt(period)?.terms;
+    const stillAhead = ({ pastOptions = [] }) =>
+      pastOptions.filter(({ until }) => period.start <= until).length;
+    const key = closedOn ? period.start : `${stillAhead(job)} ${stillAhead(settings)}`;
+    if (runs.at(-1)?.key !== key) {
+      const terms = closedOn
+        ? { ...closedOn, job: { ...job, ...closedOn.job } }
+        : { job: optionsOn(job, period.start), rules, settings: optionsOn(settings, period.start) };
+      runs.push({ key, terms, periods: [] });
+    }
+    runs.at(-1).periods.push(period);
+  }
+  return runs;
+}
+
+/** Returns a look-up of the shifts from `start` to `end`. */
+function shiftFinder(shifts) {
+  const sorted = [...shifts].sort((a, b) =>
+    a.periodDate < b.periodDate ? -1 : a.periodDate > b.periodDate ? 1 : 0,
+  );
+  const countWhile = (holds) => {
+    let [low, high] = [0, sorted.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (holds(sorted[middle].periodDate)) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  };
+  return ({ start, end }) =>
+    sorted.slice(
+      countWhile((date) => date < start),
+      countWhile((date) => date <= end),
+    );
+}
+
+/**
+ * A statement for each period of the ledger, in order. A period is figured on the options in force on its
+ * first day, or on the terms it was closed on. `unplanned` is the same without plans, if there are any.
+ */
 export function statementsOf(ledger, { explain = false } = {}) {
-  const { job, rules, settings, bonuses, stubs } = ledger;
+  const { bonuses, stubs } = ledger;
   const savedByStart = new Map(ledger.saved.map((saved) => [saved.start, saved]));
-  const periods = periodsBetween(job, ledger.saved, ledger.from, ledger.to);
-  const estimates = estimatePeriods({
-    job,
-    rules,
-    settings,
-    bonuses,
-    shifts: ledger.shifts,
-    periods,
-    explain,
-  });
+  const savedAt = ({ start }) => savedByStart.get(start) ?? null;
+  const runs = runsOf(ledger, periodsBetween(ledger.job, ledger.saved, ledger.from, ledger.to), savedAt);
+  const shiftsWithin = shiftFinder(countedShifts(ledger));
 
-  return periods.map((period, index) => {
-    const saved = savedByStart.get(period.start) ?? null;
-    const links = { saved, stubs: saved ? stubs.filter((stub) => stub.periodId === saved.id) : [] };
-    if (!isClosed(saved)) return { ...estimates[index], job, rules, settings, ...links };
+  return runs.flatMap(({ terms, periods }) => {
+    const shifts = shiftsWithin(
+      datesNeededFor({ start: periods[0].start, end: periods.at(-1).end }, terms.rules),
+    );
+    const estimate = (counted) => estimatePeriods({ ...terms, shifts: counted, bonuses, periods, explain });
+    const unplanned = shifts.some(isPlanned) ? estimate(shifts.filter((shift) => !isPlanned(shift))) : null;
 
-    const terms = { ...saved.terms, job: { ...job, ...saved.terms.job } };
-    const nearby = withContext(period);
-    const shifts = ledger.shifts.filter((shift) => isWithin(shift.periodDate, nearby));
-    const [estimate] = estimatePeriods({ ...terms, shifts, bonuses, periods: [period], explain });
-    return { ...estimate, ...terms, ...links };
+    return estimate(shifts).map((figures, index) => {
+      const saved = savedAt(periods[index]);
+      const shared = {
+        ...terms,
+        saved,
+        stubs: saved ? stubs.filter(({ periodId }) => periodId === saved.id) : [],
+      };
+      return {
+        ...figures,
+        ...shared,
+        unplanned: unplanned && { ...unplanned[index], ...shared, unplanned: null },
+      };
+    });
   });
 }
 
@@ -81,7 +122,7 @@ export function changedShifts(before, after) {
   );
 }
 
-export const isPlanned = (shift, now) => shift.start > now;
+export { isPlanned };
 
 /** What is still to come in a statement: its future shifts, and bonuses dated after today. */
 export function plannedTotals({ shifts, bonuses }, now, today) {

@@ -12,7 +12,7 @@ import { WEEKDAY_OPTIONS } from "../components/forms/weekdayOptions";
 import { APP_NAME } from "../constants/disclaimer";
 import { useAppStore } from "../store/appStore";
 import { deleteAllData } from "../store/actions/erase";
-import { setCurrency, setPaySetting } from "../store/actions/settings";
+import { setCurrency, changeSettings } from "../store/actions/settings";
 
 const ROUNDINGS = [
   { value: "none", label: "None" },
@@ -24,7 +24,7 @@ export default function AppSettingsScreen() {
   const settings = useAppStore((state) => state.settings);
   const paySetting = (name) => ({
     value: settings[name],
-    onChange: (value) => run(() => setPaySetting({ [name]: value })),
+    onChange: (value) => run(() => changeSettings({ [name]: value })),
   });
   return (
     <Page tag={APP_NAME} title="Settings">

@@ -19,7 +19,6 @@ import TextField from "../components/forms/TextField";
 import { showRefusal } from "../components/ui/toasts";
 import { useEditor } from "../components/forms/useEditor";
 import { useWholeForm } from "../components/forms/useForm";
-import { payFieldsOf } from "../pay/history";
 import { jobById, rulesOf, useAppStore, useToday } from "../store/appStore";
 import { blankJob, saveJob, setDraftJob } from "../store/actions/jobs";
 
@@ -42,7 +41,7 @@ export default function JobEditorScreen({ navigation, route }) {
   const hasPay = !errors.baseRateMinor && !errors.overtimeMinRateMinor;
   const { baseRateMinor, rateChanges, timezone } = record;
   const before = isNew ? { ...original, baseRateMinor, rateChanges, timezone } : original;
-  const after = { ...before, ...payFieldsOf(record) };
+  const after = { ...before, ...record };
   const preview = useTermsPreview(
     { job: before, rules },
     hasPay && !dequal(before, after) ? { job: after, rules } : null,

@@ -2,8 +2,8 @@ import { useAppStore } from "./appStore";
 
 /**
  * Puts a question to the user, and resolves to `{ choice, value }`, or to null if they cancel.
- * `choices` are `{ key, label, variant }`. An `input` is `{ kind, label, initial }`, where `kind` is
- * "date", "weekday", or "text" (which must be typed as `expected`).
+ * `choices` are `{ key, label, variant }`. `rows` are figures to list, as `{ key, label, value }`.
+ * An `input` is `{ kind: "text", label, initial, expected }`, and must be typed as expected.
  */
 export function ask(question) {
   return new Promise((resolve) => {

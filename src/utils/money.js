@@ -19,7 +19,7 @@ export const currencyDigits = (currency) => DIGITS.get(currency);
 export const minorPerUnit = (currency) => 10 ** currencyDigits(currency);
 
 /** How many more decimals a rate has than its currency. */
-const RATE_DIGITS = 2;
+export const RATE_DIGITS = 2;
 
 const formatterFor = (currency, mostDigits) =>
   numberFormat(`${currency} ${mostDigits}`, {

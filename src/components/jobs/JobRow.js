@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { FREQUENCIES } from "../../pay/periods";
 import { rateOn } from "../../pay/engine/terms";
 import { useToday } from "../../store/appStore";
 import { formatRate } from "../../utils/money";
+import { FREQUENCY_NAMES } from "../../words/jobWords";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 
@@ -16,7 +16,7 @@ export default function JobRow({ job }) {
         icon="briefcase"
         tone={job.color}
         title={job.name}
-        detail={FREQUENCIES[job.payFrequency].label}
+        detail={FREQUENCY_NAMES[job.payFrequency]}
         value={formatRate(rateOn(job, today), job.currency)}
         onPress={() => navigation.navigate("JobEditor", { jobId: job.id })}
       />

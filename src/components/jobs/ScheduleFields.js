@@ -1,7 +1,8 @@
 import { corner, space } from "../../constants/tokens";
-import { FREQUENCIES, periodContaining } from "../../pay/periods";
+import { periodContaining } from "../../pay/periods";
 import { addDays } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
+import { FREQUENCY_NAMES } from "../../words/jobWords";
 import Panel from "../ui/Panel";
 import ZoneField from "../forms/ZoneField";
 import SelectField from "../forms/SelectField";
@@ -12,7 +13,7 @@ import { themedStyles } from "../ui/theme";
 
 const PERIODS_SHOWN = 3;
 
-const FREQUENCY_OPTIONS = Object.entries(FREQUENCIES).map(([value, { label }]) => ({ value, label }));
+const FREQUENCY_OPTIONS = Object.entries(FREQUENCY_NAMES).map(([value, label]) => ({ value, label }));
 
 function comingPeriods(job, today) {
   const periods = [periodContaining(job, today)];

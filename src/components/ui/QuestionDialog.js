@@ -3,21 +3,16 @@ import { AccessibilityInfo, BackHandler, Keyboard, Platform, ScrollView, View } 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { corner, space } from "../../constants/tokens";
-import { dateRule, errorsOf } from "../../records/validation";
 import ActionButton from "./ActionButton";
-import SelectField from "../forms/SelectField";
 import { KeyboardAvoidingView } from "./keyboard";
+import FigureRows from "./FigureRows";
 import Stack from "./Stack";
 import TextField from "../forms/TextField";
 import { clearMessage } from "./toasts";
 import Txt from "./Txt";
-import WhenField from "../forms/WhenField";
-import { WEEKDAY_OPTIONS } from "../forms/weekdayOptions";
 import { themedStyles } from "./theme";
 
 const INPUTS = {
-  date: { Control: WhenField, accepts: (value) => !errorsOf({ value: dateRule }, { value }).value },
-  weekday: { Control: SelectField, props: { options: WEEKDAY_OPTIONS }, accepts: () => true },
   text: {
     Control: TextField,
     props: { autoCapitalize: "characters", autoCorrect: false },
@@ -31,7 +26,7 @@ const INPUTS = {
  */
 export default function QuestionDialog({ question }) {
   const styles = useStyles();
-  const { title, message, input, choices, cancelLabel = "Cancel", answer } = question;
+  const { title, message, rows = [], input, choices, cancelLabel = "Cancel", answer } = question;
   const { Control, props, accepts } = INPUTS[input?.kind] ?? {};
   const [value, setValue] = useState(input?.initial);
   const insets = useSafeAreaInsets();
@@ -67,6 +62,7 @@ export default function QuestionDialog({ question }) {
             {title}
           </Txt>
           <Txt color="textSoft">{message}</Txt>
+          {rows.length > 0 && <FigureRows rows={rows} />}
           {Control ? <Control label={input.label} value={value} onChange={setValue} {...props} /> : null}
           <Stack>
             {choices.map(({ key, label, variant }, index) => (

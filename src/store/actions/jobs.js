@@ -2,77 +2,90 @@ import { JOB_COLORS } from "../../constants/tokens";
 import { newId } from "../../device/ids";
 import { deviceRegion } from "../../device/region";
 import { cancel } from "../../device/reminders";
-import { deleteImage } from "../../device/stubImages";
-import { validateJob } from "../../records/job";
+import { JOB, validateJob } from "../../records/job";
+import { fitsCurrency, relabelled } from "../../records/relabel";
 import { startOfWeek } from "../../utils/calendar";
 import { isZone } from "../../utils/zones";
 import { appState, jobById, todayFor, useAppStore } from "../appStore";
-import { clockOut } from "./clock";
 import { withImageChanges } from "../images";
-import { planJobSave } from "./jobChanges";
 import { confirm } from "../questions";
-import { assertValid, commit, repository } from "../records";
+import { InputError, assertValid, commit } from "../records";
+import { carryOut } from "./carryOut";
+import { clockOut } from "./clock";
 
 export function blankJob() {
   const { jobs, settings } = appState();
   const deviceZone = deviceRegion().timezone;
   const timezone = deviceZone && isZone(deviceZone) ? deviceZone : "UTC";
-  return {
+  return JOB.blank({
     id: newId(),
-    name: "",
     color: JOB_COLORS[jobs.length % JOB_COLORS.length].value,
-    baseRateMinor: null,
     currency: settings.currency,
-    payFrequency: "weekly",
     anchorDate: startOfWeek(todayFor({ timezone }), settings.weekStart),
     timezone,
     createdAt: Math.max(Date.now(), ...jobs.map(({ createdAt }) => createdAt + 1)),
-    archived: false,
-    rateChanges: [],
-    pastSchedules: [],
-    weekStart: null,
-    dayStartsAt: null,
-    overtimeBase: null,
-    overtimeMinRateMinor: null,
-  };
+  });
+}
+
+/** The rules added so far to a job that is not saved yet, in the currency that it has now. */
+function draftRulesOf(job) {
+  const { draft } = appState();
+  const rules = draft?.job.id === job.id ? relabelled(draft.rules, draft.job.currency, job.currency) : [];
+  if (fitsCurrency(rules)) return rules;
+  throw new InputError({ currency: `A pay rule has an amount with more decimals than ${job.currency}.` });
 }
 
 /** Lets the rule editor work on a job that is not saved yet. */
-export function setDraftJob(job) {
-  const { draft } = appState();
-  useAppStore.setState({ draft: { job, rules: draft?.job.id === job.id ? draft.rules : [] } });
+export const setDraftJob = (job) => useAppStore.setState({ draft: { job, rules: draftRulesOf(job) } });
+
+/** Saves a new job, with the rules added to it so far. */
+export async function saveJob(job) {
+  assertValid(validateJob(job));
+  const rules = draftRulesOf(job);
+  if (jobById(job.id)) throw new Error("This job is already saved.");
+  await commit(async (tx) => {
+    await tx.put("jobs", job);
+    await tx.putAll("rules", rules);
+  });
+  useAppStore.setState({ draft: null });
+  return true;
 }
 
-export async function saveJob(edited) {
-  assertValid(validateJob(edited));
-  const saved = jobById(edited.id);
-  // No form edits these, so its copy may be out of date.
-  const { archived, pastSchedules } = saved ?? edited;
-  const plan = await planJobSave(saved, { ...edited, archived, pastSchedules });
-  if (!plan) return false;
-
-  const { draft } = appState();
-  await commit(async (tx) => {
-    await tx.put("jobs", plan.job);
-    if (!saved && draft?.job.id === edited.id) await tx.putAll("rules", draft.rules);
-    for (const { id } of plan.redrawn) await tx.delete("periods", id);
-    await tx.putAll("shifts", plan.redated);
-  });
-  return true;
+/** Carries out a change of `kind: "job"`, once its fields are sound. */
+export async function changeJob(change) {
+  const job = jobById(change.jobId);
+  if (job) {
+    const { rateMinor, ...fields } = change.set;
+    const next = { ...job, ...fields, ...(rateMinor !== undefined && { baseRateMinor: rateMinor }) };
+    const { baseRateMinor, ...errors } = validateJob(next);
+    if (baseRateMinor) errors.rateMinor = baseRateMinor;
+    // Fields that the change leaves alone are the plan's to relabel or keep.
+    assertValid(
+      Object.fromEntries(
+        Object.entries(errors).filter(
+          ([field]) => field in change.set || (field === "rateMinor" && "baseRateMinor" in fields),
+        ),
+      ),
+    );
+  }
+  return carryOut({ ...change, kind: "job" });
 }
 
 const clockOf = (jobId) => (appState().clock?.shift.jobId === jobId ? appState().clock : null);
 
-export async function setArchived(jobId, archived) {
-  if (archived && clockOf(jobId)) {
-    const message = "The clock is running for this job. Its time so far will be kept as a shift.";
-    if (!(await confirm({ title: "Clock out and archive?", message, action: "Clock out and archive" })))
-      return false;
-    await clockOut();
-    if (clockOf(jobId)) throw new Error("The clocked run needs its real times first. Open it from Home.");
-  }
-  await commit((tx) => tx.put("jobs", { ...jobById(jobId), archived }));
-  return true;
+const CLOCK_QUESTION = {
+  title: "Clock out and archive?",
+  message: "The clock is running for this job. Its time so far will be kept as a shift.",
+  action: "Clock out and archive",
+};
+
+/** `edits` are a form's unsaved change, which is saved with it, or not at all if the user says no. */
+export async function setArchived(jobId, archived, edits = { jobId, set: {} }) {
+  if (!archived || !clockOf(jobId)) return changeJob({ ...edits, set: { ...edits.set, archived } });
+  if (!(await changeJob({ ...edits, questions: [CLOCK_QUESTION] }))) return false;
+  if (clockOf(jobId)) await clockOut();
+  if (clockOf(jobId)) throw new Error("The clocked run needs its real times first. Open it from Home.");
+  return changeJob({ jobId, set: { archived } });
 }
 
 export async function deleteJob(jobId) {
@@ -84,10 +97,8 @@ export async function deleteJob(jobId) {
   if (!(await confirm({ title, message, action: "Delete job", danger: true }))) return false;
 
   await withImageChanges(async () => {
-    const stubs = await repository().list("paystubs", { where: { jobId } });
     await commit((tx) => tx.delete("jobs", jobId));
     if (clock) await cancel(clock.shiftId);
-    for (const { imageName } of stubs) if (imageName) await deleteImage(imageName);
   });
   return true;
 }

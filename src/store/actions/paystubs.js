@@ -8,8 +8,7 @@ import { isWithin } from "../../utils/calendar";
 import { formatRange } from "../../utils/dates";
 import { jobById } from "../appStore";
 import { withImageChanges } from "../images";
-import { loadSavedPeriods } from "../queries/ledgers";
-import { storePeriod } from "./periods";
+import { loadSavedPeriods, periodRowAt } from "../queries/ledgers";
 import { confirm } from "../questions";
 import { assertValid, commit, repository } from "../records";
 
@@ -80,8 +79,9 @@ export async function saveStub(edited, { date, imageUri }) {
 
   await withImageChanges(async () => {
     const imageName = imageUri ? await storeImage(imageUri) : stub.imageName;
+    const period = date && (await periodRowAt(job, date));
     await commit(async (tx) => {
-      const period = date && (await storePeriod(tx, job, date));
+      if (period) await tx.put("periods", period);
       await tx.put("paystubs", { ...stub, imageName, periodId: period?.id ?? null });
     });
   });

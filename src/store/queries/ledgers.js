@@ -1,12 +1,12 @@
+import { newId } from "../../device/ids";
 import { LONGEST_PERIOD_DAYS, periodAt } from "../../pay/periods";
-import { statementsOf, withContext } from "../../pay/statements";
-import { addDays, earlier, later } from "../../utils/calendar";
+import { contextDays, datesNeededFor } from "../../pay/rules/reach";
+import { statementsOf } from "../../pay/statements";
+import { addDays, earlier, isWithin, later } from "../../utils/calendar";
 import { appState, jobById, rulesOf } from "../appStore";
 import { repository } from "../records";
 
-// A shift can change the pay of its own week, and through days in a row, of the next one.
-const REACH_BACK_DAYS = 8;
-const REACH_AHEAD_DAYS = 14;
+const LONGEST_CYCLE_DAYS = 84;
 
 /** The stored periods that could hold, or cut short, a period touching these dates. */
 export function loadSavedPeriods(jobId, from, to, reader = repository()) {
@@ -22,11 +22,33 @@ export async function loadPeriodAt(job, date, reader = repository()) {
   return periodAt(job, await loadSavedPeriods(job.id, date, date, reader), date);
 }
 
-/** One job's records for the periods that touch `from` to `to`; null if the job is gone. */
-export async function loadLedger(jobId, from, to) {
+/** The row that stores the period around a date, for linking a paystub: the one it has, or a new one. */
+export async function periodRowAt(job, date) {
+  const saved = await loadSavedPeriods(job.id, date, date);
+  const { start, end } = periodAt(job, saved, date);
+  return saved.find((row) => row.start === start) ?? { id: newId(), jobId: job.id, start, end, terms: null };
+}
+
+/** The time zone of the job's shifts on a date: that of their period if it is closed. */
+export async function loadZoneOn(job, date) {
+  const own = (await loadSavedPeriods(job.id, date, date)).find((row) => isWithin(date, row));
+  return own?.terms?.job.timezone ?? job.timezone;
+}
+
+const rulesWith = (jobId, saved, others) => [
+  ...rulesOf(jobId),
+  ...saved.flatMap(({ terms }) => terms?.rules ?? []),
+  ...others,
+];
+
+/**
+ * One job's records for the periods that touch `from` to `to`; null if the job is gone. It has the shifts
+ * around them that the job's rules need, and that `otherRules` would.
+ */
+export async function loadLedger(jobId, from, to, otherRules = []) {
   const job = jobById(jobId);
   if (!job) return null;
-  const { settings } = appState();
+  const { settings, clock, now } = appState();
   const rules = rulesOf(jobId);
 
   const saved = await loadSavedPeriods(jobId, from, to);
@@ -35,18 +57,25 @@ export async function loadLedger(jobId, from, to) {
     repository().list(table, { where: { jobId }, range: { field, from: start, to: end }, orderBy: field });
   const periodIds = saved.filter(({ start, end }) => end >= from && start <= to).map(({ id }) => id);
   const [shifts, bonuses, stubs] = await Promise.all([
-    ofJob("shifts", "periodDate", withContext(covered)),
+    ofJob("shifts", "periodDate", datesNeededFor(covered, rulesWith(jobId, saved, otherRules))),
     ofJob("bonuses", "date", covered),
     periodIds.length > 0
       ? repository().list("paystubs", { where: { periodId: periodIds }, orderBy: "createdAt" })
       : [],
   ]);
-  return { job, rules, settings, saved, shifts, bonuses, stubs, from, to };
+  return { job, rules, settings, saved, shifts, bonuses, stubs, clock, now, from, to };
 }
 
-/** The ledger of every period whose pay a shift on this date can change. */
-export const loadLedgerAround = (jobId, date) =>
-  loadLedger(jobId, addDays(date, -REACH_BACK_DAYS), addDays(date, REACH_AHEAD_DAYS));
+/** The ledger of every period whose pay a shift on these dates can change. */
+export async function loadLedgerAround(jobId, from, to = from, otherRules = []) {
+  const saved = await loadSavedPeriods(
+    jobId,
+    addDays(from, -LONGEST_CYCLE_DAYS),
+    addDays(to, LONGEST_CYCLE_DAYS),
+  );
+  const { before, after } = contextDays(rulesWith(jobId, saved, otherRules));
+  return loadLedger(jobId, addDays(from, -after), addDays(to, before), otherRules);
+}
 
 /** The explained statement of the period around a date; null if the job is gone. */
 export async function loadStatement(jobId, date) {

@@ -1,0 +1,104 @@
+// Rules of one job: `{ kind: "rules", jobId, put, remove, from: { rules } }`. A change from a date
+// replaces every version from that date on. `period` is the first day of the period it was made from,
+// `only` corrects just the version that was opened, and `dropEarlier` leaves none before the date.
+
+import { withOptionsFrom } from "../history";
+import { renameWrites } from "./renames";
+import {
+  editsOf,
+  firstDayInPlace,
+  needsFirstDay,
+  usualFirstDay,
+  versionsAfter,
+  versionsRelabelled,
+} from "./ruleEdits";
+import { chosenDay, currentStart, earliestOf, jobIn, periodStartOn } from "./terms";
+
+const isDated = (edit, change) =>
+  !change.only && (needsFirstDay(edit) || change.dropEarlier || change.from?.rules !== undefined);
+
+function firstDayOf(edit, change, job) {
+  if (change.only) return edit.opened.from ?? null;
+  const from = isDated(edit, change)
+    ? chosenDay(change, "rules", firstDayInPlace(edit))
+    : firstDayInPlace(edit);
+  // A share of a period's pay is paid on the whole period or not at all.
+  return (edit.next ?? edit.opened)?.type === "percentPay" ? periodStartOn(job, from) : from;
+}
+
+/** The first date whose pay the edit can change: null for any, and undefined for none. */
+function reachOf(edit, change, job) {
+  if (edit.renames.length > 0 || change.dropEarlier) return null;
+  const ends =
+    edit.keepsEnd || !edit.next || !edit.opened ? [] : [edit.opened.to, edit.next.to].filter(Boolean);
+  return earliestOf([
+    ...ends,
+    ...(change.only || isDated(edit, change) ? [firstDayOf(edit, change, job)] : []),
+  ]);
+}
+
+function planEdit(edit, change, job, newId) {
+  const { versions, opened, next } = edit;
+  const from = firstDayOf(edit, change, job);
+  const isRedrawn = change.only || isDated(edit, change);
+  const after = isRedrawn ? versionsAfter(edit, from, change, newId) : versionsRelabelled(edit);
+  const endsTooSoon = next?.to && (isRedrawn ? from && next.to < from : after.length === 0);
+  const replaced = versions.filter(
+    (version) =>
+      opened.from !== version.from &&
+      version.from > (opened.from ?? "") &&
+      !after.some(({ id }) => id === version.id),
+  );
+  return {
+    put: { rules: after },
+    remove: { rules: versions },
+    notes: [
+      ...replaced.map((version) => ({ kind: "replaces", term: "rules", date: version.from })),
+      ...edit.renames.map((rename) => ({ kind: "renames", term: "rules", ...rename })),
+    ],
+    refusal: endsTooSoon ? { kind: "endsTooSoon", from: from ?? versions[0].from, to: next.to } : null,
+  };
+}
+
+export const RULE_CHANGES = {
+  firstDays(change, terms) {
+    const job = jobIn(terms, change.jobId);
+    if (change.only) return {};
+    const edits = editsOf(change, terms);
+    const latest = change.period ? [change.period] : [];
+    return {
+      rules: {
+        usual: earliestOf([...edits.map((edit) => usualFirstDay(edit, job, terms)), ...latest]),
+        date: earliestOf([currentStart(terms, job), ...latest]),
+        isNew: edits.every(({ opened }) => !opened),
+        isMove: !edits.some(needsFirstDay),
+        isAsked: Boolean(change.dropEarlier),
+        // New names and a last day need no first day, though one can be given.
+        jobIds: edits.some(needsFirstDay) ? [job.id] : [],
+        probe: { ...change, weekStart: undefined, from: { rules: null } },
+      },
+    };
+  },
+
+  needs(change, terms) {
+    const job = jobIn(terms, change.jobId);
+    const days = editsOf(change, terms)
+      .map((edit) => reachOf(edit, change, job))
+      .filter((day) => day !== undefined);
+    const from = change.weekStart === undefined ? earliestOf(days) : periodStartOn(job, earliestOf(days));
+    return { reach: days.length > 0 ? [{ jobId: job.id, from }] : [], rules: change.put };
+  },
+
+  plan(change, world) {
+    const job = jobIn(world, change.jobId);
+    const edits = editsOf(change, world);
+    const parts = edits.map((edit) => planEdit(edit, change, job, world.newId));
+    const renames = edits.flatMap((edit) => edit.renames);
+    if (renames.length > 0) parts.push(...world.ledgers.map((ledger) => renameWrites(renames, ledger)));
+    if (change.weekStart !== undefined) {
+      const from = periodStartOn(job, earliestOf(edits.map((edit) => firstDayOf(edit, change, job))));
+      parts.push({ put: { jobs: [withOptionsFrom(job, { weekStart: change.weekStart }, from)] } });
+    }
+    return parts;
+  },
+};

@@ -1,0 +1,85 @@
+import { useDeferredValue, useMemo, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
+
+import { firstDaysOf, needsOf, planChange } from "../../pay/plan/planChange";
+import { weekStartOffer } from "../../pay/plan/weekStart";
+import { useAppStore } from "../appStore";
+import { answered, askedIn, loadNeeds, probeNeeds, termsOf, unasked, withDates } from "./plans";
+import { useQuery } from "./useQuery";
+
+const NOTHING = { reach: [] };
+const NOTHING_READ = { stored: {}, ledgers: [] };
+
+export const usePlanTerms = () => {
+  const held = useAppStore(
+    useShallow(({ jobs, rules, settings, draft, now }) => ({ jobs, rules, settings, draft, now })),
+  );
+  return useMemo(() => termsOf(held, held.now), [held]);
+};
+
+/** What is read depends on dates alone, so typing an amount reads nothing anew. Null while it loads. */
+function useNeeds(needs) {
+  const { data, isStale } = useQuery(loadNeeds, needs);
+  if (needs.reach?.length === 0 && !needs.ids) return NOTHING_READ;
+  return isStale ? null : data;
+}
+
+/** The offers, with those that matter to the recent (or else all) records marked as asked; null while they load. */
+function useProbe(change, offers, terms, isRecent) {
+  const read = useNeeds(offers ? probeNeeds(change, unasked(offers), isRecent) : NOTHING);
+  return useMemo(() => offers && read && askedIn(offers, terms, read.ledgers), [offers, terms, read]);
+}
+
+function previewIds() {
+  let count = 0;
+  return () => `preview ${(count += 1)}`;
+}
+
+function withChoices(change, { from, weekStart }, terms) {
+  const offered = weekStartOffer(change, terms);
+  return {
+    ...change,
+    from: { ...change.from, ...from },
+    ...(offered !== null && { weekStart: weekStart ?? offered }),
+  };
+}
+
+/** Null until the records that it needs are read. `dates` has `{ from, isAsked, … }` for each dated term. */
+function usePlanned(change, terms) {
+  const offers = useMemo(() => change && firstDaysOf(change, terms), [change, terms]);
+  const probed = useProbe(change, useProbe(change, offers, terms, true), terms, false);
+  const dates = useMemo(() => probed && answered(probed, change.from), [probed, change]);
+  const dated = useMemo(() => dates && withDates(change, dates), [change, dates]);
+  const read = useNeeds(dated ? needsOf(dated, terms) : NOTHING);
+  const plan = useMemo(
+    () => dated && read && planChange(dated, { ...terms, ...read, newId: previewIds() }),
+    [dated, terms, read],
+  );
+  return { dates, plan };
+}
+
+/**
+ * Follows a form's change (null while it has none) with its `plan`, and holds the answers to its
+ * questions. The returned `change` has those answers in it, and is the one to carry out.
+ */
+export function usePlan(wanted) {
+  const terms = usePlanTerms();
+  const [choices, setChoices] = useState({});
+  // A caller may build its change anew at each render.
+  const text = JSON.stringify(wanted ? withChoices(wanted, choices, terms) : null);
+  const lagging = useDeferredValue(text);
+  const planned = usePlanned(
+    useMemo(() => JSON.parse(lagging), [lagging]),
+    terms,
+  );
+
+  return {
+    ...planned,
+    change: wanted ? withChoices(wanted, choices, terms) : null,
+    /** Puts the answers into a change that is newer than the one previewed. */
+    complete: (change) => withChoices(change, choices, terms),
+    isChanged: Object.keys(choices).length > 0,
+    chooseFrom: (term, from) => setChoices((last) => ({ ...last, from: { ...last.from, [term]: from } })),
+    chooseWeekStart: (weekStart) => setChoices((last) => ({ ...last, weekStart })),
+  };
+}
