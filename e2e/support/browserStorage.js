@@ -31,20 +31,32 @@ export async function patchDatabase(page, offset, bytes) {
   await page.evaluate(patch, [offset, bytes]);
 }
 
-/** Has the database's worker hang in its next commit, with the first page changed on disk and the rest not. */
-export function hangInNextCommit(page) {
-  return page.workers()[0].evaluate(() => {
-    // expo-sqlite keeps a header of its own in front of each file.
-    const FIRST_PAGE_AT = 4096;
-    const { prototype } = globalThis.FileSystemSyncAccessHandle;
-    const { write } = prototype;
-    prototype.write = function (bytes, options) {
-      const written = write.call(this, bytes, options);
-      if (options.at === FIRST_PAGE_AT && String.fromCharCode(...bytes.subarray(0, 6)) === "SQLite") {
-        console.log("hung");
-        for (;;);
-      }
-      return written;
-    };
-  });
+function hangInCommit() {
+  // expo-sqlite keeps a header of its own in front of each file.
+  const FIRST_PAGE_AT = 4096;
+  const { prototype } = globalThis.FileSystemSyncAccessHandle;
+  const { write } = prototype;
+  prototype.write = function (bytes, options) {
+    const written = write.call(this, bytes, options);
+    if (options.at === FIRST_PAGE_AT && String.fromCharCode(...bytes.subarray(0, 6)) === "SQLite") {
+      console.log("hung");
+      for (;;);
+    }
+    return written;
+  };
 }
+
+/** Has the database's worker hang in its next commit, with the first page changed on disk and the rest not. */
+export const hangInNextCommit = (page) => page.workers()[0].evaluate(hangInCommit);
+
+/** The same, for the first commit after the next launch. */
+export const hangInCommitAtLaunch = (page) =>
+  page.route(
+    /\/worker-\w+\.js$/,
+    async (route) =>
+      route.fulfill({
+        contentType: "text/javascript",
+        body: `(${hangInCommit})();${await (await route.fetch()).text()}`,
+      }),
+    { times: 1 },
+  );
