@@ -11,6 +11,7 @@ import ExportScreen from "../screens/ExportScreen";
 import JobEditorScreen from "../screens/JobEditorScreen";
 import PastPeriodsScreen from "../screens/PastPeriodsScreen";
 import PeriodDetailScreen from "../screens/PeriodDetailScreen";
+import RuleChooserScreen from "../screens/RuleChooserScreen";
 import RuleEditorScreen from "../screens/RuleEditorScreen";
 import ShiftEditorScreen from "../screens/ShiftEditorScreen";
 import StubCaptureScreen from "../screens/StubCaptureScreen";
@@ -43,6 +44,7 @@ export default function MainStack() {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="JobEditor" getComponent={() => JobEditorScreen} />
+        <Stack.Screen name="RuleChooser" getComponent={() => RuleChooserScreen} />
         <Stack.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
         <Stack.Screen name="ShiftEditor" getComponent={() => ShiftEditorScreen} />
         <Stack.Screen name="BonusEditor" getComponent={() => BonusEditorScreen} />

@@ -24,7 +24,7 @@ const CYCLE_DAYS = [7, 84];
 /** What a threshold must stay below, and why. */
 function reachOf({ hours, span }, rule, job) {
   if (span === PERIOD) {
-    const below = (rule.cycleDays ?? FREQUENCIES[job.payFrequency].longestDays) * 24;
+    const below = Math.max(CYCLE_DAYS[0], rule.cycleDays ?? FREQUENCIES[job.payFrequency].longestDays) * 24;
     return [
       below,
       `A ${rule.cycleDays ? "cycle" : "pay period"} has only ${below} hours, so this would never be passed.`,

@@ -1,4 +1,3 @@
-import { dequal } from "dequal";
 import { useState } from "react";
 
 import ColorField from "../components/jobs/ColorField";
@@ -8,8 +7,6 @@ import PayOptions from "../components/jobs/PayOptions";
 import RaiseList from "../components/jobs/RaiseList";
 import ScheduleFields from "../components/jobs/ScheduleFields";
 import RuleList from "../components/rules/RuleList";
-import TermsPreview from "../components/rules/TermsPreview";
-import { useTermsPreview } from "../components/rules/useTermsPreview";
 import ActionButton from "../components/ui/ActionButton";
 import AmountField from "../components/forms/AmountField";
 import { scrollToFirstError } from "../components/ui/errorScroll";
@@ -37,15 +34,8 @@ export default function JobEditorScreen({ navigation, route }) {
   const rules = isNew ? (draft?.rules ?? []) : savedRules;
   const editor = useEditor(form, form.isChanged || (isNew && rules.length > 0));
 
-  // A new job has no saved rate, so its "before" is the typed rate with no options.
   const hasPay = !errors.baseRateMinor && !errors.overtimeMinRateMinor;
-  const { baseRateMinor, rateChanges, timezone } = record;
-  const before = isNew ? { ...original, baseRateMinor, rateChanges, timezone } : original;
-  const after = { ...before, ...record };
-  const preview = useTermsPreview(
-    { job: before, rules },
-    hasPay && !dequal(before, after) ? { job: after, rules } : null,
-  );
+  const { rateChanges } = record;
 
   const openRule = (rule) => {
     if (isNew && !hasPay) {
@@ -54,7 +44,7 @@ export default function JobEditorScreen({ navigation, route }) {
       return showRefusal("Enter the hourly rate first, so that rules can show real amounts.");
     }
     if (isNew) setDraftJob(record);
-    navigation.navigate("RuleEditor", { jobId: original.id, ruleId: rule?.id });
+    navigation.navigate(rule ? "RuleEditor" : "RuleChooser", { jobId: original.id, versionId: rule?.id });
   };
 
   return (
@@ -85,7 +75,6 @@ export default function JobEditorScreen({ navigation, route }) {
       <ScheduleFields form={form} today={today} />
       <RuleList job={hasPay ? record : (draft?.job ?? original)} rules={rules} onOpen={openRule} />
       <PayOptions form={form} />
-      {preview && <TermsPreview preview={preview} job={record} />}
       {!isNew && <JobActions job={original} editor={editor} />}
     </Page>
   );

@@ -1,19 +1,19 @@
 import { useState } from "react";
 
-import RuleChooser from "../components/rules/RuleChooser";
 import RuleEditor from "../components/rules/RuleEditor";
-import Page from "../components/ui/Page";
-import { blankRule, termsOfJob } from "../store/actions/rules";
+import { blankRule } from "../store/actions/rules";
+import { useTerms } from "../store/queries/useTerms";
+import { choiceTitled } from "../words/ruleSearch";
 
+/** Opens on the saved version `versionId`, or on new rules from the situation titled `choice`. */
 export default function RuleEditorScreen({ route }) {
-  const { jobId, ruleId } = route.params;
-  const [rules, setRules] = useState(() => termsOfJob(jobId).rules.filter(({ id }) => id === ruleId));
-  if (rules.length > 0) return <RuleEditor rules={rules} isNew={!ruleId} />;
-  return (
-    <Page tag={termsOfJob(jobId).job.name || "New job"} title="New pay rule">
-      <RuleChooser
-        onChoose={(chosen) => setRules(chosen.map((terms, place) => blankRule(jobId, terms, place)))}
-      />
-    </Page>
+  const { jobId, versionId, choice, period } = route.params;
+  const terms = useTerms(jobId);
+  const [opened] = useState(() =>
+    choice
+      ? choiceTitled(choice).rules.map((start, place) => blankRule(jobId, start, place))
+      : terms.rules.filter(({ id }) => id === versionId),
   );
+  if (!terms.job || opened.length === 0) return null;
+  return <RuleEditor terms={terms} opened={opened} title={choice} period={period} />;
 }

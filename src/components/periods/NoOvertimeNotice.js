@@ -11,7 +11,8 @@ export default function NoOvertimeNotice({ statement }) {
 
   const addRule = {
     title: "Add an overtime rule",
-    onPress: () => navigation.navigate("RuleEditor", { jobId: job.id }),
+    onPress: () =>
+      navigation.navigate("RuleChooser", { jobId: job.id, period: statement.start, search: "overtime" }),
   };
   return (
     <Notice tone="warning" action={isClosed(saved) ? null : addRule}>

@@ -1,57 +1,60 @@
-import { space } from "../../constants/tokens";
-import { RULE_TYPES } from "../../pay/rules/ruleTypes";
-import { RULE_WORDS } from "../../words/ruleWords";
-import ActionButton from "../ui/ActionButton";
-import Fold from "../ui/Fold";
-import Inline from "../ui/Inline";
+import { useDeferredValue } from "react";
+
+import { BARE_KINDS, searchChoices } from "../../words/ruleSearch";
+import { SITUATIONS } from "../../words/ruleSituations";
 import ListRow from "../ui/ListRow";
+import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
 import Txt from "../ui/Txt";
-import { KIND_LOOKS } from "./kindLooks";
-import { COMMON_TYPES, STARTING_POINTS } from "./startingPoints";
+import { lookOf } from "./kindLooks";
 
-/** Calls `onChoose` with the terms of the rule or rules to start from. */
-export default function RuleChooser({ onChoose }) {
-  const typeRow = (type) => {
-    const { icon, tone } = KIND_LOOKS[RULE_TYPES[type].kind];
-    const { title, example } = RULE_WORDS[type];
-    return (
-      <ListRow
-        key={type}
-        divided
-        icon={icon}
-        tone={tone}
-        title={title}
-        detail={example}
-        onPress={() => onChoose([{ type }])}
-      />
-    );
-  };
+const FIRST_SCREENFUL = 10;
+
+function ChoiceRow({ choice: { title, detail, rules }, onChoose }) {
+  const { icon, tone } = lookOf(rules[0]);
+  return (
+    <ListRow
+      divided
+      icon={icon}
+      tone={tone}
+      title={title}
+      detail={detail}
+      label={title}
+      accessibilityHint={detail}
+      onPress={() => onChoose(title)}
+    />
+  );
+}
+
+function Choices({ title, choices, onChoose }) {
+  return (
+    <Panel title={title} tight>
+      {choices.map((choice) => (
+        <ChoiceRow key={choice.title} choice={choice} onChoose={onChoose} />
+      ))}
+    </Panel>
+  );
+}
+
+/** The situations that match a `search`, or all of them and then the bare kinds. `onChoose` gets a title. */
+export default function RuleChooser({ search, onChoose }) {
+  const isWhole = useDeferredValue(true, false);
+  const found = search.trim() ? searchChoices(search) : null;
   return (
     <>
-      <Panel title="Choose a kind of rule" tight>
-        {COMMON_TYPES.map(typeRow)}
-        <Fold divided gap={0} title="More kinds">
-          {Object.keys(RULE_TYPES)
-            .filter((type) => !COMMON_TYPES.includes(type))
-            .map(typeRow)}
-        </Fold>
-      </Panel>
-      <Panel title="Or start from an example" style={{ gap: space.md }}>
-        <Txt variant="small">These are examples to edit, not advice. Enter what your own job pays.</Txt>
-        <Inline wrap style={{ rowGap: space.sm }}>
-          {STARTING_POINTS.map(({ title, rules }) => (
-            <ActionButton
-              key={title}
-              title={title}
-              variant="secondary"
-              compact
-              style={{ maxWidth: "100%" }}
-              onPress={() => onChoose(rules)}
-            />
-          ))}
-        </Inline>
-      </Panel>
+      <Txt variant="small">These are examples to edit, not advice. Enter what your own job pays.</Txt>
+      {found?.length === 0 ? (
+        <Notice>Nothing matches that. Try another word, or start from one of these kinds of rule.</Notice>
+      ) : (
+        <Choices
+          title={found ? "Matches" : "Everyday situations"}
+          choices={found ?? (isWhole ? SITUATIONS : SITUATIONS.slice(0, FIRST_SCREENFUL))}
+          onChoose={onChoose}
+        />
+      )}
+      {isWhole && !found?.length ? (
+        <Choices title="Kinds of rule" choices={BARE_KINDS} onChoose={onChoose} />
+      ) : null}
     </>
   );
 }

@@ -1,51 +1,50 @@
 import { space } from "../../constants/tokens";
-import { ruleWarnings } from "../../words/ruleWarnings";
-import { ruleName, ruleSentence } from "../../words/ruleWords";
 import { rateForRule } from "../../pay/engine/terms";
-import { switchRule } from "../../store/actions/rules";
+import { ruleDoubts } from "../../pay/ruleDoubts";
+import { ruleSentence } from "../../words/ruleSentence";
+import { ruleStanding } from "../../words/ruleStanding";
+import { ruleName } from "../../words/ruleWords";
+import Toggle from "../forms/Toggle";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
-import Notice from "../ui/Notice";
 import Stack from "../ui/Stack";
 import Tappable from "../ui/Tappable";
-import Toggle from "../forms/Toggle";
-import Txt from "../ui/Txt";
-import { useAction } from "../ui/useAction";
 import { themedStyles } from "../ui/theme";
+import Txt from "../ui/Txt";
+import RuleHistory from "./RuleHistory";
+import RuleWarnings from "./RuleWarnings";
 
-/** A rule in a job's list: its sentence, which opens it, and unless it `hasEnded` its switch. */
-export default function RuleRow({ rule, rules, job, today, hasEnded = false, onEdit }) {
+// Two rules often share some hours on purpose, so that is pointed out only while editing.
+const isLasting = ({ reason }) => reason !== "sharedHours" && reason !== "sharedDays";
+
+/** A rule as it stands today among the job's `others`. One that has ended has no `onSwitch`. */
+export default function RuleRow({ rule, versions, others, job, today, onOpen, onSwitch }) {
   const styles = useStyles();
-  const run = useAction();
   const name = ruleName(rule);
   const rate = rateForRule(job, rule, today);
-  const warnings = rule.enabled && !hasEnded ? ruleWarnings(rule, rules, rate) : [];
+  const standing = ruleStanding(rule, versions[versions.indexOf(rule) + 1], today);
+  const doubts = rule.enabled && onSwitch ? ruleDoubts(rule, others, job, rate).filter(isLasting) : [];
   return (
     <Stack style={styles.rule}>
       <Inline gap={space.md}>
-        <Tappable onPress={() => onEdit(rule)} style={styles.words}>
+        <Tappable onPress={() => onOpen(rule)} style={styles.words}>
           <Inline gap={space.xs}>
             <Txt variant="strong" color={rule.enabled ? "text" : "textSoft"} style={styles.name}>
-              {rule.enabled ? name : `${name} (off)`}
+              {name}
             </Txt>
             <Icon name="create-outline" size={15} />
           </Inline>
           <Txt variant="small">{ruleSentence(rule, job, rate)}</Txt>
+          {standing ? <Txt variant="caption">{standing}</Txt> : null}
         </Tappable>
-        {!hasEnded && (
-          <Toggle
-            bare
-            label={`Use ${name}`}
-            value={rule.enabled}
-            onChange={(on) => run(() => switchRule(rule, on))}
-          />
-        )}
+        {onSwitch ? (
+          <Toggle bare label={`Use ${name}`} value={rule.enabled} onChange={(isOn) => onSwitch(rule, isOn)} />
+        ) : null}
       </Inline>
-      {warnings.map((warning) => (
-        <Notice key={warning} tone="warning">
-          {warning}
-        </Notice>
-      ))}
+      <RuleWarnings doubts={doubts} />
+      {versions.length > 1 ? (
+        <RuleHistory name={name} versions={versions} job={job} today={today} onOpen={onOpen} />
+      ) : null}
     </Stack>
   );
 }

@@ -6,7 +6,7 @@ import Inline from "../ui/Inline";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 
-const MARKS = ["00:00", "06:00", "12:00", "18:00", "00:00"];
+const MARKS = ["00:00", "12:00", "00:00"];
 
 /** A rule's window on a 24-hour day. The rule's sentence says the same in words. */
 export default function WindowStrip({ windowStart, windowEnd }) {
@@ -25,7 +25,7 @@ export default function WindowStrip({ windowStart, windowEnd }) {
       <Inline spread gap={0}>
         {MARKS.map((time, index) => (
           <Txt key={index} variant="caption" maxFontSizeMultiplier={1.2}>
-            {formatClock(time).replace(/:00(?=[ap]m)/, "")}
+            {formatClock(time)}
           </Txt>
         ))}
       </Inline>

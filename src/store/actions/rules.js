@@ -1,5 +1,5 @@
 import { newId } from "../../device/ids";
-import { validateRule } from "../../records/rule";
+import { RULE_LIMITS, validateRule } from "../../records/rule";
 import { appState, jobById, rulesOf } from "../appStore";
 import { assertValid } from "../records";
 import { carryOut } from "./carryOut";
@@ -16,10 +16,17 @@ export function blankRule(jobId, terms, place = 0) {
   return { id, ruleId: id, jobId, order, enabled: true, ...terms };
 }
 
+const countOf = (versions) => new Set(versions.map(({ ruleId }) => ruleId)).size;
+
 /** Adds or changes rules of one job, as one action. `details` are the rest of the change, such as its first day. */
 export async function saveRules(rules, details) {
   const [{ jobId }] = rules;
-  for (const rule of rules) assertValid(validateRule(rule, termsOfJob(jobId).job));
+  const { job, rules: saved } = termsOfJob(jobId);
+  // The first day is the change's, so the plan holds the last day to it.
+  for (const rule of rules) assertValid(validateRule({ ...rule, from: null }, job));
+  if (countOf([...saved, ...rules]) > Math.max(RULE_LIMITS.rules, countOf(saved))) {
+    throw new Error(`A job can have up to ${RULE_LIMITS.rules} rules. Change one that it has instead.`);
+  }
   return carryOut({ kind: "rules", jobId, put: rules, ...details });
 }
 

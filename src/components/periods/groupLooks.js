@@ -1,1 +1,0 @@
-export { GROUP_BY_KEY } from "../ui/groupLooks";

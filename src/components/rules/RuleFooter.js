@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { space } from "../../constants/tokens";
+import { ruleName } from "../../words/ruleWords";
+import ActionButton from "../ui/ActionButton";
+import Inline from "../ui/Inline";
+import { showDone } from "../ui/toasts";
+
+/** `onSave(leave)` saves the form's `count` rules, and then calls `leave` with them. */
+export default function RuleFooter({ isNew, count, onSave }) {
+  const navigation = useNavigation();
+  // A new rule was reached through the chooser.
+  const leave = () => navigation.pop(isNew ? 2 : 1);
+  const addAnother = ([rule]) => {
+    navigation.popTo("RuleChooser", { added: rule.id }, { merge: true });
+    showDone(count > 1 ? "Rules added" : `“${ruleName(rule)}” added`);
+  };
+  return (
+    <Inline style={styles.buttons}>
+      {isNew ? (
+        <ActionButton
+          title="Save, add another"
+          variant="secondary"
+          style={styles.button}
+          onPress={() => onSave(addAnother)}
+        />
+      ) : null}
+      <ActionButton
+        title={count > 1 ? "Save rules" : "Save rule"}
+        icon="checkmark"
+        style={styles.button}
+        onPress={() => onSave(leave)}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { alignItems: "stretch" },
+  button: { flex: 1, paddingHorizontal: space.sm },
+});
