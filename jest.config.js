@@ -11,8 +11,14 @@ const project = (platform, options) => ({
     ],
   },
   resolver: "react-native-worklets/jest/resolver.js",
+  // The phones' builds. Jest would take Node's, which don't work beside Expo's TextDecoder.
+  moduleNameMapper: {
+    "^@exodus/bytes/encoding-lite.js$": "<rootDir>/test/phoneDecoder.js",
+    "^@exodus/bytes/utf16.js$": "<rootDir>/node_modules/@exodus/bytes/utf16.native.js",
+    "^@exodus/bytes/(utf8|single-byte).js$": "<rootDir>/node_modules/@exodus/bytes/$1.js",
+  },
   transformIgnorePatterns: [
-    untransformedPackages.replace("(?!(", "(?!(@notifee|country-to-currency|"),
+    untransformedPackages.replace("(?!(", "(?!(@exodus|@notifee|country-to-currency|"),
     ...otherPatterns,
   ],
   ...options,
