@@ -1,0 +1,138 @@
+// The last pass: an entry's shifts, or its bonus, with their amounts and text.
+
+import { rateOn } from "../../pay/engine/terms";
+import { SHIFT } from "../../records/shift";
+import { LIMITS } from "../../records/validation";
+import { MINUTE_MS, dateOf } from "../../utils/calendar";
+import { parseAmount, parseRate } from "../../utils/money";
+import { localDate } from "../../utils/zones";
+import { FIELD_CELLS, fromText, listIn } from "../../words/shiftCells";
+import { bestOf, isBlank, withoutExponent } from "../cells/text";
+import { totalOf } from "./lengthColumns";
+import { RowProblem, unreadable } from "./problem";
+
+// A currency sign that the file's encoding lost, or a code that is not the job's own spelling.
+const STRAY_SIGN = /\uFFFD|^(?:US|CA|AU|NZ)D ?(?=\d)| ?(?:euros?|dollars?)$/gi;
+
+function amountIn(cell, what, parse, currency) {
+  if (isBlank(cell)) return 0;
+  const text = withoutExponent(cell).replace(STRAY_SIGN, "");
+  // What a sum of cells leaves behind, as in 74.49999999.
+  const rounded = text.replace(/\d+[.,]\d{6,}/, (digits) => Number(digits.replace(",", ".")).toFixed(2));
+  const { value, error } = parse(what === "tipOut" ? rounded.replace(/[-−()]/g, "") : rounded, currency);
+  if (error) throw unreadable(what, cell);
+  return value ?? 0;
+}
+
+function amountsIn({ cells, job }, { at }) {
+  const sum = (role, what = role) =>
+    at[role].reduce((total, index) => total + amountIn(cells[index], what, parseAmount, job.currency), 0);
+  const [cash, tipOut, all] = [sum("cashTips", "tips"), sum("tipOut"), sum("allTips", "tips")];
+  const parts = sum("tips");
+  // A total may have the tip-out already taken off.
+  const isNet = tipOut > 0 && all === parts + cash - tipOut;
+  return {
+    tipsMinor: isNet ? parts : Math.max(parts, all - cash),
+    cashTipsMinor: cash,
+    tipOutMinor: tipOut,
+    bonusMinor: sum("bonus"),
+  };
+}
+
+function rateIn({ cells, job }, periodDate, { at, isOwn }) {
+  const rate = amountIn(cells[at.rate[0]], "rate", parseRate, job.currency);
+  return rate > 0 && (isOwn || rate !== rateOn(job, periodDate)) ? rate : null;
+}
+
+const cutTo = (text, most) => (text.length > most ? [...text].slice(0, most).join("") : text);
+
+function textIn({ cells }, { at, isOwn }) {
+  const note = at.note
+    .map((index) => fromText(cells[index] ?? ""))
+    .filter(Boolean)
+    .join(" · ");
+  const tagCell = fromText(cells[at.tags[0]] ?? "");
+  const tags = isOwn ? listIn(tagCell) : tagCell.split(/[;,|]/).map((tag) => cutTo(tag.trim(), LIMITS.name));
+  return { note, tags: [...new Set(tags.filter(Boolean))] };
+}
+
+function ownFields({ cells, timezone }, shift, { at }) {
+  const fields = Object.entries(FIELD_CELLS).flatMap(([field, { read }]) => {
+    if (at[field].length === 0) return [];
+    const cell = fromText(cells[at[field][0]] ?? "");
+    const value = read(cell, shift, timezone);
+    if (value === undefined) throw unreadable("detail", cell);
+    return [[field, value]];
+  });
+  return { ...Object.fromEntries(fields), status: cells[at.planned[0]] ? "planned" : "complete" };
+}
+
+/** Shares an entry's breaks among its spans. One with no time goes to the longest. */
+function breaksBySpan({ spans, breaks }) {
+  const [longest] = bestOf(spans, ({ start, end }) => end - start);
+  const holderOf = ({ start, minutes }) => {
+    const holder =
+      start === null ? longest : spans.find((span) => span.start <= start && start + minutes <= span.end + 1);
+    if (!holder) throw new RowProblem("breakOutside");
+    return holder;
+  };
+  return spans.map((span) => breaks.filter((taken) => holderOf(taken) === span));
+}
+
+function breakFields(breaks) {
+  const timed = breaks.map(({ start, minutes }) => ({
+    start: start * MINUTE_MS,
+    minutes: Math.round(minutes),
+  }));
+  const areTimed = breaks.every(({ start, minutes }) => start !== null && minutes >= 1);
+  return areTimed
+    ? { breakMinutes: totalOf(timed), breaks: timed.sort((a, b) => a.start - b.start) }
+    : { breakMinutes: Math.round(totalOf(breaks)), breaks: [] };
+}
+
+/** `[{ line, shift }]` or `[{ line, bonus }]`, as yet with no ids, each with its `doubts`. */
+export function recordsOf(entry, file) {
+  const { line, job, kind, spans, fileMinutes } = entry;
+  const amounts = amountsIn(entry, file);
+  const { note: wholeNote, tags } = textIn(entry, file);
+  const note = cutTo(wholeNote, LIMITS.note);
+  if (kind === "bonus") {
+    return [
+      {
+        line,
+        doubts: [],
+        bonus: { jobId: job.id, date: dateOf(entry.day), amountMinor: amounts.bonusMinor, note },
+      },
+    ];
+  }
+  const doubts = [
+    ...(fileMinutes ? [{ doubt: "hours", minutes: fileMinutes }] : []),
+    ...(note === wholeNote ? [] : [{ doubt: "longNote" }]),
+  ];
+  return breaksBySpan(entry).flatMap((breaks, index) => {
+    const [start, end] = [spans[index].start * MINUTE_MS, spans[index].end * MINUTE_MS];
+    if (start === end) return [];
+    const periodDate = localDate(start, job.timezone);
+    const isFirst = spans.findIndex((span) => span.end > span.start) === index;
+    const shift = SHIFT.blank({
+      jobId: job.id,
+      kind,
+      source: "import",
+      periodDate,
+      start,
+      end,
+      ...breakFields(breaks),
+      rateMinor: rateIn(entry, periodDate, file),
+      tags,
+      note,
+      ...(isFirst && amounts),
+    });
+    return [
+      {
+        line,
+        doubts: isFirst ? doubts : [],
+        shift: file.isOwn ? { ...shift, ...ownFields(entry, shift, file) } : shift,
+      },
+    ];
+  });
+}

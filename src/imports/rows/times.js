@@ -1,0 +1,131 @@
+// The second pass: when each row's shifts were. A span is `{ start, end }` in epoch minutes, with the
+// `localStart` and the `clockLength` that the wall clock shows.
+
+import { DAY_MINUTES, dateOf, FIRST_DATE, LAST_DATE, dayOf } from "../../utils/calendar";
+import { fold, isBlank } from "../cells/text";
+import { RowProblem, unreadable } from "./problem";
+
+// A second pair of times that starts this soon after the first ends follows it past midnight.
+const LONGEST_GAP = 6 * 60;
+const DAYS = { first: dayOf(FIRST_DATE), last: dayOf(LAST_DATE) };
+const DECIMAL = /^(\d\d?)[.,](\d\d?)$/;
+
+/** Whether times such as 9.5 and 17.25 are decimal hours, as 9.30 and 17.45 are not. */
+export function hasDecimalTimes({ columns }, at) {
+  const values = [...at.start, ...at.end].flatMap((index) => columns[index].values);
+  const parts = values.map((cell) => cell.match(DECIMAL)?.[2]).filter((part) => Number(part) > 0);
+  if (parts.some((part) => part >= 60)) return true;
+  return parts.includes("5") && parts.every((part) => ["5", "25"].includes(part));
+}
+
+export function timeIn(cell, { read, decimalTimes }) {
+  const [, hours, part] = cell.match(DECIMAL) ?? [];
+  const minutes = part && (decimalTimes ? Math.round(Number(`0.${part}`) * 60) : part.padEnd(2, "0"));
+  const moment = read.time(part ? `${hours}:${String(minutes).padStart(2, "0")}` : cell);
+  if (!moment) throw unreadable("time", cell);
+  // A spreadsheet puts a bare time on its own first day, in 1899.
+  return (moment.date?.year ?? moment.date?.numbers?.[2]) % 10_000 === 1899
+    ? { ...moment, date: null }
+    : moment;
+}
+
+/** A row's times as `[{ start, end }]` of moments. In a file with no ends, `end` is null. */
+export function pairsIn(cells, file) {
+  const { at, read } = file;
+  const filled = (columns) =>
+    columns.map((index) => cells[index]).filter((cell) => !isBlank(cell) && !read.topics(cell).has("leave"));
+  if (at.times.length > 0) {
+    return filled(at.times).flatMap((cell) => {
+      if (!read.spans(cell)) throw unreadable("time", cell);
+      return read.spans(cell);
+    });
+  }
+  const [starts, ends] = [at.start, at.end].map((columns) =>
+    filled(columns).map((cell) => timeIn(cell, file)),
+  );
+  if (at.end.length > 0 && starts.length !== ends.length)
+    throw new RowProblem(starts.length > ends.length ? "noEnd" : "noStart");
+  const pairs = starts.map((start, index) => ({ start, end: ends[index] ?? null }));
+  // A sheet laid out from right to left.
+  return at.end[0] < at.start[0] && at.end.length > 1 ? pairs.reverse() : pairs;
+}
+
+/** A row's dates as written, for settling their order. */
+export function datesIn({ cells, pairs }, { at, read, weekdayColumn }) {
+  const [pair] = pairs;
+  const text = (pair?.start.date ? cells[at.start[0] ?? at.times[0]] : cells[at.date[0]]) ?? "";
+  return {
+    text,
+    date: pair?.start.date ?? read.date(text)?.date ?? null,
+    endDate: pair?.end?.date ?? read.date(cells[at.endDate[0]])?.date ?? null,
+    weekday: read.weekday(text) ?? read.weekday(cells[weekdayColumn]),
+  };
+}
+
+/** A reader of each entry's day, in order. A row with no date continues the day of the row above it. */
+export function dayReader(calendar) {
+  let above = null;
+  return ({ line, dates: { date, text, weekday }, title, pairs }) => {
+    if (title) calendar.passTitle(title);
+    const [, dayOfMonth] = (!date && fold(text).match(/^\D*(\d\d?)\D*$/)) || [];
+    const continues = isBlank(text) && weekday === null && pairs.length > 0 && above?.line === line - 1;
+    const day = date
+      ? calendar.dayOf(date, weekday)
+      : dayOfMonth
+        ? calendar.dayInMonth(Number(dayOfMonth))
+        : continues
+          ? above.day
+          : null;
+    if (day === null) throw isBlank(text) ? new RowProblem("noDate") : unreadable("date", text);
+    if (day < DAYS.first || day > DAYS.last) throw new RowProblem("farDate", { value: text });
+    above = { line, day };
+    return day;
+  };
+}
+
+/** The span between two local minutes. Of a time that the clocks repeat, the first that fits is taken. */
+export function spanBetween(localStart, localEnd, { start, end }, clock, timezone) {
+  const [from] = clock.epochMinutes(localStart, start?.time.offset ?? null, timezone);
+  const ends = clock.epochMinutes(localEnd, end?.time.offset ?? null, timezone);
+  if (from === undefined || ends.length === 0) {
+    throw new RowProblem("skippedTime", {
+      date: dateOf(Math.floor((from === undefined ? localStart : localEnd) / DAY_MINUTES)),
+    });
+  }
+  const until = ends.find((minute) => minute > from) ?? ends[0];
+  return { start: from, end: until, laterEnd: ends.at(-1), localStart, clockLength: localEnd - localStart };
+}
+
+/** The spans of an entry that has its `day`. Where a pair has no end, its span has no length yet. */
+export function spansOf({ pairs, day, dates, timezone }, { calendar, clock }) {
+  let previousEnd = null;
+  return pairs.map((pair, index) => {
+    const { start, end } = pair;
+    const ownDay = index > 0 && start.date ? calendar.dayOf(start.date) : null;
+    const following = previousEnd === null || ownDay !== null ? null : clock.next(start, previousEnd);
+    const follows =
+      following !== null && (following - previousEnd <= LONGEST_GAP || clock.stepOf(start) < DAY_MINUTES);
+    const localStart = follows ? following : clock.startOn(ownDay ?? day, start, end);
+    if (!end) return spanBetween(localStart, localStart, { start, end: start }, clock, timezone);
+
+    const endDate = end.date ?? (pairs.length === 1 ? dates.endDate : null);
+    const endDay = endDate ? calendar.dayOf(endDate) : day + end.time.daysLater;
+    if (endDay === null || endDay < day) throw new RowProblem("endsFirst");
+    // Across the hour that repeats, an end can read earlier than its start.
+    const slack =
+      end.time.offset === null || start.time.offset === null
+        ? 0
+        : Math.max(0, start.time.offset - end.time.offset);
+    previousEnd = clock.next(end, Math.max(localStart - slack, endDay * DAY_MINUTES));
+    if (
+      end.date &&
+      previousEnd >= (endDay + 1 + end.time.daysLater) * DAY_MINUTES &&
+      previousEnd - localStart > 16 * 60
+    ) {
+      throw new RowProblem("endsFirst");
+    }
+    return spanBetween(localStart, previousEnd, pair, clock, timezone);
+  });
+}
+
+export const lengthOf = ({ spans }) => spans.reduce((sum, { start, end }) => sum + end - start, 0);
