@@ -11,6 +11,7 @@ import ExportScreen from "../screens/ExportScreen";
 import JobEditorScreen from "../screens/JobEditorScreen";
 import PastPeriodsScreen from "../screens/PastPeriodsScreen";
 import PeriodDetailScreen from "../screens/PeriodDetailScreen";
+import RotaScreen from "../screens/RotaScreen";
 import RuleChooserScreen from "../screens/RuleChooserScreen";
 import RuleEditorScreen from "../screens/RuleEditorScreen";
 import ShiftEditorScreen from "../screens/ShiftEditorScreen";
@@ -47,6 +48,7 @@ export default function MainStack() {
         <Stack.Screen name="RuleChooser" getComponent={() => RuleChooserScreen} />
         <Stack.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
         <Stack.Screen name="ShiftEditor" getComponent={() => ShiftEditorScreen} />
+        <Stack.Screen name="Rota" getComponent={() => RotaScreen} />
         <Stack.Screen name="BonusEditor" getComponent={() => BonusEditorScreen} />
         <Stack.Screen name="PeriodDetail" getComponent={() => PeriodDetailScreen} />
         <Stack.Screen name="StubCapture" getComponent={() => StubCaptureScreen} options={NO_SWIPE_BACK} />

@@ -1,13 +1,31 @@
 // The arithmetic of a clocked shift. `clock` is its record, with the open `shift`.
 
+import { CLOCK, PLAN_FIELDS } from "../records/clock";
 import { MOST_PARTS } from "../records/shift";
 import { HOUR_MS, MINUTE_MS, dropSeconds } from "../utils/calendar";
+import { localDate } from "../utils/zones";
 import { giveWay, isPlanned, partsWithin } from "./planned";
 
 export const LONG_SHIFT_HOURS = 16;
 
 /** Work this long is more often a slip than true, so it is queried before it counts. */
 export const isLong = ({ kind, start, end }) => kind === "work" && end - start > LONG_SHIFT_HOURS * HOUR_MS;
+
+/** The clock for a run that starts `now` on a blank shift, or on a plan, whose tags, rate and note it keeps. */
+export function startedRun(shift, now, timezone) {
+  const plan = isPlanned(shift)
+    ? Object.fromEntries(Object.keys(PLAN_FIELDS).map((field) => [field, shift[field]]))
+    : null;
+  const times = { periodDate: localDate(now, timezone), start: now, end: null, breakMinutes: 0, breaks: [] };
+  return {
+    ...CLOCK.blank({ shiftId: shift.id, plan }),
+    shift: { ...shift, ...times, status: "open", source: "clock", seriesId: null },
+  };
+}
+
+/** The plan that the clock took over, as it was; null if there was none. */
+export const planOf = ({ shift, plan }, timezone) =>
+  plan && { ...shift, ...plan, periodDate: localDate(plan.start, timezone), status: "planned" };
 
 const runningBreakMs = ({ breakStartedAt }, now) =>
   breakStartedAt === null ? 0 : Math.max(0, now - breakStartedAt);

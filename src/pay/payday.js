@@ -6,6 +6,8 @@ import { addDays, earlier } from "../utils/calendar";
 
 export const MOST_DAYS_TO_PAYDAY = 60;
 
+const LONGEST_MONTH_DAYS = 31;
+
 function nextMonthDay(day, after) {
   const inMonth = (months) => {
     const month = moment.utc(after).startOf("month").add(months, "months");
@@ -21,9 +23,12 @@ export function paydayOf({ payday }, { end }) {
   return payday.monthDays.map((day) => nextMonthDay(day, end)).reduce(earlier);
 }
 
-/** The earliest date of a period that can be paid on `date` or later. */
-export const firstUnpaidDate = ({ payday }, date) =>
-  addDays(date, payday?.monthDays ? -31 : -(payday?.daysAfter ?? 0));
+/** The dates that hold every period paid on the next payday from `date` on. */
+export function paidRange({ payday }, date) {
+  if (payday?.monthDays)
+    return { start: addDays(date, -LONGEST_MONTH_DAYS), end: addDays(date, LONGEST_MONTH_DAYS) };
+  return { start: addDays(date, -(payday?.daysAfter ?? 0)), end: date };
+}
 
 /** The paydays of a job's statements, in order: `{ date, statements }`, as one may pay several periods. */
 export function paydaysOf(job, statements) {
@@ -34,4 +39,10 @@ export function paydaysOf(job, statements) {
     else paydays.push({ date, statements: [statement] });
   }
   return paydays;
+}
+
+/** The first of them from `today` on, passing over one that only pays ended periods with no records. */
+export function nextPayday(job, statements, today) {
+  const mayPay = ({ end, shifts, bonuses }) => end >= today || shifts.length + bonuses.length > 0;
+  return paydaysOf(job, statements).find((it) => it.date >= today && it.statements.some(mayPay)) ?? null;
 }

@@ -8,7 +8,7 @@ import { sumTotals } from "./totals";
 const ALMOST_OVER_MS = 30 * MINUTE_MS;
 
 /** How long before a plan's start Clock In takes it over. */
-export const EARLY_START_MS = 2 * HOUR_MS;
+const EARLY_START_MS = 2 * HOUR_MS;
 
 export const isPlanned = (shift) => shift.status === "planned";
 

@@ -101,12 +101,6 @@ export function hasOvertimeRule({ rules, start, end }) {
   return rules.some((rule) => kindOf(rule) === "overtime" && applies(rule));
 }
 
-/** The ledger with a shift put in, or (when `shift` is null) taken out. */
-export const withShift = (ledger, id, shift) => ({
-  ...ledger,
-  shifts: [...ledger.shifts.filter((other) => other.id !== id), ...(shift ? [shift] : [])],
-});
-
 /** The shifts in both lists of statements whose figures differ, as `{ shift, before, after, statement }`. */
 export function changedShifts(before, after) {
   const afterById = new Map(after.flatMap(({ shifts }) => shifts.map((totals) => [totals.shift.id, totals])));

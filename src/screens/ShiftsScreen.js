@@ -1,24 +1,35 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import NoJobsYet from "../components/jobs/NoJobsYet";
-import ShiftList from "../components/shifts/ShiftList";
-import BlankSlate from "../components/ui/BlankSlate";
 import Chips from "../components/forms/Chips";
+import NoJobsYet from "../components/jobs/NoJobsYet";
+import ShiftCalendar from "../components/shifts/ShiftCalendar";
+import ShiftList from "../components/shifts/ShiftList";
+import ActionButton from "../components/ui/ActionButton";
+import BlankSlate from "../components/ui/BlankSlate";
+import Inline from "../components/ui/Inline";
 import Page from "../components/ui/Page";
+import Stack from "../components/ui/Stack";
 import { APP_NAME } from "../constants/disclaimer";
 import { space } from "../constants/tokens";
-import { usualJobId, useAppStore } from "../store/appStore";
+import { usualJobId, useAppStore, useJob, useToday } from "../store/appStore";
+
+const VIEWS = [
+  { value: "list", label: "List" },
+  { value: "calendar", label: "Calendar" },
+];
 
 export default function ShiftsScreen({ navigation }) {
   const jobs = useAppStore((state) => state.jobs);
   const usualId = useAppStore(usualJobId);
   const [chosenId, setChosenId] = useState(null);
+  const [view, setView] = useState("list");
   const onlyId = jobs.some(({ id }) => id === chosenId) ? chosenId : null;
   const jobIds = onlyId ? [onlyId] : jobs.map(({ id }) => id);
-
   const jobId = onlyId ?? usualId;
-  const add = () => navigation.navigate("ShiftEditor", { jobId });
+  const today = useToday((useJob(jobId) ?? jobs[0])?.timezone ?? "UTC");
+
+  const add = (date) => navigation.navigate("ShiftEditor", { jobId, date });
   const whenEmpty = jobId ? (
     <BlankSlate
       icon="calendar-outline"
@@ -38,8 +49,23 @@ export default function ShiftsScreen({ navigation }) {
       title="Shifts"
       action={jobId && { icon: "add", label: "Add shift", filled: true, onPress: add }}
     >
-      {jobs.length > 1 && (
-        <View style={styles.filter}>
+      <Stack style={styles.controls}>
+        {jobs.length > 0 && (
+          <Inline spread>
+            <Chips strip label="Show as" options={VIEWS} value={view} onChange={setView} />
+            {jobId && (
+              <ActionButton
+                compact
+                title="Repeat"
+                label="Repeat shifts"
+                icon="repeat"
+                variant="secondary"
+                onPress={() => navigation.navigate("Rota", { jobId })}
+              />
+            )}
+          </Inline>
+        )}
+        {jobs.length > 1 && (
           <Chips
             strip
             label="Show shifts of"
@@ -50,13 +76,17 @@ export default function ShiftsScreen({ navigation }) {
             value={onlyId}
             onChange={setChosenId}
           />
-        </View>
+        )}
+      </Stack>
+      {view === "calendar" && jobs.length > 0 ? (
+        <ShiftCalendar jobIds={jobIds} today={today} onAdd={jobId ? add : null} />
+      ) : (
+        <ShiftList key={String(jobIds)} jobIds={jobIds} today={today} whenEmpty={whenEmpty} />
       )}
-      <ShiftList key={String(jobIds)} jobIds={jobIds} whenEmpty={whenEmpty} />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  filter: { paddingHorizontal: space.edge, paddingTop: space.md, paddingBottom: space.xs },
+  controls: { paddingHorizontal: space.edge, paddingTop: space.md, paddingBottom: space.xs },
 });

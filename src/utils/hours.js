@@ -27,6 +27,12 @@ export const formatHoursAndMinutes = (seconds) => `${formatStopwatch(seconds).re
 export const formatExactHours = (seconds) =>
   (isWholeHundredths(seconds) ? formatHours : formatHoursAndMinutes)(seconds);
 
+/** "7.5" or "7:20", for a form field. */
+export const typedDuration = (seconds) =>
+  isWholeHundredths(seconds)
+    ? typedNumber(seconds / HUNDREDTH_SECONDS / 100)
+    : formatStopwatch(seconds).replace(/:00$/, "");
+
 const HOURS_AND_MINUTES = /^(\d{1,3})\s*(?::|h)\s*([0-5]\d)\s*(?:m|min|h)?$/i;
 
 const withoutUnit = (input) => input.replace(/(\d)\s*(h|hrs?|hours?)\s*$/i, "$1");

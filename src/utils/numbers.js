@@ -83,7 +83,8 @@ export const typedNumber = (number) => String(number ?? "").replace(".", decimal
 
 export const plural = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
-export const ordinal = (count) => `${count}${{ 1: "st", 2: "nd", 3: "rd" }[count] ?? "th"}`;
+export const ordinal = (count) =>
+  `${count}${{ 1: "st", 2: "nd", 3: "rd" }[count % 100 < 20 ? count % 100 : count % 10] ?? "th"}`;
 
 export const listInWords = (items) =>
   items.length > 1 ? `${items.slice(0, -1).join(", ")} and ${items.at(-1)}` : items.join("");

@@ -1,23 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
 import { space } from "../../constants/tokens";
-import { usualJobId, useAppStore } from "../../store/appStore";
 import { clockIn } from "../../store/actions/clock";
+import { useAppStore } from "../../store/appStore";
+import SelectField from "../forms/SelectField";
 import ActionButton from "../ui/ActionButton";
 import Panel from "../ui/Panel";
-import SelectField from "../forms/SelectField";
 import { useAction } from "../ui/useAction";
+import PlanToClock from "./PlanToClock";
 import RunningClock from "./RunningClock";
+import UndoClockOut from "./UndoClockOut";
 
-/** Home's two ways to record work at one of `jobs`: the clock, or a shift by hand. */
-export default function ClockPanel({ jobs }) {
+/** Home's two ways to record work at `job`, one of `jobs`: the clock, or a shift by hand. */
+export default function ClockPanel({ jobs, job, onChooseJob }) {
   const navigation = useNavigation();
   const run = useAction();
   const clock = useAppStore((state) => state.clock);
-  const usualId = useAppStore(usualJobId);
-  const [chosenId, setChosenId] = useState(null);
-  const jobId = jobs.some(({ id }) => id === chosenId) ? chosenId : usualId;
 
   return (
     <Panel style={{ gap: space.md }}>
@@ -25,19 +23,23 @@ export default function ClockPanel({ jobs }) {
         <RunningClock clock={clock} />
       ) : (
         <>
-          <SelectField
-            label="Job"
-            options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
-            value={jobId}
-            onChange={setChosenId}
-          />
+          {jobs.length > 1 && (
+            <SelectField
+              label="Job"
+              options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
+              value={job.id}
+              onChange={onChooseJob}
+            />
+          )}
           <ActionButton
             title="Clock In"
             icon="log-in-outline"
             variant="go"
             style={{ minHeight: 64 }}
-            onPress={() => run(() => clockIn(jobId))}
+            onPress={() => run(() => clockIn(job.id))}
           />
+          <PlanToClock job={job} />
+          <UndoClockOut />
         </>
       )}
       <ActionButton
@@ -45,7 +47,7 @@ export default function ClockPanel({ jobs }) {
         icon="create-outline"
         variant="outline"
         compact
-        onPress={() => navigation.navigate("ShiftEditor", { jobId })}
+        onPress={() => navigation.navigate("ShiftEditor", { jobId: job.id })}
       />
     </Panel>
   );

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { breakMsAt, workedMsAt } from "../../pay/clockRun";
 import { formatStopwatch } from "../../utils/hours";
+import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 
 const show = (ms) => formatStopwatch(Math.floor(ms / 1000));
@@ -16,11 +17,11 @@ export default function Stopwatch({ clock }) {
 
   const breakMs = breakMsAt(clock, now);
   return (
-    <>
-      <Txt role="timer" variant="hero" figures center maxFontSizeMultiplier={1.3}>
+    <Stack gap={0}>
+      <Txt role="timer" variant="figure" figures maxFontSizeMultiplier={1.3}>
         {show(workedMsAt(clock, Math.max(now, clock.breakStartedAt)))}
       </Txt>
-      {breakMs > 0 && <Txt variant="small" figures center>{`Unpaid break ${show(breakMs)}`}</Txt>}
-    </>
+      {breakMs > 0 && <Txt variant="small" figures>{`Unpaid break ${show(breakMs)}`}</Txt>}
+    </Stack>
   );
 }

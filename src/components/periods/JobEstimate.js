@@ -2,64 +2,43 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
-import { timeBeforeOvertime } from "../../pay";
-import { statementsOf } from "../../pay/statements";
-import { paidSeconds } from "../../pay/totals";
-import { useAppStore, useToday } from "../../store/appStore";
-import { loadLedger } from "../../store/queries/ledgers";
-import { useQuery } from "../../store/queries/useQuery";
-import { daysBetween } from "../../utils/calendar";
-import { formatRange } from "../../utils/dates";
-import { formatHours } from "../../utils/hours";
-import { plural } from "../../utils/numbers";
+import { formatMoney } from "../../utils/money";
+import {
+  CLOCK_IN_ENDED_PERIOD,
+  datesText,
+  hoursText,
+  paydayAmount,
+  paydayTitle,
+  splitText,
+} from "../../words/homeWords";
 import HeroPanel from "../ui/HeroPanel";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
+import Skeleton from "../ui/Skeleton";
 import Stack from "../ui/Stack";
 import Tappable from "../ui/Tappable";
-import Txt from "../ui/Txt";
-import GrossSplit from "./GrossSplit";
-import NoOvertimeNotice from "./NoOvertimeNotice";
-import PlannedSplit from "./PlannedSplit";
 import { themedStyles } from "../ui/theme";
+import Txt from "../ui/Txt";
+import HeroFact from "./HeroFact";
+import NoOvertimeNotice from "./NoOvertimeNotice";
+import OvertimeCountdown from "./OvertimeCountdown";
+import { useHomeFigures } from "./useHomeFigures";
 
-const SPAN_WORDS = { day: "today", week: "this week", period: "this period" };
+const LONGEST_HERO_AMOUNT = 10;
 
-function overtimeFacts(ledger, period, now) {
-  const spans = timeBeforeOvertime({ ...ledger, period }, now);
-  // A shorter span's figure means nothing once a longer span would run out first.
-  return spans
-    .filter(({ seconds }, index) => spans.slice(index + 1).every((longer) => seconds < longer.seconds))
-    .map(({ span, seconds }) =>
-      seconds > 0
-        ? `${formatHours(seconds)} before overtime ${SPAN_WORDS[span]}`
-        : `More hours ${SPAN_WORDS[span]} are overtime`,
-    );
-}
-
-/** Home's card for a job's current period. */
-export default function JobEstimate({ job }) {
+/** Home's lead: the gross and the next payday of the job in use. `children` follow its card. */
+export default function JobEstimate({ job, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const today = useToday(job.timezone);
-  const now = useAppStore((state) => state.now);
-  const { data: ledger, isStale } = useQuery(loadLedger, job.id, today, today);
-  if (!ledger || isStale) return null;
+  const figures = useHomeFigures(job);
+  const open = ({ start }) => navigation.navigate("PeriodDetail", { jobId: job.id, date: start });
 
-  const [statement] = statementsOf(ledger);
-  const daysLeft = daysBetween(today, statement.end);
-  const facts = [
-    [
-      "calendar-outline",
-      `${formatHours(paidSeconds(statement))} · ${daysLeft ? `${plural(daysLeft, "day")} left` : "last day"}`,
-    ],
-    ...overtimeFacts(ledger, statement, now).map((words) => ["flash-outline", words]),
-  ];
-
-  return (
-    <Stack testID={`estimate of ${job.name}`}>
-      <Tappable onPress={() => navigation.navigate("PeriodDetail", { jobId: job.id, date: today })}>
-        <HeroPanel>
+  function card({ ledger, statement, payday, today }) {
+    const gross = formatMoney(statement.grossEstimate, job.currency);
+    const split = splitText(statement, today);
+    return (
+      <HeroPanel testID={`estimate of ${job.name}`}>
+        <Tappable style={styles.period} onPress={() => open(statement)}>
           <Inline gap={space.md}>
             <View style={[styles.jobColor, { backgroundColor: job.color }]} />
             <Stack grow gap={0}>
@@ -67,31 +46,64 @@ export default function JobEstimate({ job }) {
                 {job.name}
               </Txt>
               <Txt variant="small" color="onDarkSoft">
-                {formatRange(statement)}
+                {datesText(statement, today)}
               </Txt>
             </Stack>
             <Icon name="chevron-forward" color="onDarkSoft" />
           </Inline>
-          <GrossSplit totals={statement} currency={job.currency} />
-          <PlannedSplit statement={statement} today={today} />
+          <View>
+            <Txt variant="label" color="onDarkSoft">
+              Estimated gross
+            </Txt>
+            <Txt
+              testID="gross"
+              variant={gross.length > LONGEST_HERO_AMOUNT ? "figure" : "hero"}
+              color="onDark"
+              figures
+              maxFontSizeMultiplier={1.1}
+            >
+              {gross}
+            </Txt>
+            {split && (
+              <Txt variant="strong" color="onDark" figures>
+                {split}
+              </Txt>
+            )}
+          </View>
           <Stack gap={space.xs}>
-            {facts.map(([icon, words]) => (
-              <Inline key={words}>
-                <Icon name={icon} size={15} color="onDarkSoft" />
-                <Txt variant="small" color="onDark" style={styles.fact}>
-                  {words}
-                </Txt>
-              </Inline>
-            ))}
+            {statement.end < today && <HeroFact icon="moon-outline">{CLOCK_IN_ENDED_PERIOD}</HeroFact>}
+            <HeroFact icon="time-outline">{hoursText(statement, today)}</HeroFact>
+            <OvertimeCountdown ledger={ledger} statement={statement} />
           </Stack>
-        </HeroPanel>
-      </Tappable>
-      <NoOvertimeNotice statement={statement} />
-    </Stack>
+        </Tappable>
+        {payday && (
+          <Tappable testID="payday" style={styles.payday} onPress={() => open(payday.statements[0])}>
+            <Icon name="cash-outline" color="onDark" />
+            <Stack grow gap={0}>
+              <Txt variant="strong" color="onDark">
+                {paydayTitle(payday, today)}
+              </Txt>
+              <Txt variant="small" color="onDarkSoft" figures>
+                {paydayAmount(payday, today)}
+              </Txt>
+            </Stack>
+          </Tappable>
+        )}
+      </HeroPanel>
+    );
+  }
+
+  return (
+    <>
+      {figures ? card(figures) : <Skeleton hero rows={0} />}
+      {children}
+      {figures && <NoOvertimeNotice statement={figures.statement} />}
+    </>
   );
 }
 
 const useStyles = themedStyles(({ palette }) => ({
+  period: { gap: space.sm },
   jobColor: {
     width: 18,
     height: 18,
@@ -99,5 +111,13 @@ const useStyles = themedStyles(({ palette }) => ({
     borderWidth: 2,
     borderColor: palette.onDark,
   },
-  fact: { flex: 1 },
+  payday: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: corner.md,
+    backgroundColor: palette.glass,
+  },
 }));

@@ -1,135 +1,143 @@
+import { useNavigation } from "@react-navigation/native";
 import { dequal } from "dequal";
+import { useState } from "react";
 
-import { previewShift } from "../../pay/previews";
-import { paidSeconds } from "../../pay/totals";
-import { LIMITS } from "../../records/validation";
-import { appState, jobById, rulesOf, useAppStore } from "../../store/appStore";
-import { discardRun } from "../../store/actions/clock";
-import { loadLedgerAround } from "../../store/queries/ledgers";
-import { deleteShift, saveShift } from "../../store/actions/shifts";
-import { useQuery } from "../../store/queries/useQuery";
-import { formatHours } from "../../utils/hours";
-import { formatMoney } from "../../utils/money";
+import { isPlanned } from "../../pay/planned";
+import { discardRun, resumeRun, undoClockOut } from "../../store/actions/clock";
+import { deleteFromSeries, saveEditedShift } from "../../store/actions/series";
+import { useAppStore } from "../../store/appStore";
+import { useLastClockOut } from "../../store/lastClockOut";
+import { jobTimeText } from "../../words/shiftRows";
+import { changedMessage, deletedMessage } from "../../words/rotaWords";
+import FormField from "../forms/FormField";
+import SelectField from "../forms/SelectField";
+import { useEditor } from "../forms/useEditor";
+import { useForm, useFormState } from "../forms/useForm";
 import ActionButton from "../ui/ActionButton";
-import AmountField from "../forms/AmountField";
-import Chips from "../forms/Chips";
 import Columns from "../ui/Columns";
 import Inline from "../ui/Inline";
 import Notice from "../ui/Notice";
 import Page from "../ui/Page";
-import Panel from "../ui/Panel";
-import SelectField from "../forms/SelectField";
-import Stack from "../ui/Stack";
-import TextField from "../forms/TextField";
 import { offerUndo } from "../ui/toasts";
-import Txt from "../ui/Txt";
-import { useEditor } from "../forms/useEditor";
-import { useWholeForm } from "../forms/useForm";
-import WhenField from "../forms/WhenField";
+import ShiftAddition from "./ShiftAddition";
 import ShiftEstimate from "./ShiftEstimate";
-import ShiftExtras from "./ShiftExtras";
-import { readShiftValues, toShiftValues, usualTimes } from "./shiftForm";
-import ShiftTimes from "./ShiftTimes";
+import ShiftFields from "./ShiftFields";
+import { readShiftValues, toShiftValues } from "./shiftForm";
+import ShiftPreview from "./ShiftPreview";
+import ShiftZone from "./ShiftZone";
+import { usualTimes } from "./timeValues";
+import WorkedToggle from "./WorkedToggle";
 
-const KINDS = [
-  { value: false, label: "Worked" },
-  { value: true, label: "Paid leave" },
-];
-
-const loadSurroundings = async (jobId, date) => date && loadLedgerAround(jobId, date);
-
-/**
- * The form for `shift`. A new one comes with `lastShifts` (by job) to start from, and perhaps a
- * `date`. A clocked run that broke a limit comes with the `runProblem`.
- */
-export default function ShiftEditor({ shift, lastShifts, date, runProblem }) {
-  const jobs = useAppStore((state) => state.jobs);
-  const isNew = Boolean(lastShifts);
-  const usualFor = (jobId) => usualTimes(lastShifts[jobId], jobById(jobId).timezone, appState().now, date);
-  const form = useWholeForm(
-    () => toShiftValues(shift, jobById(shift.jobId), isNew ? usualFor(shift.jobId) : null),
-    (values) => readShiftValues(values, shift, jobById(values.jobId)),
+/** Edits what `loadShiftToEdit` gave. A new shift may come with a `date`, and a plan with `isWorked`. */
+export default function ShiftEditor({
+  shift,
+  stored,
+  timezone,
+  lastShifts,
+  runProblem,
+  date,
+  isWorked,
+  openedAt,
+}) {
+  const navigation = useNavigation();
+  const [jobs] = useState(useAppStore((state) => state.jobs));
+  const jobOf = (jobId) => jobs.find(({ id }) => id === jobId);
+  const usualFor = (jobId) => usualTimes(lastShifts[jobId], jobOf(jobId).timezone, openedAt, date);
+  const [opened] = useState(() => ({
+    shift,
+    values: toShiftValues(
+      shift,
+      { ...jobOf(shift.jobId), timezone },
+      { times: stored ? null : usualFor(shift.jobId), isWorked },
+    ),
+  }));
+  const form = useForm(
+    () => opened.values,
+    (values) => readShiftValues(values, opened, jobOf(values.jobId)),
     { showsErrors: Boolean(runProblem) },
   );
   const { save, finish } = useEditor(form);
-  const { values, record, errors } = form;
-  const job = jobById(values.jobId);
-
-  const { data: ledger, isStale } = useQuery(
-    loadSurroundings,
-    job.id,
-    errors.periodDate ? null : record.periodDate,
-  );
-  const preview = form.isValid && ledger && !isStale ? previewShift(ledger, record) : null;
+  const job = jobOf(useFormState(form, ({ values }) => values.jobId));
+  const isJustClockedOut = useLastClockOut((last) => dequal(last.shift, stored));
+  const jobOptions = jobs
+    .filter(({ id, archived }) => !archived || id === shift.jobId)
+    .map(({ id, name }) => ({ value: id, label: name }));
 
   const changeJob = (jobId) => {
-    const isUntouched = isNew && dequal(values, { ...values, ...usualFor(job.id) });
-    form.update({ jobId, ...(isUntouched && usualFor(jobId)) });
+    const { values } = form.getState();
+    const isUntouched = !stored && dequal(values, { ...values, ...usualFor(job.id) });
+    form.update({ jobId, timezone: jobOf(jobId).timezone, ...(isUntouched && usualFor(jobId)) });
   };
-  const remove = async () => offerUndo("Shift deleted", await deleteShift(shift));
+  const saveRecord = async (record) => {
+    const seen = { shifts: stored ? [stored] : [], jobs: [{ id: job.id, currency: job.currency }] };
+    const saved = await saveEditedShift(shift, record, seen);
+    if (saved && saved.shifts.length > 1) offerUndo(changedMessage(saved.shifts), saved.undo);
+    return saved;
+  };
+  const remove = async () => {
+    const deleted = await deleteFromSeries(shift);
+    return deleted && offerUndo(deletedMessage(deleted.shifts, { timezone }), deleted.undo);
+  };
+  const discard = async () => offerUndo("Discarded the run", await discardRun());
 
   const footer = (
     <Inline>
-      <Stack grow gap={0} testID="shift estimate" aria-live="polite">
-        <Txt variant="title" figures>
-          {preview ? formatMoney(preview.totals.grossEstimate, job.currency) : "–"}
-        </Txt>
-        <Txt variant="small" figures>
-          {preview ? `${formatHours(paidSeconds(preview.totals))} paid` : "No estimate yet"}
-        </Txt>
-      </Stack>
-      <ActionButton title="Save shift" icon="checkmark" onPress={() => save(saveShift)} />
+      <ShiftAddition isNew={!stored || Boolean(runProblem)} />
+      <ActionButton title="Save shift" icon="checkmark" onPress={() => save(saveRecord)} />
     </Inline>
   );
 
   return (
-    <Page tag={job.name} title={isNew ? "New shift" : "Edit shift"} footer={footer}>
-      {runProblem && (
-        <Notice tone="warning">{`This clocked run is not counted yet. ${runProblem} Enter its real times, or discard it.`}</Notice>
-      )}
-      <Panel>
-        <SelectField
-          label="Job"
-          options={jobs
-            .filter(({ id, archived }) => !archived || id === shift.jobId)
-            .map(({ id, name }) => ({ value: id, label: name }))}
-          {...form.field("jobId")}
-          onChange={changeJob}
-        />
-        {shift.source === "manual" && <Chips label="Kind" options={KINDS} {...form.field("leave")} />}
-        {values.leave ? (
+    <ShiftPreview form={form}>
+      <ShiftZone form={form} />
+      <Page tag={job.name} title={stored ? "Edit shift" : "New shift"} footer={footer}>
+        {runProblem && (
+          <Notice
+            tone="warning"
+            action={{ title: "Keep the clock running", onPress: () => finish(resumeRun) }}
+          >
+            {`This clocked run is not counted yet. ${runProblem} Enter its real times, or discard it.`}
+          </Notice>
+        )}
+        {isJustClockedOut && (
+          <Notice tone="success" action={{ title: "Undo Clock Out", onPress: () => finish(undoClockOut) }}>
+            {`Clocked out at ${jobTimeText(shift.end, { timezone })}, and saved.`}
+          </Notice>
+        )}
+        <ShiftFields form={form} shift={shift} job={job}>
+          {isPlanned(shift) && <WorkedToggle form={form} />}
+          {jobOptions.length > 1 && (
+            <FormField
+              form={form}
+              name="jobId"
+              as={SelectField}
+              label="Job"
+              options={jobOptions}
+              onChange={changeJob}
+            />
+          )}
+        </ShiftFields>
+        <ShiftEstimate />
+        {stored && (
           <Columns>
-            <WhenField label="Date" {...form.field("startDate")} error={form.shown.start} />
-            <TextField
-              label="Hours of leave"
-              suffix="h"
-              keyboardType="numbers-and-punctuation"
-              {...form.field("leaveHours")}
-              error={form.shown.end}
+            {!runProblem && (
+              <ActionButton
+                title="Repeat"
+                label="Repeat this shift"
+                icon="repeat"
+                variant="outline"
+                onPress={() => navigation.navigate("Rota", { jobId: shift.jobId, shift })}
+              />
+            )}
+            <ActionButton
+              title={runProblem ? "Discard run" : "Delete shift"}
+              icon="trash-outline"
+              variant="dangerOutline"
+              onPress={() => finish(runProblem ? discard : remove)}
             />
           </Columns>
-        ) : (
-          <ShiftTimes form={form} timezone={job.timezone} />
         )}
-      </Panel>
-      <Panel>
-        <Columns>
-          <AmountField label="Tips on paycheck" currency={job.currency} {...form.field("tipsMinor")} />
-          <AmountField label="Cash tips" currency={job.currency} {...form.field("cashTipsMinor")} />
-        </Columns>
-        <AmountField label="Bonus" currency={job.currency} {...form.field("bonusMinor")} />
-        <TextField label="Note" multiline hint={`Up to ${LIMITS.note} characters.`} {...form.field("note")} />
-      </Panel>
-      <ShiftExtras form={form} job={job} rules={rulesOf(job.id)} />
-      {preview && <ShiftEstimate preview={preview} />}
-      {!isNew && (
-        <ActionButton
-          title={runProblem ? "Discard run" : "Delete shift"}
-          icon="trash-outline"
-          variant="dangerOutline"
-          onPress={() => finish(runProblem ? discardRun : remove)}
-        />
-      )}
-    </Page>
+      </Page>
+    </ShiftPreview>
   );
 }

@@ -1,25 +1,25 @@
-import { formatDay, formatRange } from "../../utils/dates";
-import { formatHours } from "../../utils/hours";
-import { formatMoneyChange } from "../../utils/money";
+import { knockOnSentence, periodSentence, planSentences } from "../../words/previewWords";
+import PlanEffects from "../forms/PlanEffects";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
-import Txt from "../ui/Txt";
 import ShiftStory from "../ui/ShiftStory";
+import Txt from "../ui/Txt";
+import { useShiftPreview } from "./ShiftPreview";
 
-/** The edited shift's real share of its period, and what it does to the shifts around it. */
-export default function ShiftEstimate({ preview: { statement, totals, knockOns } }) {
-  const { job } = statement;
-  const pushed = knockOns.filter(({ before, after }) => after.otSeconds > before.otSeconds);
+/** The edited shift's real share of its period, and what saving it does to the records around it. */
+export default function ShiftEstimate() {
+  const { review, preview } = useShiftPreview();
+  if (!preview) return null;
+  const { statement, totals, knockOns, elsewhere } = preview;
+  const remarks = [...planSentences(review, statement.job), ...knockOns.map(knockOnSentence)];
   return (
     <Panel title="How this shift is paid">
-      <ShiftStory totals={totals} job={job} />
-      {pushed.map(({ shift, before, after }) => (
-        <Notice key={shift.id}>
-          {`This pushes ${formatHours(after.otSeconds - before.otSeconds)} of ${formatDay(shift.periodDate)} into overtime ` +
-            `(${formatMoneyChange(after.grossEstimate - before.grossEstimate, job.currency)} on that shift).`}
-        </Notice>
+      <ShiftStory totals={totals} job={statement.job} />
+      {remarks.map((remark, index) => (
+        <Notice key={index}>{remark}</Notice>
       ))}
-      <Txt variant="small">{`Part of the period ${formatRange(statement)}.`}</Txt>
+      <Txt variant="small">{periodSentence(preview)}</Txt>
+      {elsewhere.length > 0 && <PlanEffects effects={elsewhere} />}
     </Panel>
   );
 }

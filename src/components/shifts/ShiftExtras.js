@@ -1,74 +1,104 @@
-import { tagsOf } from "../../pay/previews";
-import { sameTag } from "../../pay/rules/ruleTypes";
+import { useState } from "react";
+
 import AmountField from "../forms/AmountField";
-import Chips from "../forms/Chips";
+import FormField from "../forms/FormField";
+import RateField from "../forms/RateField";
+import Toggle from "../forms/Toggle";
+import { useFormState } from "../forms/useForm";
 import Fold from "../ui/Fold";
 import Panel from "../ui/Panel";
-import Toggle from "../forms/Toggle";
-import WhenField from "../forms/WhenField";
-import RepeatedTimeChoice from "./RepeatedTimeChoice";
+import TimedTags from "./TimedTags";
 
-/** The shift's rarer options, one tap away. Those that no rule of the job uses are left out. */
-export default function ShiftExtras({ form, job, rules }) {
-  const { values, shown } = form;
-  const tags = [...values.tags, ...tagsOf(rules)]
-    .filter((tag, index, all) => all.findIndex((it) => sameTag(it, tag)) === index)
-    .sort();
-  const hasAutoBreak = values.noAutoBreak || rules.some(({ type }) => type === "autoBreak");
-  const isInUse =
-    values.breakStart ||
-    values.rateMinor ||
-    values.tags.length > 0 ||
-    values.noAutoBreak ||
-    values.bonusDiscretionary;
+const averages = ({ overtimeBase }) => Boolean(overtimeBase?.endsWith("Average"));
+
+const inUse = (values) => ({
+  rate: values.rateMinor !== "",
+  timedTags: values.timedTags.length > 0,
+  tipOut: values.tipOutMinor !== "",
+  noAutoBreak: values.noAutoBreak,
+  bankOvertime: values.bankOvertime,
+  discretionary: values.bonusDiscretionary,
+});
+
+/** The shift's rarer options, one tap away. Those that neither the job's rules nor the shift use are left out. */
+export default function ShiftExtras({ form, job, uses, isWork }) {
+  const [opened] = useState(() => inUse(form.getState().values));
+  const used = useFormState(form, ({ values }) => inUse(values));
+  const hasTips = useFormState(form, ({ values }) => values.tipsMinor !== "" || values.cashTipsMinor !== "");
+  const hasError = useFormState(form, ({ shown }) =>
+    Object.keys(shown).some(
+      (name) => /^(rateMinor|timedTags)/.test(name) || (name === "tipOutMinor" && !uses.hasWageFloor),
+    ),
+  );
+  const offers = (option, isUseful) => isUseful || used[option] || opened[option];
+  const offered = {
+    timedTags: isWork && offers("timedTags", uses.timedTags.length > 0),
+    tipOut: !uses.hasWageFloor && offers("tipOut", hasTips),
+    noAutoBreak: isWork && offers("noAutoBreak", uses.hasAutoBreak),
+    bankOvertime: isWork && offers("bankOvertime", uses.hasOvertime),
+    discretionary: isWork && offers("discretionary", [job, ...job.pastOptions].some(averages)),
+  };
+  const detail = [
+    "Other rate",
+    offered.timedTags && "tag for part of it",
+    offered.tipOut && "tip-out",
+    offered.noAutoBreak && "no break",
+  ];
 
   return (
     <Panel tight>
       <Fold
         icon="options-outline"
         title="More options"
-        detail={values.leave ? "Other rate" : `Break time, other rate${tags.length > 0 ? ", tags" : ""}`}
-        startsOpen={Boolean(isInUse)}
-        hasError={Boolean(shown.breakStart || shown.rateMinor)}
+        detail={detail.filter(Boolean).join(", ")}
+        startsOpen={Object.values({ ...opened, tipOut: opened.tipOut && offered.tipOut }).some(Boolean)}
+        hasError={hasError}
       >
-        {!values.leave && (
-          <>
-            {tags.length > 0 && (
-              <Chips
-                multiple
-                label="Tags"
-                options={tags.map((tag) => ({ value: tag, label: tag }))}
-                {...form.field("tags")}
-              />
-            )}
-            <WhenField
-              mode="time"
-              optional
-              label="Break began at"
-              hint="Left blank, the break is placed mid-shift."
-              {...form.field("breakStart")}
-            />
-            <RepeatedTimeChoice form={form} name="breakStart" label="break" timezone={job.timezone} />
-            {hasAutoBreak && (
-              <Toggle
-                label="Worked through the break"
-                hint="No automatic break is taken off."
-                {...form.field("noAutoBreak")}
-              />
-            )}
-            <Toggle
-              label="Discretionary bonus"
-              hint="Keeps this bonus out of an average overtime rate."
-              {...form.field("bonusDiscretionary")}
-            />
-          </>
+        {offered.timedTags && <TimedTags form={form} tags={uses.timedTags} />}
+        {offered.tipOut && (
+          <FormField
+            form={form}
+            name="tipOutMinor"
+            as={AmountField}
+            label="Tip-out"
+            hint="Tips that you passed on."
+            currency={job.currency}
+          />
         )}
-        <AmountField
+        {offered.noAutoBreak && (
+          <FormField
+            form={form}
+            name="noAutoBreak"
+            as={Toggle}
+            label="Worked through the break"
+            hint="No automatic break is taken off."
+          />
+        )}
+        {offered.bankOvertime && (
+          <FormField
+            form={form}
+            name="bankOvertime"
+            as={Toggle}
+            label="Bank the overtime"
+            hint="Its overtime hours are taken as time off, not paid."
+          />
+        )}
+        {offered.discretionary && (
+          <FormField
+            form={form}
+            name="bonusDiscretionary"
+            as={Toggle}
+            label="Discretionary bonus"
+            hint="Keeps this bonus out of an average overtime rate."
+          />
+        )}
+        <FormField
+          form={form}
+          name="rateMinor"
+          as={RateField}
           label="Other hourly rate"
           currency={job.currency}
-          suffix="/h"
-          hint="For a second role. Left blank, the job's rate applies."
-          {...form.field("rateMinor")}
+          hint="For this entry only. Left blank, the usual rate applies."
         />
       </Fold>
     </Panel>

@@ -1,108 +1,46 @@
-import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
-import { FlatList, View } from "react-native";
+import { useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
 
-import { corner, space } from "../../constants/tokens";
-import { paidSeconds } from "../../pay/totals";
-import { formatRange } from "../../utils/dates";
-import { formatHours } from "../../utils/hours";
-import { formatMoney } from "../../utils/money";
-import BonusRow from "../ui/BonusRow";
-import Dot from "../ui/Dot";
-import Inline from "../ui/Inline";
-import ListRow from "../ui/ListRow";
-import Txt from "../ui/Txt";
-import SwipeShiftRow from "./SwipeShiftRow";
-import { usePeriodPages } from "./usePeriodPages";
-import { themedStyles } from "../ui/theme";
+import { space } from "../../constants/tokens";
+import { loadShiftList } from "../../store/queries/shiftLists";
+import { useQuery } from "../../store/queries/useQuery";
+import ActionButton from "../ui/ActionButton";
+import Skeleton from "../ui/Skeleton";
+import EntryRow, { cardRows } from "./EntryRow";
 
-function rowsOf(statement) {
-  const rows = [
-    { key: `${statement.job.id} ${statement.start}`, statement },
-    ...statement.shifts.map((totals) => ({ key: totals.shift.id, statement, totals })).reverse(),
-    ...statement.bonuses.map((bonus) => ({ key: bonus.id, statement, bonus })),
-  ];
-  rows.at(-1).isLast = true;
-  return rows;
-}
+const renderRow = ({ item: { key, ...row } }) => <EntryRow {...row} />;
 
-const Row = memo(function Row({ statement, totals, bonus, isLast }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { job } = statement;
-  if (totals || bonus) {
-    return (
-      <View style={[styles.slice, bonus && styles.padded, isLast && styles.last]}>
-        {totals ? (
-          <SwipeShiftRow totals={totals} job={job} />
-        ) : (
-          <BonusRow bonus={bonus} currency={job.currency} />
-        )}
-      </View>
-    );
-  }
-  return (
-    <View style={[styles.slice, styles.padded, styles.first]}>
-      <ListRow
-        testID="period row"
-        title={formatRange(statement)}
-        value={formatMoney(statement.grossEstimate, job.currency)}
-        onPress={() => navigation.navigate("PeriodDetail", { jobId: job.id, date: statement.start })}
-      >
-        <Inline gap={6}>
-          <Dot color={job.color} />
-          <Txt
-            variant="small"
-            style={styles.jobName}
-          >{`${job.name} · ${formatHours(paidSeconds(statement))}`}</Txt>
-        </Inline>
-      </ListRow>
-    </View>
+/** Shifts and bonuses under their pay periods, newest first. It opens on `today`, with what lies well ahead folded. */
+export default function ShiftList({ jobIds, today, whenEmpty }) {
+  const [from, setFrom] = useState(null);
+  const [showsAll, setShowsAll] = useState(false);
+  const { data, isStale } = useQuery(loadShiftList, jobIds, today, showsAll, from);
+  const header = data?.laterCount > 0 && (
+    <ActionButton
+      compact
+      variant="outline"
+      icon={showsAll ? "chevron-down" : "chevron-up"}
+      title={showsAll ? "Back to today" : `Show ${data.laterCount} more ahead`}
+      style={styles.later}
+      onPress={() => setShowsAll(!showsAll)}
+    />
   );
-});
-
-const renderRow = ({ item: { key, ...row } }) => <Row {...row} />;
-
-/** Shifts under their pay periods, newest first. Each card is cut into rows, so only those near the screen are drawn. */
-export default function ShiftList({ jobIds, whenEmpty }) {
-  const styles = useStyles();
-  const { statements, loadMore } = usePeriodPages(jobIds);
-  if (!statements) return null;
   return (
     <FlatList
-      data={statements.flatMap(rowsOf)}
+      data={data?.cards.flatMap(({ statement, entries }) => cardRows(statement, entries))}
       renderItem={renderRow}
-      ListEmptyComponent={whenEmpty}
-      onEndReached={loadMore}
+      ListHeaderComponent={header || null}
+      ListEmptyComponent={data ? whenEmpty : <Skeleton />}
+      onEndReached={() => !isStale && data.nextFrom && setFrom(data.nextFrom)}
       onEndReachedThreshold={1}
-      initialNumToRender={10}
+      initialNumToRender={8}
       windowSize={5}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const useStyles = themedStyles(({ palette }) => ({
-  content: { paddingHorizontal: space.edge, paddingVertical: space.lg },
-  slice: {
-    overflow: "hidden",
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
-  },
-  padded: { paddingHorizontal: space.lg },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: corner.card,
-    borderTopRightRadius: corner.card,
-    backgroundColor: palette.tint,
-  },
-  last: {
-    marginBottom: space.lg,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: corner.card,
-    borderBottomRightRadius: corner.card,
-  },
-  jobName: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.edge, paddingTop: space.sm, paddingBottom: space.xxl },
+  later: { marginBottom: space.md },
+});

@@ -1,64 +1,46 @@
-import { useState } from "react";
-
-import { deviceRegion } from "../../device/region";
+import { isLong } from "../../pay/clockRun";
 import { isDate } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
+import { homeZone } from "../../utils/locale";
+import MomentFields from "../forms/MomentFields";
+import { useFormState } from "../forms/useForm";
 import ActionButton from "../ui/ActionButton";
-import Columns from "../ui/Columns";
-import Field from "../forms/Field";
 import Stepper from "../ui/Stepper";
-import TextField from "../forms/TextField";
 import Txt from "../ui/Txt";
-import WhenField from "../forms/WhenField";
-import RepeatedTimeChoice from "./RepeatedTimeChoice";
-import { likelyEndDate, movedByDays } from "./shiftForm";
+import { likelyEndDate, movedByDays } from "./timeValues";
 
-/** The start, end and break of a worked shift. Only the day arrows move both ends at once. */
-export default function ShiftTimes({ form, timezone }) {
-  const { values } = form;
-  const [device] = useState(deviceRegion);
-  const hasDates = isDate(values.startDate) && isDate(values.endDate);
-  const move = (days) => (hasDates ? () => form.update(movedByDays(values, days)) : null);
-  const offeredDate = form.errors.end && !form.repeats.end ? likelyEndDate(values) : null;
+const firstDate = ({ values }) =>
+  isDate(values.startDate) && isDate(values.endDate) ? values.startDate : null;
 
-  const end = (name, label) => (
-    <Field error={form.shown[name]}>
-      <Columns>
-        <WhenField label={`${label} date`} {...form.field(`${name}Date`)} />
-        <WhenField mode="time" label={`${label} time`} {...form.field(`${name}Time`)} />
-      </Columns>
-      <RepeatedTimeChoice form={form} name={name} label={name} timezone={timezone} />
-    </Field>
-  );
+const offeredEndDate = ({ values, record, errors, repeats }) =>
+  (errors.end || isLong(record)) && !repeats.end ? likelyEndDate(values) : null;
+
+/** The start and end of work or of time on call. Only the day arrows move both at once. */
+export default function ShiftTimes({ form }) {
+  const startDate = useFormState(form, firstDate);
+  const offeredDate = useFormState(form, offeredEndDate);
+  const timezone = useFormState(form, ({ values }) => values.timezone);
+  const move = (days) => (startDate ? () => form.update(movedByDays(form.getState().values, days)) : null);
 
   return (
     <>
       <Stepper
         unit="day"
-        title={hasDates ? formatDay(values.startDate) : "Choose the dates"}
+        title={startDate ? formatDay(startDate) : "Choose the dates"}
         onEarlier={move(-1)}
         onLater={move(1)}
       />
-      {end("start", "Start")}
-      {end("end", "End")}
+      <MomentFields form={form} name="start" label="Start" />
+      <MomentFields form={form} name="end" label="End" />
       {offeredDate && (
         <ActionButton
-          title={`End ${offeredDate === values.startDate ? "the same day" : "the next day"}, ${formatDay(offeredDate)}`}
+          title={`End ${offeredDate === startDate ? "the same day" : "the next day"}, ${formatDay(offeredDate)}`}
           variant="secondary"
           compact
           onPress={() => form.update({ endDate: offeredDate })}
         />
       )}
-      {timezone !== device.timezone && (
-        <Txt variant="small">{`Times are in the job's zone, ${timezone}.`}</Txt>
-      )}
-      <TextField
-        label="Unpaid break"
-        suffix="min"
-        placeholder="0"
-        inputMode="numeric"
-        {...form.field("breakMinutes")}
-      />
+      {timezone !== homeZone() && <Txt variant="small">{`Times are in the job's zone, ${timezone}.`}</Txt>}
     </>
   );
 }

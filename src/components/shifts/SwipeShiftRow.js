@@ -5,13 +5,14 @@ import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { space } from "../../constants/tokens";
 import { deleteShift } from "../../store/actions/shifts";
+import { deletedMessage } from "../../words/rotaWords";
+import { shiftRowText } from "../../words/shiftRows";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import { offerUndo } from "../ui/toasts";
 import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
 import ShiftMarks from "../ui/ShiftMarks";
-import { shiftRowText } from "./shiftRowText";
 import { themedStyles } from "../ui/theme";
 
 const ACTION_WIDTH = 110;
@@ -40,8 +41,22 @@ export default function SwipeShiftRow({ totals, job }) {
   // In the browser, letting go of a drag also counts as a click.
   const isDragging = useRef(false);
 
+  const { shift } = totals;
+  const row = { divided: true, testID: "shift row", ...shiftRowText(totals, job) };
+
+  // The running shift is stopped or discarded from its clock.
+  if (shift.status === "open") {
+    return (
+      <View style={styles.row}>
+        <ListRow {...row} onPress={() => navigation.navigate("Home")}>
+          <ShiftMarks totals={totals} />
+        </ListRow>
+      </View>
+    );
+  }
+
   const remove = async () => {
-    await run(async () => offerUndo("Shift deleted", await deleteShift(totals.shift)));
+    await run(async () => offerUndo(deletedMessage([shift], job), await deleteShift(shift)));
     swipeable.current?.close();
   };
 
@@ -57,12 +72,10 @@ export default function SwipeShiftRow({ totals, job }) {
       childrenContainerStyle={styles.row}
     >
       <ListRow
-        divided
-        testID="shift row"
-        {...shiftRowText(totals, job)}
+        {...row}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={remove}
-        onPress={() => isDragging.current || navigation.navigate("ShiftEditor", { shiftId: totals.shift.id })}
+        onPress={() => isDragging.current || navigation.navigate("ShiftEditor", { shiftId: shift.id })}
       >
         <ShiftMarks totals={totals} />
       </ListRow>

@@ -56,6 +56,13 @@ export const repeatOn = (shift, date, timezone) => ({
   ...timesOn(shift, date, timezone),
 });
 
+/** The same at other clock times, where an end that is not after the start falls on the next day. */
+export function repeatAt(shift, date, { startTime, endTime, breakMinutes }, timezone) {
+  const start = instantAt({ date, time: startTime }, timezone);
+  const end = instantAt({ date: addDays(date, endTime > startTime ? 0 : 1), time: endTime }, timezone);
+  return { ...pick(shift, SHARED_FIELDS), periodDate: localDate(start, timezone), start, end, breakMinutes };
+}
+
 /** The repeats of one week's shifts, each on its own weekday, over a range of dates. */
 export const weekRepeats = (shifts, range, timezone) =>
   datesFrom(range).flatMap((date) =>

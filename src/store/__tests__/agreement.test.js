@@ -9,17 +9,21 @@ import {
 } from "../../../test/randomWork";
 import { addJob, addRule, editJob, stubAndClose } from "../../../test/storeRecords";
 import { readShiftValues, toShiftValues } from "../../components/shifts/shiftForm";
-import { previewShift } from "../../pay/previews";
-import { statementsOf } from "../../pay/statements";
+import { previewShift } from "../../pay/shifts/preview";
 import { sumTotals } from "../../pay/totals";
 import { addDays } from "../../utils/calendar";
 import { jobById } from "../appStore";
 import { saveBonus } from "../actions/bonuses";
-import { loadLedger, loadLedgerAround, loadStatement } from "../queries/ledgers";
-import { loadPeriodPage, loadYear } from "../queries/periodLists";
+import { loadHomeFigures } from "../queries/homeFigures";
+import { loadStatement } from "../queries/ledgers";
+import { loadYear } from "../queries/periodLists";
+import { loadPlan } from "../queries/plans";
+import { loadShiftList } from "../queries/shiftLists";
 import { InputError } from "../records";
 import { setPaySetting } from "../actions/settings";
 import { saveShift } from "../actions/shifts";
+
+const TODAY = "2026-06-17";
 
 const figures = (totals) => sumTotals([totals]);
 
@@ -49,13 +53,9 @@ async function fillJob(dice, payFrequency) {
 }
 
 async function scrollShiftsList(jobIds) {
-  let page = await loadPeriodPage(jobIds);
-  const statements = [...page.statements];
-  while (page.hasMore) {
-    page = await loadPeriodPage(jobIds, { before: page.from });
-    statements.push(...page.statements);
-  }
-  return statements;
+  let list = await loadShiftList(jobIds, TODAY, true, null);
+  while (list.nextFrom) list = await loadShiftList(jobIds, TODAY, true, list.nextFrom);
+  return list.cards.map(({ statement }) => statement);
 }
 
 test.each([1, 2, 3])(
@@ -77,16 +77,20 @@ test.each([1, 2, 3])(
       const year = await loadYear(job.id, 2026);
       for (const inList of listed.filter((statement) => statement.job.id === job.id)) {
         const detail = await loadStatement(job.id, inList.end);
-        const [onHome] = statementsOf(await loadLedger(job.id, inList.start, inList.start));
+        const { statement: onHome } = await loadHomeFigures(job.id, inList.start, inList.start);
         const inYear = year.periods.find(({ statement }) => statement.start === inList.start)?.statement;
-        const views = [onHome, inList, ...(inList.start <= "2026-06-17" ? [inYear] : [])];
+        const views = [onHome, inList, ...(inList.start <= TODAY ? [inYear] : [])];
         for (const view of views) expect(figures(view)).toEqual(figures(detail));
         expect(inList.shifts.map(figures)).toEqual(detail.shifts.map(figures));
 
         for (const totals of detail.shifts) {
-          const { record, errors } = readShiftValues(toShiftValues(totals.shift, job), totals.shift, job);
+          const opened = { shift: totals.shift, values: toShiftValues(totals.shift, job) };
+          const { record, errors } = readShiftValues(opened.values, opened, job);
           expect([record, errors]).toEqual([totals.shift, {}]);
-          const preview = previewShift(await loadLedgerAround(job.id, record.periodDate), record);
+          const preview = previewShift(
+            await loadPlan({ kind: "records", put: { shifts: [record] } }),
+            record.id,
+          );
           expect(figures(preview.totals)).toEqual(figures(totals));
         }
       }

@@ -6,10 +6,10 @@ import { addDays } from "../../utils/calendar";
 import { appState } from "../appStore";
 import { saveBonus } from "../actions/bonuses";
 import { clockIn } from "../actions/clock";
-import { loadPeriodPage } from "../queries/periodLists";
+import { loadShiftList } from "../queries/shiftLists";
 import { deleteAllData } from "../actions/erase";
 import { setReminderHours } from "../actions/settings";
-import { loadShiftToEdit } from "../actions/shifts";
+import { loadShiftToEdit } from "../queries/shiftToEdit";
 
 let db, job;
 beforeEach(async () => {
@@ -47,7 +47,7 @@ test("saving and listing shifts reads the growing tables through their indexes",
   await stubAndClose(job, "2026-06-01");
   const reads = jest.spyOn(db, "getAllAsync");
   await addShift(job, "2026-06-10");
-  await loadPeriodPage([job.id]);
+  await loadShiftList([job.id], "2026-06-17", false, null);
   await loadShiftToEdit(null, job.id);
   const queries = reads.mock.calls.filter(([sql]) => /FROM (shifts|bonuses|periods|paystubs)/.test(sql));
   expect(queries.length).toBeGreaterThan(10);

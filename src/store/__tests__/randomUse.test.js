@@ -16,7 +16,7 @@ import { isClosed, statementsOf } from "../../pay/statements";
 import { HOUR_MS, MINUTE_MS, addDays } from "../../utils/calendar";
 import { appState, todayFor } from "../appStore";
 import { saveBonus } from "../actions/bonuses";
-import { clockIn, clockOut, discardRun, toggleBreak } from "../actions/clock";
+import { clockIn, clockOut, discardRun, endBreak, startBreak } from "../actions/clock";
 import { deleteJob, setArchived } from "../actions/jobs";
 import { loadLedger } from "../queries/ledgers";
 import { deleteStub, draftStub, saveStub } from "../actions/paystubs";
@@ -61,7 +61,7 @@ function possibleActions(dice, records) {
     [1, () => setArchived(job.id, !job.archived)],
     [0.3, () => deleteJob(job.id)],
     [4, () => clockIn(job.id)],
-    [2, () => clock?.stoppedAt === null && toggleBreak()],
+    [2, () => clock?.stoppedAt === null && (clock.breakStartedAt === null ? startBreak() : endBreak())],
     [4, () => clock && (clock.stoppedAt === null ? clockOut() : discardRun())],
     [4, () => saveStub({ ...draftStub(job.id), grossMinor: between(1, 99_999) }, scan())],
     [1, () => stub && saveStub(stub, { date: chance(0.7) ? date : null })],

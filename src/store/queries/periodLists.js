@@ -5,41 +5,6 @@ import { jobById, todayFor } from "../appStore";
 import { repository } from "../records";
 import { loadEdgeDate, loadLedger, loadPeriodAt } from "./ledgers";
 
-const PAGE_DAYS = 14;
-
-const hasRecords = ({ shifts, bonuses }) => shifts.length > 0 || bonuses.length > 0;
-
-const newestFirst = (a, b) =>
-  a.start === b.start ? a.job.createdAt - b.job.createdAt : a.start < b.start ? 1 : -1;
-
-/** The latest date before `before` on which any of the jobs has a record; null if none has. */
-async function latestDateBefore(jobIds, before) {
-  const to = before && addDays(before, -1);
-  const dates = (await Promise.all(jobIds.map((id) => loadEdgeDate(id, { latest: true, to })))).filter(
-    Boolean,
-  );
-  return dates.length > 0 ? dates.reduce(later) : null;
-}
-
-/**
- * The jobs' periods that have records and end in `from` to just before `before`, newest first.
- * Without `before` it starts at the newest; without `from` it takes about a screenful, and says in
- * `from` where the next page begins.
- */
-export async function loadPeriodPage(jobIds, { before = null, from = null } = {}) {
-  const latest = await latestDateBefore(jobIds, before);
-  if (latest === null) return { statements: [], from: before, hasMore: false };
-  const pageFrom = earlier(from ?? addDays(latest, -PAGE_DAYS), latest);
-
-  const ledgers = await Promise.all(jobIds.map((id) => loadLedger(id, pageFrom, latest)));
-  const statements = ledgers
-    .flatMap((ledger) => (ledger ? statementsOf(ledger) : []))
-    .filter((statement) => hasRecords(statement) && (before === null || statement.end < before));
-  const hasMore = (await latestDateBefore(jobIds, pageFrom)) !== null;
-  if (statements.length === 0 && hasMore) return loadPeriodPage(jobIds, { before: pageFrom });
-  return { statements: statements.sort(newestFirst), from: pageFrom, hasMore };
-}
-
 const yearOf = (date) => Number(date.slice(0, 4));
 
 /** The date of the job's first (or with `latest`, last) shift, bonus or period with a paystub. */
