@@ -74,10 +74,10 @@ async function check() {
   try {
     const url = bundleWebView(folder);
     const pdf = await drawStub(browser, simpleStub(), "pdf");
-    const requests = ["open", "words", "render"].map((type) => ({ type, pageNumber: 1 }));
+    const requests = ["open", "read", "render"].map((type) => ({ type, pageNumber: 1 }));
     const [opened, words, image] = await ask(browser, url, pdf, requests);
     assert.deepEqual(opened, { result: 1 });
-    assert.ok(words.result.some((word) => word.text === "220.50" && word.width > 0));
+    assert.ok(words.result.words.some((word) => word.text === "220.50" && word.width > 0));
     assert.match(image.result, /^data:image\/jpeg;base64,/);
     assert.deepEqual(await ask(browser, url, Buffer.from("not a PDF at all"), [{ type: "open" }]), [
       { errorCode: "damaged" },

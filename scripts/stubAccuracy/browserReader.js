@@ -15,6 +15,7 @@ async function buildReaderPage(folder) {
   await esbuild.build({
     entryPoints: [path.join(__dirname, "pageEntry.js")],
     outfile: path.join(folder, "page.js"),
+    absWorkingDir: __dirname,
     bundle: true,
     globalName: "reader",
     resolveExtensions: [".web.ts", ".web.js", ".ts", ".tsx", ".js"],
@@ -33,9 +34,24 @@ async function readInPage({ base64, kind, hints }) {
   try {
     return await window.reader.readStub({ uri: URL.createObjectURL(blob), kind, size: blob.size }, { hints });
   } catch (error) {
-    return { fields: {}, confidence: {}, refusal: `${error.code} ${error.cause ?? ""}`.trim() };
+    return { fields: {}, confidence: {}, lines: [], refusal: `${error.code} ${error.cause ?? ""}`.trim() };
   }
 }
+
+/** The words of a PDF's first page from its text layer, or of a picture from each pass asked for. */
+async function wordsInPage({ base64, kind, passes }) {
+  const uri = URL.createObjectURL(new Blob([Uint8Array.from(atob(base64), (one) => one.charCodeAt(0))]));
+  if (kind === "pdf") return [(await window.reader.openPdf(uri).readPage(1)).words];
+  const recognizer = window.reader.createTextRecognizer();
+  const found = [];
+  for (const pass of passes) found.push(await recognizer.recognize(uri, pass));
+  return found;
+}
+
+const contentsOf = (file) => ({
+  base64: readFileSync(file, "base64"),
+  kind: /\.pdf$/i.test(file) ? "pdf" : "image",
+});
 
 /** Starts Chromium on the real browser reader. `read(file, hints)` resolves to its result. */
 async function startBrowserReader() {
@@ -54,11 +70,10 @@ async function startBrowserReader() {
     }
   };
   return {
+    browser,
     constants: await inNewPage(() => JSON.parse(JSON.stringify(window.reader))),
-    read(file, hints) {
-      const kind = /\.pdf$/i.test(file) ? "pdf" : "image";
-      return inNewPage(readInPage, { base64: readFileSync(file, "base64"), kind, hints });
-    },
+    read: (file, hints) => inNewPage(readInPage, { ...contentsOf(file), hints }),
+    words: (file, passes) => inNewPage(wordsInPage, { ...contentsOf(file), passes }),
     async close() {
       await browser.close();
       server.close();

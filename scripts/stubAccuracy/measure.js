@@ -3,26 +3,14 @@ const { readFileSync } = require("node:fs");
 const path = require("node:path");
 
 const { startBrowserReader } = require("./browserReader");
+const { describeScore, scoreFields, scoreLines, tally } = require("./score");
 
 const AT_ONCE = 2;
-
-function scoreFile(truth, { fields, confidence }, { FIELD_NAMES, SURE_CONFIDENCE }) {
-  return FIELD_NAMES.filter((name) => (truth[name] ?? null) !== null).map((name) => {
-    const [expected, read] = [truth[name], fields[name] ?? null];
-    const isRight = typeof read === "number" ? Math.abs(read - expected) < 0.005 : read === expected;
-    return { name, expected, read, isRight, isSure: confidence[name] >= SURE_CONFIDENCE };
-  });
-}
-
-function describeField({ name, expected, read, isRight, isSure }) {
-  if (isRight) return `  ${name}: right, flagged`;
-  return `  ${name}: read ${read}, expected ${expected}${isSure ? ", CONFIDENTLY WRONG" : ""}`;
-}
 
 async function measure(folder) {
   const waiting = Object.entries(JSON.parse(readFileSync(path.join(folder, "truth.json"), "utf8")).files);
   const hints = { today: new Date().toISOString().slice(0, 10) };
-  const scores = [];
+  const [allFields, allLines] = [[], []];
   const reader = await startBrowserReader();
   const readWaitingFiles = async () => {
     while (waiting.length > 0) {
@@ -30,13 +18,16 @@ async function measure(folder) {
       const started = performance.now();
       const result = await reader.read(path.join(folder, file), hints);
       const seconds = ((performance.now() - started) / 1000).toFixed(1);
-      const fields = scoreFile(truth, result, reader.constants);
-      scores.push(...fields);
-      const right = fields.filter(({ isRight }) => isRight).length;
-      console.log(`${file}: ${right}/${fields.length} in ${seconds} s ${result.refusal ?? ""}`.trim());
-      fields
+      const [fields, lines] = [scoreFields, scoreLines].map((score) =>
+        score(truth, result, reader.constants),
+      );
+      allFields.push(...fields);
+      allLines.push(...lines);
+      const { right, total } = tally(fields);
+      console.log(`${file}: ${right}/${total} in ${seconds} s ${result.refusal ?? ""}`.trim());
+      [...fields, ...lines]
         .filter(({ isRight, isSure }) => !isRight || !isSure)
-        .forEach((field) => console.log(describeField(field)));
+        .forEach((score) => console.log(`  ${describeScore(score)}`));
     }
   };
   try {
@@ -44,11 +35,11 @@ async function measure(folder) {
   } finally {
     await reader.close();
   }
-  const count = (test) => scores.filter(test).length;
+  const [fields, lines] = [allFields, allLines].map(tally);
+  console.log(`${lines.right}/${lines.total} lines, ${lines.confidentlyWrong} confidently wrong`);
   console.log(
-    `${count((field) => field.isRight)}/${scores.length} fields, ` +
-      `${count((field) => field.isRight && field.isSure)} right and unflagged, ` +
-      `${count((field) => !field.isRight && field.isSure)} confidently wrong`,
+    `${fields.right}/${fields.total} fields, ${fields.unflagged} right and unflagged, ` +
+      `${fields.confidentlyWrong} confidently wrong`,
   );
 }
 

@@ -1,3 +1,4 @@
+import FoundStubs from "../components/paystubs/FoundStubs";
 import ReadingProgress from "../components/paystubs/ReadingProgress";
 import StubCamera from "../components/paystubs/StubCamera";
 import StubCropper from "../components/paystubs/StubCropper";
@@ -12,16 +13,18 @@ export default function StubCaptureScreen({ navigation, route }) {
   const { jobId, date } = route.params;
   const job = useJob(jobId);
   const review = (reading) => navigation.replace("StubReview", { jobId, date, reading });
+  const reviewOneOfSeveral = (reading) => navigation.navigate("StubReview", { jobId, date, reading });
   const scan = useStubScan(job, review);
   const { step } = scan;
 
   return (
     <>
-      <Page tag={job.name} title="Add paystub" scrolls={step === "choose" || step === "reading"}>
+      <Page tag={job.name} title="Add paystub" scrolls={step !== "camera" && step !== "crop"}>
         {step === "choose" && <StubSources scan={scan} onEnterByHand={() => review()} />}
         {step === "camera" && <StubCamera scan={scan} />}
         {step === "crop" && <StubCropper scan={scan} />}
         {step === "reading" && <ReadingProgress scan={scan} />}
+        {step === "several" && <FoundStubs scan={scan} currency={job.currency} onOpen={reviewOneOfSeveral} />}
       </Page>
       <StubReaderHost />
     </>

@@ -1,10 +1,15 @@
 const PAGE_WIDTH = 900;
 
-const cellsOf = (row, tag) => row.split("|").map((cell) => `<${tag}>${cell.trim()}</${tag}>`);
+const cellsOf = (row, tag) =>
+  row.split("|").map((cell) => {
+    const [, span = 1, text] = cell.trim().match(/^(?:(\d)>)?(.*)$/s);
+    return `<${tag} colspan="${span}">${text}</${tag}>`;
+  });
 
-/** An HTML table from rows written as "a | b | c". The first row is the heading. */
+/** An HTML table from rows written as "a | b | 2>spans two". The first is its heading, or several. */
 function table(heading, ...rows) {
-  const lines = [...(heading ? [cellsOf(heading, "th")] : []), ...rows.map((row) => cellsOf(row, "td"))];
+  const headings = [heading].flat().filter(Boolean);
+  const lines = [...headings.map((row) => cellsOf(row, "th")), ...rows.map((row) => cellsOf(row, "td"))];
   return `<table>${lines.map((cells) => `<tr>${cells.join("")}</tr>`).join("")}</table>`;
 }
 
@@ -15,6 +20,7 @@ const stubPage = (body, style = "") => `<!doctype html><meta charset="utf-8"><st
   section { display: flex; gap: 28px } section > div { flex: 1 1 auto }
   table { width: 100%; margin: 14px 0; border-collapse: collapse; white-space: nowrap }
   td, th { padding: 4px 9px; text-align: right } td:first-child, th:first-child { text-align: left }
+  th[colspan]:not([colspan="1"]) { text-align: center } li { list-style: none }
   ${style}</style><main>${body}</main>`;
 
 /** A plain weekly stub. The defaults are the spec's example: ten hours and 220.50. */

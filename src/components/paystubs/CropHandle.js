@@ -5,7 +5,10 @@ import { TOUCH_TARGET, corner } from "../../constants/tokens";
 import { themedStyles } from "../ui/theme";
 
 const STEP = 0.05;
-const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
+const ADJUSTMENTS = [
+  { name: "increment", label: "Crop more" },
+  { name: "decrement", label: "Crop less" },
+];
 
 /** The corner where the edges `across` and `down` meet. `size` is the picture's, in points. */
 export default function CropHandle({ across, down, area, size, onMove }) {
@@ -26,7 +29,8 @@ export default function CropHandle({ across, down, area, size, onMove }) {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // iOS gives the adjustable trait for this spelling only, and not for role="slider".
+        accessibilityRole="adjustable"
         aria-label={`Crop the ${down} ${across} corner`}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -2,18 +2,17 @@ import { CameraView } from "expo-camera";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { StubRefusal, refuseAs } from "../../device/stubReader/refusals";
 import ActionButton from "../ui/ActionButton";
 import { useAction } from "../ui/useAction";
 import CaptureStage from "./CaptureStage";
-
-const WONT_START = "The camera won't start. Close other apps that use it, or import a photo.";
 
 export default function StubCamera({ scan }) {
   const camera = useRef(null);
   const [isReady, setReady] = useState(false);
   const run = useAction();
   const shoot = async () => {
-    const { uri } = await camera.current.takePictureAsync({ quality: 0.9 });
+    const { uri } = await camera.current.takePictureAsync({ quality: 0.9 }).catch(refuseAs("noPhoto"));
     return { uri, kind: "image" };
   };
   return (
@@ -36,7 +35,7 @@ export default function StubCamera({ scan }) {
         facing="back"
         style={styles.preview}
         onCameraReady={() => setReady(true)}
-        onMountError={() => scan.fail(new Error(WONT_START))}
+        onMountError={() => scan.fail(new StubRefusal("noCamera"))}
       />
     </CaptureStage>
   );

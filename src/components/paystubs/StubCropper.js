@@ -53,7 +53,7 @@ export default function StubCropper({ scan }) {
                 accessible
                 aria-label="The picture to crop"
                 source={{ uri: scan.file.uri }}
-                style={size}
+                style={[styles.picture, size]}
               />
               {shadesAround(area).map((strip, index) => (
                 <View key={index} style={[styles.shade, strip]} />
@@ -74,5 +74,7 @@ const useStyles = themedStyles(({ palette }) => ({
   room: { flex: 1, alignItems: "center", justifyContent: "center", marginHorizontal: space.lg },
   // Android ignores touches outside a parent, so the frame includes the handles' overhang.
   frame: { padding: TOUCH_TARGET / 2 },
+  // A picture may be transparent.
+  picture: { backgroundColor: palette.onDark },
   shade: { position: "absolute", backgroundColor: palette.scrim },
 }));

@@ -5,14 +5,15 @@ import { pickStubFile, pickStubPhoto } from "../../device/stubPickers";
 import ListRow from "../ui/ListRow";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
-import { showError } from "../ui/toasts";
 import Txt from "../ui/Txt";
+import { useAction } from "../ui/useAction";
 import { useCameraAccess } from "./useCameraAccess";
 
 /** The ways to add a stub, under the reason why the last try failed, if it did. */
 export default function StubSources({ scan, onEnterByHand }) {
   const camera = useCameraAccess();
-  const importWith = (picker) => () => scan.begin(picker).catch(showError);
+  const run = useAction();
+  const importWith = (picker) => () => run(() => scan.begin(picker));
   const openCamera = async () => (await camera.request()) && scan.openCamera();
   // Android reports a lapsed "Only this time" as denied, and only asking again renews it.
   const allowCamera = async () => (await camera.request()) || openCameraSettings();
@@ -31,10 +32,7 @@ export default function StubSources({ scan, onEnterByHand }) {
         </View>
       )}
       {camera.isDenied && (
-        <Notice
-          tone="warning"
-          action={{ title: "Open settings", onPress: () => allowCamera().catch(showError) }}
-        >
+        <Notice tone="warning" action={{ title: "Open settings", onPress: () => run(allowCamera) }}>
           Scanning is off because the app may not use the camera. You can still import a photo or a file.
         </Notice>
       )}
@@ -44,7 +42,7 @@ export default function StubSources({ scan, onEnterByHand }) {
           title="Scan with the camera"
           detail="For a paper stub"
           disabled={camera.isDenied}
-          onPress={() => openCamera().catch(showError)}
+          onPress={() => run(openCamera)}
         />
         <ListRow
           divided

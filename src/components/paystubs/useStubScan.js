@@ -1,9 +1,7 @@
 import { useEffect, useRef, useState } from "react";
-import { Image } from "react-native";
 
 import { deviceRegion } from "../../device/region";
-import { discardScan, readStub } from "../../device/stubReader";
-import { MAX_MEGABYTES } from "../../device/stubReader/refusals";
+import { checkFile, discardScan, readStub } from "../../device/stubReader";
 import { todayFor } from "../../store/appStore";
 import { currencyDigits } from "../../utils/money";
 
@@ -15,21 +13,17 @@ const hintsFor = (job) => ({
   anchorDate: job.anchorDate,
 });
 
-/** Null for a PDF, and for a file that the reader is about to refuse. */
-async function croppableShape({ uri, kind, size }) {
-  if (kind !== "image" || size > MAX_MEGABYTES * 1024 * 1024) return null;
-  return new Promise((resolve) =>
-    Image.getSize(
-      uri,
-      (width, height) => resolve(width > 0 && height > 0 ? width / height : null),
-      () => resolve(null),
-    ),
-  );
+/** Files are in the cache, which the system empties if this fails. */
+function discardOnAbort(signal, uri) {
+  const discard = () => discardScan(uri).catch(() => {});
+  if (signal.aborted) discard();
+  else signal.addEventListener("abort", discard);
 }
 
 /**
  * Takes a stub through the steps "choose", "camera", "crop" and "reading", and hands the reading and
- * its image to `onRead`. The picked or photographed file is removed however that ends.
+ * its image to `onRead`. A file of several stubs ends in the step "several", which keeps its `readings`.
+ * The picked or photographed file is removed however that ends.
  */
 export function useStubScan(job, onRead) {
   const [state, setState] = useState({ step: "choose" });
@@ -42,44 +36,44 @@ export function useStubScan(job, onRead) {
     abandon();
     setState({ step: "choose", refusal });
   };
+  const failWith = (signal) => (error) => signal.aborted || reset(error);
 
   async function read(file, crop) {
     const { signal } = attempt.current;
     const onProgress = (progress) => signal.aborted || setState({ step: "reading", progress });
     onProgress(0);
-    try {
-      const reading = await readStub(file, { crop, signal, onProgress, hints: hintsFor(job) });
-      if (signal.aborted) return await discardScan(reading.imageUri);
+    const { others, ...first } = await readStub(file, { crop, signal, onProgress, hints: hintsFor(job) });
+    if (others.length === 0 && !signal.aborted) {
       abandon();
-      onRead(reading);
-    } catch (error) {
-      if (!signal.aborted) reset(error);
+      return onRead(first);
     }
+    const readings = [first, ...others];
+    readings.forEach(({ imageUri }) => discardOnAbort(signal, imageUri));
+    if (!signal.aborted) setState({ step: "several", readings });
   }
+  const startReading = (file, crop) => void read(file, crop).catch(failWith(attempt.current.signal));
 
-  /** `getFile` is a picker or the camera's shutter. */
-  async function begin(getFile) {
-    abandon();
-    attempt.current = new AbortController();
-    const { signal } = attempt.current;
+  async function fetchFile(getFile, signal) {
     const file = await getFile();
     if (!file) return;
-    // The copy is in the cache, which the system empties if this fails.
-    const removeFile = () => discardScan(file.uri).catch(() => {});
-    if (signal.aborted) return removeFile();
-    signal.addEventListener("abort", removeFile);
-
-    const aspect = await croppableShape(file);
+    discardOnAbort(signal, file.uri);
+    const aspect = !signal.aborted && (await checkFile(file));
     if (signal.aborted) return;
     if (aspect) setState({ step: "crop", file, aspect });
-    else read(file);
+    else startReading(file);
   }
 
   return {
     ...state,
-    begin,
+    /** `getFile` is a picker or the camera's shutter. */
+    begin(getFile) {
+      abandon();
+      attempt.current = new AbortController();
+      const { signal } = attempt.current;
+      return fetchFile(getFile, signal).catch(failWith(signal));
+    },
     openCamera: () => setState({ step: "camera" }),
-    readArea: (crop) => read(state.file, crop),
+    readArea: (crop) => startReading(state.file, crop),
     cancel: () => reset(),
     fail: reset,
   };

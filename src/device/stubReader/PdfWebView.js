@@ -5,20 +5,30 @@ import * as pdfjs from "pdfjs-dist/legacy/build/pdf.mjs";
 import "pdfjs-dist/legacy/build/pdf.worker.mjs";
 import { useEffect } from "react";
 
-import { pdfErrorCode, readPageWords, renderPageImage } from "./pdfPages";
+import DECODERS from "./pdfDecoders";
+import { pdfErrorCode, readPage, renderPageImage } from "./pdfPages";
 
-// Decoders for the image formats of office scanners.
-const DECODERS = {
-  "jbig2.wasm": require("pdfjs-dist/wasm/jbig2.wasm"),
-  "openjpeg.wasm": require("pdfjs-dist/wasm/openjpeg.wasm"),
-};
+const LONGEST_SIDE = 4000;
 
-class BundledDecoders {
+const bytesOf = (binary) => Uint8Array.from(binary, (character) => character.charCodeAt(0));
+
+class EmbeddedDecoders {
   async fetch({ filename }) {
-    // Unlike fetch, this helper can read file:// addresses.
-    const url = new URL(DECODERS[filename], document.baseURI).href;
-    return new Uint8Array(await pdfjs.fetchData(url, "arraybuffer"));
+    return bytesOf(atob(DECODERS[filename]));
   }
+}
+
+async function drawOnWhite(blob) {
+  const image = await createImageBitmap(blob);
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(image.width, image.height));
+  const canvas = document.createElement("canvas");
+  [canvas.width, canvas.height] = [image.width, image.height].map((side) => Math.ceil(side * scale));
+  const context = canvas.getContext("2d");
+  context.fillStyle = "white";
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = "high";
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas.toDataURL("image/jpeg", 0.95);
 }
 
 async function answerRequests(exchange) {
@@ -28,12 +38,13 @@ async function answerRequests(exchange) {
     append: ({ base64 }) => pieces.push(atob(base64)),
     async open() {
       const data = pieces.splice(0).join("");
-      const options = { data, BinaryDataFactory: BundledDecoders, isEvalSupported: false };
+      const options = { data, BinaryDataFactory: EmbeddedDecoders, isEvalSupported: false };
       pdf = await pdfjs.getDocument(options).promise;
       return pdf.numPages;
     },
-    words: ({ pageNumber }) => readPageWords(pdfjs, pdf, pageNumber),
+    read: ({ pageNumber }) => readPage(pdfjs, pdf, pageNumber),
     render: ({ pageNumber }) => renderPageImage(pdf, pageNumber),
+    whiten: ({ mimeType }) => drawOnWhite(new Blob(pieces.splice(0).map(bytesOf), { type: mimeType })),
   };
 
   for (let answer = null; ;) {
@@ -41,14 +52,14 @@ async function answerRequests(exchange) {
     try {
       answer = { result: await handlers[request.type](request) };
     } catch (error) {
-      answer = { errorCode: pdfErrorCode(error) };
+      answer = { errorCode: request.type === "whiten" ? "notAnImage" : pdfErrorCode(error) };
     }
   }
 }
 
 let answering = null;
 
-/** Runs pdf.js for the phone, whose JavaScript engine has no canvas. It draws nothing. */
+/** Runs pdf.js and a canvas for the phone, whose JavaScript engine has neither. It shows nothing. */
 export default function PdfWebView({ exchange }) {
   useEffect(() => {
     // The bridge hands over a new function at each render, and all of them reach the same channel.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { usePdfChannels } from "./pdfChannel";
 import PdfWebView from "./PdfWebView";
 
-/** Must be mounted while `readStub` reads a PDF. It holds a web view only for that long. */
+/** Must be mounted while `readStub` reads a file. It holds a web view only for that long. */
 export default function StubReaderHost() {
   const channels = usePdfChannels();
   return channels.map((channel) => (

@@ -23,8 +23,8 @@ const eraseLightRuns = (pixels, step, reach) => spread(spread(pixels, step, reac
 
 /** Turns light text on a dark band, as in many table headings, into dark text on a light one. */
 export function invertDarkBands({ pixels, width }, letterSize) {
-  const stroke = Math.round(letterSize / 7);
-  const filled = eraseLightRuns(pixels, 1, stroke);
+  const stroke = Math.round(letterSize / 6);
+  const filled = eraseLightRuns(eraseLightRuns(pixels, 1, stroke), width, stroke);
   const bands = eraseDarkRuns(eraseDarkRuns(filled, width, Math.round(letterSize * 0.6)), 1, letterSize * 3);
   const paper = pixels.filter((_, i) => i % 997 === 0).sort();
   const white = paper[Math.floor(paper.length * 0.9)];

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 
-import { StubRefusal } from "./refusals";
+import { refuseAs } from "./refusals";
 
 const FOR_READING = { longSide: 3200, compress: 0.95 };
 const FOR_STORING = { longSide: 2000, compress: 0.8 };
@@ -29,10 +29,10 @@ async function saveCopy(session, uri, { longSide, compress, crop, turn = 0 }) {
     return image;
   };
   try {
-    const original = await render().catch((cause) => Promise.reject(new StubRefusal("notAnImage", cause)));
+    const original = await render().catch(refuseAs("notAnImage"));
     const area = cropInPixels(crop ?? { x: 0, y: 0, width: 1, height: 1 }, original);
     if (crop) context.crop(area);
-    // Only the browser has this call. Without it a transparent background turns black in a JPEG.
+    // Only the browser has this call, which keeps a transparent background from turning black in a JPEG.
     context.extent?.({ backgroundColor: "white", width: area.width, height: area.height });
     if (Math.max(area.width, area.height) > longSide) {
       context.resize(area.width > area.height ? { width: longSide } : { height: longSide });

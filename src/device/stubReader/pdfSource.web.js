@@ -1,5 +1,5 @@
 import { importReaderAsset, readerAssetUrl } from "./browserAssets";
-import { pdfErrorCode, readPageWords, renderPageImage } from "./pdfPages";
+import { pdfErrorCode, readPage, renderPageImage } from "./pdfPages";
 import { StubRefusal } from "./refusals";
 
 async function startLoading(uri) {
@@ -26,7 +26,7 @@ export function openPdf(uri) {
   };
   return {
     countPages: () => withPdf((pdf) => pdf.numPages),
-    readWords: (pageNumber) => withPdf((pdf, pdfjs) => readPageWords(pdfjs, pdf, pageNumber)),
+    readPage: (pageNumber) => withPdf((pdf, pdfjs) => readPage(pdfjs, pdf, pageNumber)),
     renderPage: (pageNumber) => withPdf((pdf) => renderPageImage(pdf, pageNumber)),
     close() {
       loading.then(({ task }) => task.destroy()).catch(() => {});

@@ -1,7 +1,18 @@
-export async function measureFile(uri) {
-  return (await (await fetch(uri)).blob()).size;
-}
+const blobAt = async (uri) => (await fetch(uri)).blob();
 
-export async function removeTemporaryFile(uri) {
-  URL.revokeObjectURL(uri);
+export const measureFile = async (uri) => (await blobAt(uri)).size;
+
+/** A browser decodes a picture only when it is drawn. */
+export const measurePicture = (uri) =>
+  new Promise((resolve, reject) => {
+    const image = new window.Image();
+    image.onload = () => resolve({ width: image.naturalWidth, height: image.naturalHeight });
+    image.onerror = reject;
+    image.src = uri;
+  });
+
+export const copyScan = async (uri) => URL.createObjectURL(await blobAt(uri));
+
+export async function discardScan(uri) {
+  if (uri) URL.revokeObjectURL(uri);
 }

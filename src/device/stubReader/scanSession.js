@@ -1,11 +1,12 @@
 import { StubRefusal } from "./refusals";
-import { removeTemporaryFile } from "./scanFiles";
+import { discardScan } from "./scanFiles";
 
 /** Owns what one reading creates, so that however it ends, only the kept image is left behind. */
 export function startScanSession({ signal, onProgress }) {
   const cleanups = new Map();
   let ended = false;
   let progress = 0;
+  let partEnd = 1;
   let onAbort;
   const aborted = new Promise((_, reject) => {
     onAbort = () => reject(new StubRefusal("aborted"));
@@ -34,11 +35,16 @@ export function startScanSession({ signal, onProgress }) {
       own(resource, () => resource.close());
       return resource;
     },
-    ownFile: (uri) => own(uri, () => removeTemporaryFile(uri)),
+    ownFile: (uri) => own(uri, () => discardScan(uri)),
     keepFile: (uri) => cleanups.delete(uri),
-    /** The number of steps is not known ahead, so each one covers a share of what remains. */
+    /** Gives the steps that follow only a share of what remains. */
+    beginPart(share) {
+      progress = partEnd < 1 ? partEnd : progress;
+      partEnd = progress + (1 - progress) * share;
+    },
+    /** The number of steps is not known ahead, so each one covers a share of what remains of the part. */
     advance(share) {
-      progress += (1 - progress) * share;
+      progress += (partEnd - progress) * share;
       onProgress?.(progress);
     },
     async end() {

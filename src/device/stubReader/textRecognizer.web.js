@@ -30,13 +30,14 @@ async function startWorker() {
   });
 }
 
-const toWord = ({ text, confidence, bbox }) => ({
+/** Boxes are scaled to the first pass's, so that the words of all passes can be laid over each other. */
+const toWord = ({ text, confidence, bbox }, scale) => ({
   text,
   confidence: confidence / 100,
-  x: bbox.x0,
-  y: bbox.y0,
-  width: bbox.x1 - bbox.x0,
-  height: bbox.y1 - bbox.y0,
+  x: bbox.x0 * scale,
+  y: bbox.y0 * scale,
+  width: (bbox.x1 - bbox.x0) * scale,
+  height: (bbox.y1 - bbox.y0) * scale,
 });
 
 // Given a canvas, tesseract.js encodes it first, and would then call a worker that was closed meanwhile.
@@ -65,7 +66,7 @@ export function createTextRecognizer() {
       return (data.blocks ?? [])
         .flatMap((block) => block.paragraphs)
         .flatMap((paragraph) => paragraph.lines)
-        .flatMap((line) => line.words.map(toWord));
+        .flatMap((line) => line.words.map((word) => toWord(word, PASSES[0].width / drawing.width)));
     },
     close() {
       isClosed = true;

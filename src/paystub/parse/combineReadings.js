@@ -20,6 +20,9 @@ function vote(readings, name) {
     }))
     .sort((a, b) => b.weight - a.weight);
   if (!winner) return null;
+  winner.isWorkedOut = readings.every(
+    (one) => one.fields[name] !== winner.value || one.workedOut.includes(name),
+  );
   const isContested = losers.some((loser) =>
     loser.confidence >= SURE_CONFIDENCE
       ? loser.count >= winner.count || loser.confidence >= winner.confidence + 0.05
@@ -28,18 +31,57 @@ function vote(readings, name) {
   return isContested ? { ...winner, confidence: Math.min(winner.confidence, CONFIDENCE.doubtful) } : winner;
 }
 
-/** Merges readings of one page field by field. A field that they fairly disagree on is flagged. */
-export function combineReadings(readings) {
+const spelling = ({ label }) => label.toLowerCase().replace(/[^a-z\d]/g, "");
+
+/** The line as most readings of its amount have it, flagged unless they outnumber the others. */
+function voteOnLine(line, readings) {
+  const twins = readings.flatMap(({ lines }) => {
+    const alike = lines.filter(({ amountMinor }) => amountMinor === line.amountMinor);
+    return alike.length === 1 ? alike : [];
+  });
+  const alikeIn = (one, key) => twins.filter((other) => key(other) === key(one));
+  const likeliest = (key) => {
+    const support = (one) => sumOf(alikeIn(one, key).map(({ confidence }) => confidence ** 4));
+    return twins.reduce((best, one) => (support(one) > support(best) ? one : best), line);
+  };
+  const figuresOf = ({ hours, rateMinor }) => `${hours} ${rateMinor}`;
+  const [figures, named] = [likeliest(figuresOf), likeliest((one) => spelling(one) || NaN)];
+  const agreed = alikeIn(figures, figuresOf).filter((one) => spelling(one) === spelling(named));
+  const confidence =
+    twins.length === 0 ? line.confidence : Math.max(0, ...agreed.map((one) => one.confidence));
+  const isContested = agreed.length * 2 <= twins.length && twins.length > 0;
+  return { ...figures, label: named.label, confidence: isContested ? CONFIDENCE.doubtful : confidence };
+}
+
+/** The lines of the reading that best accounts for the gross. */
+function combineLines(readings, gross) {
+  const worth = ({ lines }) =>
+    sumOf(lines.map(({ confidence }) => confidence - 0.5)) +
+    (sumOf(lines.map(({ amountMinor }) => amountMinor)) === gross?.value ? 2 : 0);
+  const best = readings.reduce((a, b) => (worth(b) > worth(a) ? b : a));
+  return best.lines.map((line) => voteOnLine(line, readings));
+}
+
+/** Merges readings of one stub field by field. A field that they fairly disagree on is flagged. */
+function combineReadings(readings) {
   const weight = (reading) => sumOf(Object.values(reading.confidence)) + reading.rawText.length / 1e6;
   const [fullest] = [...readings].sort((a, b) => weight(b) - weight(a));
-  return toReading(
-    Object.fromEntries(FIELD_NAMES.map((name) => [name, vote(readings, name)])),
-    fullest.rawText,
-  );
+  const findings = Object.fromEntries(FIELD_NAMES.map((name) => [name, vote(readings, name)]));
+  return toReading(findings, combineLines(readings, findings.grossMinor), fullest.rawText);
+}
+
+/** Merges several parses of one page, each a list of its stubs. Those that found the most stubs count. */
+export function combineParses(parses) {
+  const most = Math.max(...parses.map((stubs) => stubs.length));
+  const whole = parses.filter((stubs) => stubs.length === most);
+  return whole[0].map((_, i) => combineReadings(whole.map((stubs) => stubs[i])));
 }
 
 export const hasMainFields = ({ fields }) => NEEDED.every((name) => fields[name] !== null);
 
 /** Whether reading the page once more is unlikely to add anything. */
 export const isSettled = (reading) =>
-  hasMainFields(reading) && Object.values(reading.confidence).every((value) => value >= SURE_CONFIDENCE);
+  hasMainFields(reading) &&
+  [...Object.values(reading.confidence), ...reading.lines.map((line) => line.confidence)].every(
+    (value) => value >= SURE_CONFIDENCE,
+  );

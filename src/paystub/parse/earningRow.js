@@ -3,6 +3,7 @@ import { possibleValues } from "./figures";
 export const MOST_HOURS = 400;
 
 const isHoursValue = (value) => Math.abs(value) <= MOST_HOURS;
+const isThisPeriod = ({ role }) => role !== "yearToDate" && role !== "balance";
 
 /** Whether the first of two factors is the hours, and whether the stub itself says so. */
 function orderFactors([first, second], values) {
@@ -16,8 +17,9 @@ function orderFactors([first, second], values) {
   if (first.role === "hours" || second.role === "rate") return { hoursFirst: true, isStated: true };
   if (second.role === "hours" || first.role === "rate") return { hoursFirst: false, isStated: true };
   if (first.decimals !== second.decimals) return { hoursFirst: first.decimals < second.decimals };
-  const isQuarters = values.map((value) => Number.isInteger(value * 4));
-  return { hoursFirst: isQuarters[0] || !isQuarters[1] };
+  // Hours are more often round than rates are, and more often the larger.
+  const [a, b] = values.map((value) => [8, 1, 0.25].filter((step) => value % step === 0).length);
+  return { hoursFirst: a === b ? values[0] >= values[1] : a > b };
 }
 
 function* triples(figures) {
@@ -28,65 +30,93 @@ function* triples(figures) {
   }
 }
 
-/** Looks for hours × rate = amount, restoring lost decimal points if that is what it takes. */
-function findProduct(figures, multipliers) {
-  // A column of multipliers can make a second product, so the one under "Hours" is tried first.
-  const hasHours = ([first, second]) => Number(first.role === "hours" || second.role === "hours");
-  for (const triple of [...triples(figures)].sort((a, b) => hasHours(b) - hasHours(a))) {
-    const [first, second, total] = triple;
-    if (total.value === 0 || triple.some(({ role }) => role === "yearToDate")) continue;
-    for (const a of possibleValues(first)) {
-      for (const b of possibleValues(second)) {
-        const { hoursFirst, isStated = false } = orderFactors([first, second], [a, b]);
-        const [hours, rate] = hoursFirst ? [a, b] : [b, a];
-        const slack = (Math.abs(a) + Math.abs(b)) * 0.0051 + (total.decimals ? 0.01 : 0.5);
-        const amount = possibleValues(total).find((value) =>
-          multipliers.some((times) => Math.abs(a * b * times - value) <= slack * times),
-        );
-        const isSound = amount !== undefined && Math.abs(amount) >= 2 && isHoursValue(hours);
-        const columns = {
-          hours: hoursFirst ? first : second,
-          rate: hoursFirst ? second : first,
-          current: total,
-        };
-        if (isSound) return { hours, rate, amount, isProven: true, isStated, columns };
-      }
+/** The triple as hours × rate = amount, restoring lost decimal points if that is what it takes. */
+function asProduct([first, second, total], multipliers) {
+  for (const a of possibleValues(first)) {
+    for (const b of possibleValues(second)) {
+      const { hoursFirst, isStated = false } = orderFactors([first, second], [a, b]);
+      const [hours, rate] = hoursFirst ? [a, b] : [b, a];
+      const missBy = (value) => Math.min(...multipliers.map((times) => Math.abs(a * b - value / times)));
+      // Payroll often multiplies by more decimals than it prints.
+      const slack = (Math.abs(a) + Math.abs(b)) * 0.0051 + (total.decimals ? 0.01 : 0.5);
+      const amount = possibleValues(total).find((value) => missBy(value) <= slack);
+      if (amount === undefined || Math.abs(amount) < 2 || !isHoursValue(hours)) continue;
+      const columns = {
+        hours: hoursFirst ? first : second,
+        rate: hoursFirst ? second : first,
+        current: total,
+      };
+      const isMended = a !== first.value || b !== second.value || amount !== total.value;
+      return {
+        hours,
+        rate,
+        amount,
+        columns,
+        isStated,
+        isMended,
+        isProven: true,
+        isExact: missBy(amount) < 0.0075,
+      };
     }
   }
   return null;
 }
 
+function findProduct(figures, kind) {
+  const printed = figures.filter(({ role }) => role === "times").map(({ value }) => value);
+  const multipliers = [
+    1,
+    ...printed,
+    ...(["overtime", "holidayWork", "shift"].includes(kind) ? [1.5, 2] : []),
+  ];
+  const usable = figures.filter((figure) => isThisPeriod(figure) && figure.role !== "times" && figure.value);
+  const headed = ["hours", "rate", "current"].map((name) => usable.find(({ role }) => role === name));
+  const byHeadings = headed.every(Boolean)
+    ? [[...headed.slice(0, 2).sort((a, b) => a.left - b.left), headed[2]]]
+    : [];
+  for (const triple of [...byHeadings, ...triples(usable.slice(0, 7))]) {
+    // A week's number or a count of one multiplies anything out.
+    const isTrivial =
+      triple.some(({ value, role, unit }) => value === 1 && !role && !unit) && usable.length > 3;
+    const product = !isTrivial && asProduct(triple, multipliers);
+    if (product) return product;
+  }
+  return null;
+}
+
 function readByColumns(label, figures) {
-  const withRole = (role) => figures.find((figure) => figure.unit === role || figure.role === role);
-  const current = figures.filter(({ role }) => role !== "yearToDate" && role !== "balance");
+  const current = figures.filter((figure) => isThisPeriod(figure) && figure.role !== "times");
+  const withRole = (role) =>
+    current.find((figure) => figure.role === role) ?? current.find((figure) => figure.unit === role);
   const isHoursLabel = /\b(hours|hrs)\b/.test(label) && !current[0]?.role && !current[0]?.unit;
   const hoursFigure = withRole("hours") ?? (isHoursLabel ? current[0] : undefined);
   const rateFigure = withRole("rate");
   const others = current.filter((figure) => figure !== hoursFigure && figure !== rateFigure);
-  const amount = (others.find(({ role }) => role === "current") ?? others[0])?.value ?? null;
-  const rate = rateFigure?.value ?? null;
+  const hasColumn =
+    figures.some(({ heading }) => heading?.table.includes("current")) && others.length < figures.length;
+  const amountFigure =
+    others.find(({ role }) => role === "current") ??
+    others.find(({ role, heading }) => role !== "hours" && role !== "rate" && !(hasColumn && heading));
+  const [amount, rate] = [amountFigure?.value ?? null, rateFigure?.value || null];
   const hours =
-    hoursFigure?.unit === "money" ? undefined : hoursFigure && possibleValues(hoursFigure).find(isHoursValue);
+    (hoursFigure?.unit !== "money" && hoursFigure && possibleValues(hoursFigure).find(isHoursValue)) || null;
+  const columns = { hours: hoursFigure, rate: rateFigure, current: amountFigure };
 
-  const implied = rate && amount ? amount / rate : null;
-  // Payroll often multiplies by more decimals than it prints.
-  if (implied && Math.abs(implied - hours) < 0.03)
-    return { hours, rate, amount, isProven: true, isStated: true };
+  // Hours that were missed or misread follow from the other two.
+  const implied = rate && amount ? amount / rate : 0;
   const isNeat =
     implied > 0 && isHoursValue(implied) && Math.abs(implied * 4 - Math.round(implied * 4)) < 0.01;
-  const hasHoursColumn = rateFigure?.heading?.table.includes("hours");
-  if (isNeat && hasHoursColumn && implied !== 1) return { hours: Math.round(implied * 4) / 4, rate, amount };
+  if (isNeat && implied !== 1 && !rateFigure.isExact && rateFigure.heading?.table.includes("hours")) {
+    return { hours: Math.round(implied * 4) / 4, rate, amount, columns };
+  }
   // A row of several hours may be one line of a table whose columns are the kinds of pay.
-  const isUndisputed =
-    hours === hoursFigure?.value && implied === null && !(isHoursLabel && current.length > 2);
-  return { hours: hours ?? null, rate, amount, isStated: isUndisputed };
+  const isUndisputed = hours === hoursFigure?.value && !implied && !(isHoursLabel && current.length > 2);
+  return { hours, rate, amount, columns, isStated: isUndisputed };
 }
 
 /**
- * Reads the figures of one earnings row as `{ hours, rate, amount }`. `isProven` means that they
- * multiply out, and `isStated` that a heading, unit or label says which of them is the hours.
+ * Reads the figures of one earnings row as `{ hours, rate, amount, columns }`. `isProven` means that they
+ * multiply out (`isExact`, to the cent), and `isStated` that a heading, unit or label says which is the hours.
  */
-export function readEarningRow(label, kind, figures) {
-  const multipliers = kind === "overtime" || kind === "holidayWork" ? [1, 1.5, 2] : [1];
-  return findProduct(figures.slice(0, 7), multipliers) ?? readByColumns(label, figures);
-}
+export const readEarningRow = (label, kind, figures) =>
+  findProduct(figures, kind) ?? readByColumns(label, figures);

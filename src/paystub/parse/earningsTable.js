@@ -1,89 +1,97 @@
-import { kindOfLabel } from "./earningKinds";
-import { readEarningRow } from "./earningRow";
+import { isPayKind } from "./earningKinds";
+import { settleFactorOrder } from "./factorOrder";
 import { isSameFigure, sumOf } from "./figures";
 import { gapBetween } from "./labels";
+import { labelCellsOf } from "./lineLabels";
+import { readEntries, toLine } from "./rowEntries";
+import { readScatteredLines } from "./scatteredLines";
 
-const BETWEEN_FIGURES = /^(x|at|per hour|\/ ?h(ou)?r|hrs?|hours|usd|n\/a|.{1,2}|[\d.]+ ?[x%]|x ?[\d.]+)$/;
-const TABLE_ENDS = ["total", "deduction"];
+const OTHER_SECTION =
+  /deduct|\btax(es)?\b|withh|benefits|contribution|superann|balances?\b|accrual|summary|deposit/;
 
-/** Splits a row into labels with the figures that follow them: tables often stand side by side. */
-function splitRow(cells) {
-  const entries = [];
-  let open = null;
-  for (const cell of cells) {
-    if (cell.type === "date") continue;
-    if (cell.type === "figure") {
-      if (!open) entries.push((open = { labels: [], figures: [] }));
-      open.figures.push(cell);
-    } else if (open?.figures.length === 0) {
-      open.labels.push(cell);
-    } else if (!open || cell.text === "ot" || !BETWEEN_FIGURES.test(cell.text)) {
-      entries.push((open = { labels: [cell], figures: [] }));
-    }
-  }
-  return entries.filter((entry) => entry.figures.length > 0);
-}
-
-function toLine({ labels, figures }) {
-  // Words further left name the row only if these figures are hours, and not another table's.
-  const isTimed = figures.length > 2 || ["hours", "rate"].includes(figures[0].role);
-  const named = labels.filter((cell) => kindOfLabel(cell.text) !== "unknown");
-  const own = labels.length > 0 ? [labels[labels.length - 1]] : [];
-  const cells = isTimed && named.length > 0 ? named.slice(-2) : own;
-  const label = cells.map((cell) => cell.text).join(" ");
-  const first = cells[0] ?? figures[0];
-  const line = { label, labels, kind: kindOfLabel(label), figures, left: first.left, y: first.y };
-  Object.assign(line, readEarningRow(label, line.kind, figures));
-  // Stub generators call the regular row "Gross Wages".
-  if (line.kind === "total" && line.isProven && !/total/.test(label)) line.kind = "regular";
-  // "Overtime Rate" is a note about the job, unless the row multiplies out.
-  if (line.kind === "memo" && line.isProven) line.kind = kindOfLabel(label.replace(/\brate\b/, ""));
-  return line;
-}
+const amountOf = (lines) => sumOf(lines.map((line) => line.amount ?? 0));
+const lastOf = (items) => items[items.length - 1];
 
 /** The line that most surely belongs to the earnings table. */
 function findAnchor(lines) {
-  const paid = lines.filter((line) => !["total", "hoursTotal", "deduction", "memo"].includes(line.kind));
+  const paid = lines.filter((line) => isPayKind(line.kind));
+  const isHeaded = ({ columns }) => columns.hours?.role === "hours" && columns.current?.role === "current";
   return (
     paid.find((line) => line.isProven && line.kind === "regular") ??
     paid.find((line) => line.kind === "regular" && line.hours && line.amount) ??
     paid.find((line) => line.isProven && (line.isStated || line.kind !== "unknown")) ??
+    paid.find((line) => line.hours && line.amount && isHeaded(line)) ??
+    paid.find((line) => line.isProven && line.isExact && !line.isMended) ??
+    paid.find((line) => line.kind === "regular" && line.amount && line.columns.current.role === "current") ??
     paid.find((line) => line.kind === "regular" && (line.hours || line.amount))
   );
 }
 
-/** Where headings are missing or misread, the anchor's own figures show which column is which. */
-function alignWith({ columns }, line) {
-  if (!columns || line.isProven) return line;
+/** Where the anchor's label and figures lie, which shows the columns even if their headings were misread. */
+function frameOf(page, anchor, lines) {
+  const used = Object.values(anchor.columns).filter(Boolean);
+  const headingRow = used.find((figure) => figure.heading)?.heading.row ?? -1;
+  const left = Math.min(...used.map((figure) => figure.left));
+  const nearby = page.rows.slice(Math.max(0, anchor.row - 1), anchor.row + 2).flat();
+  // Where a label wraps, its figures may stand between two of its lines.
+  const label =
+    anchor.cells[0] ??
+    nearby.filter((cell) => cell.type === "text" && cell.right < left && cell.row > headingRow).pop();
+  const right = Math.max(...used.map((figure) => figure.right));
+  const isInside = (line) => line.left < right && lastOf(line.figures).right > left;
+  return { left, right, headingRow, column: label, lines: lines.filter(isInside) };
+}
+
+/** The line read again, by the label column and the figure columns of the table. */
+function alignWith(page, { columns }, frame, line) {
+  const overlaps = (column, figure) =>
+    column && [column, column.heading].some((box) => box && gapBetween(box, figure) < 0);
   const roleOf = (figure) =>
-    Object.keys(columns).find((role) => gapBetween(columns[role], figure) < 0) ??
+    Object.keys(columns).find((role) => columns[role] && gapBetween(columns[role], figure) < 0) ??
+    Object.keys(columns).find((role) => columns[role]?.role === role && overlaps(columns[role], figure)) ??
     figure.role ??
-    (figure.left > columns.current.right ? "yearToDate" : null);
-  return toLine({ ...line, figures: line.figures.map((figure) => ({ ...figure, role: roleOf(figure) })) });
+    (figure.left > frame.right ? "yearToDate" : null);
+  const isApart = line.cells[0] && frame.column && gapBetween(line.cells[0], frame.column) > 0;
+  if (isApart && !isPayKind(line.kind)) return line;
+  const cells = labelCellsOf(page, line.isProven ? line : { ...line, columns: {} }, frame);
+  const isInLabel = (figure) => cells.some(({ row, place }) => row === figure.row && place === figure.place);
+  const figures = line.figures.filter((figure) => !isInLabel(figure) || line.figures.length === 1);
+  const placed = figures.map((figure) => ({ ...figure, role: line.isProven ? figure.role : roleOf(figure) }));
+  return placed.length > 0 ? { ...toLine(cells, placed), y: line.y, row: line.row } : line;
 }
 
 /** Some total lines have no label, or only the table's name. */
 function isBareTotal(line, otherLines) {
-  const isBare = /^(earnings|payments)?:?$/.test(line.label) && !line.isProven;
-  return isBare && isSameFigure(line.amount, sumOf(otherLines.map(({ amount }) => amount ?? 0)));
+  const isBare = /^(earnings|payments|wages)?:?$/.test(line.label) && !line.isProven;
+  return isBare && otherLines.length > 0 && isSameFigure(line.amount, amountOf(otherLines));
 }
 
-function walkFrom(anchor, lines, lineHeight, linesAbove = []) {
-  const headingRow = (line) => line.figures[line.figures.length - 1].heading?.row;
-  const columns = { left: anchor.figures[0].left, right: anchor.figures[anchor.figures.length - 1].right };
+/** Whether the title of another section stands over the table's columns between two rows. */
+function startsSection(page, frame, [from, to]) {
+  const span = { left: frame.column?.left ?? frame.left, right: frame.right };
+  return page.rows
+    .slice(Math.min(from, to) + 1, Math.max(from, to))
+    .flat()
+    .some((cell) => cell.type === "text" && gapBetween(cell, span) < 0 && OTHER_SECTION.test(cell.text));
+}
+
+function walkFrom(page, anchor, frame, lines, linesAbove = []) {
+  const headingRow = (line) => (line.columns.current ?? lastOf(line.figures)).heading?.row;
   const taken = [];
-  for (const line of lines.map((unaligned) => alignWith(anchor, unaligned))) {
-    const isUnder = line.left < columns.right && line.figures.some((figure) => figure.right > columns.left);
-    if (!isUnder || line.figures[0].row === anchor.figures[0].row) continue;
-    if (line.kind === "total" || isBareTotal(line, [...linesAbove, anchor, ...taken])) {
+  let last = anchor;
+  for (const line of lines) {
+    if (line.kind === "total" || isBareTotal(line, [...linesAbove, anchor, ...taken]))
       return { taken, closing: line };
-    }
-    const isFar = Math.abs(line.y - (taken[taken.length - 1] ?? anchor).y) > 8 * lineHeight;
+    const isFar = Math.abs(line.y - last.y) > 8 * page.lineHeight;
     const hasOtherHeading = Math.abs(headingRow(line) - headingRow(anchor)) > 1;
     // Many stubs are printed twice on one sheet.
     const isNewEarning = line.isProven && line.amount !== anchor.amount;
-    if (isFar || (hasOtherHeading && !isNewEarning) || TABLE_ENDS.includes(line.kind)) break;
+    const isTakenOff =
+      line.kind === "deduction" || (line.amount < 0 && !line.hours && line.kind === "unknown");
+    if (isFar || isTakenOff || (hasOtherHeading && !isNewEarning)) break;
+    if (startsSection(page, frame, [last.row, line.row])) break;
     if (line.label || line.hours || line.figures.length < 3) taken.push(line);
+    last = line;
   }
   return { taken };
 }
@@ -94,34 +102,57 @@ function continuationOf(anchor, lines) {
   return lines.filter(
     (line) =>
       line.hours &&
-      line.left > anchor.figures[anchor.figures.length - 1].right &&
-      !TABLE_ENDS.includes(line.kind) &&
+      line.left > lastOf(anchor.figures).right &&
+      isPayKind(line.kind) &&
+      line.kind !== "unknown" &&
       anchor.figures.every(({ role }) => role) &&
       headingsOf(line) === headingsOf(anchor),
   );
 }
 
-/** Finds this period's earnings lines, the total line under them, and what they add up to. */
-export function readEarningsTable(page) {
-  const all = page.rows.flatMap(splitRow).map(toLine);
-  const anchor = findAnchor(all);
-  if (!anchor) return { lines: [], sum: null };
-
-  const index = all.indexOf(anchor);
-  const headingRow = anchor.figures.find((figure) => figure.heading)?.heading.row;
-  const earlier = all.slice(0, index).filter((line) => line.isProven || line.figures[0].row > headingRow);
-  const above = walkFrom(anchor, earlier.reverse(), page.lineHeight);
-  const below = walkFrom(anchor, all.slice(index + 1), page.lineHeight, above.taken);
-  const lines = [...above.taken.reverse(), anchor, ...below.taken, ...continuationOf(anchor, all)].filter(
-    (line) => line.kind !== "memo" && line.kind !== "hoursTotal" && (line.hours || line.amount),
+function readAround(page, found, entries) {
+  const frame = frameOf(page, found, entries);
+  const aligned = frame.lines.map((line) => alignWith(page, found, frame, line));
+  const anchor = aligned[frame.lines.indexOf(found)];
+  const isEarlier = (line) => line.row < anchor.row && (line.isProven || line.row > frame.headingRow);
+  const isUnheaded = (line) => frame.headingRow < 0 && !line.isProven && line.kind === "unknown";
+  const above = walkFrom(
+    page,
+    anchor,
+    frame,
+    aligned.filter((line) => isEarlier(line) && !isUnheaded(line)).reverse(),
+  );
+  const below = walkFrom(
+    page,
+    anchor,
+    frame,
+    aligned.filter(({ row }) => row > anchor.row),
+    above.taken,
+  );
+  const lines = [...above.taken.reverse(), anchor, ...below.taken, ...continuationOf(anchor, entries)].filter(
+    (line) => (line === anchor || isPayKind(line.kind)) && (line.hours || line.amount),
   );
   // The total may stand at the head of its lines.
-  const opening = lines.length > 1 && isBareTotal(lines[0], lines.slice(1)) ? lines.shift() : undefined;
+  const opening = isBareTotal(lines[0] ?? anchor, lines.slice(1)) ? lines.shift() : undefined;
   // A row without a label goes on with the one above, at another rate or in another week.
   lines.forEach((line, i) => {
-    if (!line.label && line.isProven && i > 0)
-      Object.assign(line, { kind: lines[i - 1].kind, isUnnamed: true });
+    if (line.label || !line.isProven || i === 0) return;
+    Object.assign(line, { kind: lines[i - 1].kind, cells: lines[i - 1].cells, isUnnamed: true });
   });
-  const sum = sumOf(lines.map((line) => line.amount ?? 0)) || null;
-  return { lines, anchor, closing: opening ?? below.closing, sum };
+  settleFactorOrder(lines, anchor);
+  return { lines, anchor, closing: opening ?? below.closing };
 }
+
+/** Finds this period's earnings lines, the total line under them, and what they add up to. */
+export function readEarningsTable(page) {
+  const entries = readEntries(page);
+  const anchor = findAnchor(entries);
+  const table = anchor ? readAround(page, anchor, entries) : { lines: [] };
+  const isSound = (line) =>
+    line.hours && line.amount && line.isStated && line.kind !== "unknown" && !/^hours:?$/.test(line.label);
+  const scattered = table.lines.some(isSound) ? [] : readScatteredLines(page, table.lines);
+  const isBetter = scattered.some((line) => line.isProven || (line.hours && !anchor?.isProven));
+  return isBetter ? withLines({ anchor: scattered[0] }, scattered) : withLines(table, table.lines);
+}
+
+export const withLines = (table, lines) => ({ ...table, lines, sum: amountOf(lines) || null });

@@ -1,4 +1,5 @@
-const CURRENCY = /[$£€¥₹]|^(usd|cad|aud|nzd|eur|gbp|chf|kr)|(usd|cad|aud|nzd|eur|gbp|chf|kr)$/g;
+const CURRENCY =
+  /(us|ca?|au?|nz|s)?\$|[£€¥₹₱]|^(usd|cad|aud|nzd|eur|gbp|chf|inr|php|kr|rs\.?)|(usd|cad|aud|nzd|eur|gbp|chf|kr)$/g;
 const PER_HOUR = /\/(h|hr|hour)$/;
 const IN_HOURS = /(h|hrs?|hours)$/;
 
@@ -19,7 +20,10 @@ function splitDecimals(digits, { decimalComma, currencyDigits }) {
 
 /** Reads one printed number, or returns null. `unit` is what its sign or suffix says it counts. */
 export function parseFigure(printed, style) {
-  let text = printed.toLowerCase().replace(/^[*+@=:]+|[*+:;,.]+$/g, "");
+  let text = printed
+    .toLowerCase()
+    .replace(/^[*+@=:×]+|[*+:;,.]+$/g, "")
+    .replace(/^([^(]*)\)$/, "$1");
   let unit = null;
   if (PER_HOUR.test(text)) unit = "rate";
   else if (IN_HOURS.test(text)) unit = "hours";
@@ -27,7 +31,7 @@ export function parseFigure(printed, style) {
   text = text.replace(PER_HOUR, "").replace(IN_HOURS, "").replace(CURRENCY, "");
 
   const clock = text.match(/^(\d{1,3})[:h]([0-5]\d)m?$/);
-  if (clock) return { value: Number(clock[1]) + clock[2] / 60, decimals: 2, unit: "hours" };
+  if (clock) return { value: Number(clock[1]) + clock[2] / 60, decimals: 2, unit: "hours", isClock: true };
 
   const sign = /^-|-$|^\(.*\)$/.test(text) ? -1 : 1;
   text = text.replace(/^[-(]|[-)]$/g, "").replace(/'/g, "");
@@ -35,12 +39,12 @@ export function parseFigure(printed, style) {
   if (!/^[.,]?\d+([.,]\d+)*$/.test(text)) return null;
   const [whole, fraction] = splitDecimals(text, style);
   const value = sign * Number(`${whole.replace(/\D/g, "") || 0}.${fraction || 0}`);
-  return Math.abs(value) < 1e9 ? { value, decimals: fraction.length, unit } : null;
+  return Math.abs(value) < 1e9 ? { value, decimals: fraction.length, unit, isExact: style.exactText } : null;
 }
 
 /** What a figure may stand for, given that recognition drops decimal points. */
-export function possibleValues({ value, decimals }) {
-  if (decimals > 0 || Math.abs(value) < 10) return [value];
+export function possibleValues({ value, decimals, isExact }) {
+  if (isExact || decimals > 0 || Math.abs(value) < 10) return [value];
   return [value, value / 100, value / 10, value / 10000];
 }
 

@@ -9,14 +9,14 @@ const LABELS = [
     /\b(total )?gross( ?(pay(ments?)?|earnings|income|amount|total|salary))?\b|\bbrutto\w*|\b(salaire|total) brut\b/,
     CLEAR,
   ],
-  [/\btotal (earnings|payments?)\b|\bearnings total\b/, CLEAR],
+  [/\btotal (earnings|payments?|compensation|remuneration)\b|\bearnings total\b/, CLEAR],
   [
     /\b(total )?gross wages?\b|\bcurrent (total|earnings)\b|\btotal (pay|wages|income|current)\b|\bperiod pay\b/,
     2,
   ],
 ];
 const NOT_THIS_GROSS = /tax|annual|\bnet\b|pension|\bni\b|fica|\bfed|deduct|\bhours\b|insurable|\bnormal\b/;
-const NET = /\bnet (pay(ment)?|amount|income|wages|earnings|check)\b|\btake.home( pay)?|^net:?$/;
+const NET = /\bnett? (pay(ment)?|amount|amt|income|wages|earnings|salary|check)\b|\btake.home( pay)?|^net:?$/;
 
 const isMoney = (figure) =>
   figure.unit === "money" || !["hours", "rate"].includes(figure.unit ?? figure.role);
@@ -66,7 +66,7 @@ function netPayCheck(page) {
       .flatMap((label) => valuesOf(page, label).slice(0, 1))
       .map(({ value }) => Math.abs(value));
   const nets = valuesFor(NET);
-  const withheld = [0, ...valuesFor(/(deductions?|taxes|withholdings?|withheld|payg|^totals?):?$/)];
+  const withheld = [0, ...valuesFor(/(deductions?|deds|taxes|withholdings?|withheld|payg|^totals?):?$/)];
   return (gross) =>
     nets.some((net) =>
       withheld.some((a, i) => withheld.slice(i + 1).some((b) => isSameFigure(gross - a - b, net))),
@@ -74,7 +74,7 @@ function netPayCheck(page) {
 }
 
 /** This period's gross as `{ value, confidence }`, or null. */
-export function findGrossPay(page, table, currencyDigits) {
+function rateGross(page, table) {
   const leavesNetPay = netPayCheck(page);
   const scored = findCandidates(page, table).map(({ figure, strength }) => {
     const addedUp = possibleValues(figure).find((value) => table.sum && isSameFigure(value, table.sum));
@@ -87,7 +87,7 @@ export function findGrossPay(page, table, currencyDigits) {
   // Where two labels rank alike, the larger figure is the year's.
   const [best] = scored.sort((a, b) => b.score - a.score || a.value - b.value);
   if (!best || (best.score < 1.5 && table.sum)) {
-    return table.sum > 0 ? { value: table.sum, confidence: CONFIDENCE.guessed } : null;
+    return table.sum > 0 ? { value: table.sum, confidence: CONFIDENCE.guessed, isWorkedOut: true } : null;
   }
   if (best.score < 1) return null;
 
@@ -104,9 +104,17 @@ export function findGrossPay(page, table, currencyDigits) {
     figure.decimals === 0 && /^\W?\d\d$/.test(next?.text) && gapBetween(figure, next) < 2 * page.lineHeight;
   if (hasRival || mayLackCents) return { value, confidence: CONFIDENCE.doubtful };
   if (addedUp && (strength > 1 || leavesNetPay(value))) return { value, confidence: CONFIDENCE.proven };
-  const isClean = strength === CLEAR && figure.decimals === currencyDigits && isLegible(figure);
+  const isClean = strength === CLEAR && figure.decimals === page.currencyDigits && isLegible(figure);
   const isBacked = leavesNetPay(value) || (page.exactText && figure.role === "current");
   const isAlone = page.exactText && scored.every((other) => other.value >= value);
   if (isClean && !table.sum && (isBacked || isAlone)) return { value, confidence: CONFIDENCE.labelled };
   return { value, confidence: isClean && isBacked ? CONFIDENCE.disputed : CONFIDENCE.doubtful };
+}
+
+/** The gross, with the one among the possible `tables` that adds up to it, or else the first. */
+export function findGrossPay(page, [table, ...others]) {
+  const gross = rateGross(page, table);
+  const fitsGross = ({ sum }) => gross && !gross.isWorkedOut && isSameFigure(sum, gross.value);
+  const fitting = fitsGross(table) ? null : others.find(fitsGross);
+  return fitting ? { gross: rateGross(page, fitting), table: fitting } : { gross, table };
 }

@@ -14,7 +14,7 @@ function leadingRun(cells, type, mayLieBetween) {
   return run;
 }
 
-const FILLER = /^(to|through|thru|and|usd|cad|aud|eur|gbp|[a-z]|(mon|tue|wed|thu|fri|sat|sun)[a-z]*,?)$/;
+const FILLER = /^(to|through|thru|and|usd|cad|aud|eur|gbp|[a-z])$/;
 
 /** The values of one type that directly follow a label on its row. */
 export function valuesBeside(page, label, type) {
@@ -32,7 +32,8 @@ export function valuesBelow(page, label, type) {
     );
     if (under.length === 0) continue;
     if (under[0].y - label.y > 6 * page.lineHeight) break;
-    const values = under.filter((cell) => cell.type === type);
+    const isSquare = (cell) => gapBetween(cell, label) < -page.lineHeight;
+    const values = under.filter((cell) => cell.type === type && (isSquare(cell) || !under.some(isSquare)));
     return values.sort((a, b) => (type === "date" ? 0 : gapBetween(a, label) - gapBetween(b, label)));
   }
   return [];

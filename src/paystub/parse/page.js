@@ -1,15 +1,19 @@
 import { parseFigure, usesDecimalComma } from "./figures";
 import { findPrintedDates } from "./printedDates";
 import { arrangeRows } from "./rows";
+import { restoreSeparators } from "./spacedFigures";
 import { normalizeWord } from "./spelling";
 
 // Gaps between words, in heights of a line.
 const WITHIN_A_PHRASE = 1.15;
 const WITHIN_A_WORD = 0.12;
 
+const IN_HOURS = /^(h|hrs?|hours?)[.,)]?$/;
+
 const tidy = (text) =>
   text
     .replace(/[‐-―−]/g, "-")
+    .replace(/^~$/, "-")
     .replace(/[|[\]{}_“”"‘~]|\.{3,}|^-{2,}|-{2,}$/g, "")
     .trim();
 
@@ -82,7 +86,7 @@ function splitIntoCells({ text, characters }, style) {
       const isClose = last && !text.slice(last.end, start).includes("\t");
       if (figure) spans.push({ type: "figure", start, end, ...figure });
       else if (isClose && last.type === "text" && text[last.end - 1] !== ":") last.end = end;
-      else if (isClose && last.type === "figure" && /^(hrs?|hours)\.?$/.test(token)) last.unit ??= "hours";
+      else if (isClose && last.type === "figure" && IN_HOURS.test(token)) last.unit ??= "hours";
       else if (/[a-z\d]/.test(token)) spans.push({ type: "text", start, end });
     }
   };
@@ -97,8 +101,17 @@ function splitIntoCells({ text, characters }, style) {
     ...span,
     ...boxAround(characters.slice(start, end)),
     text: text.slice(start, end),
+    isJoined: text[start - 1] !== "\t",
   }));
 }
+
+/** The page that rows `from` up to `to` make by themselves. */
+export const partOfPage = (page, from, to) => ({
+  ...page,
+  rows: page.rows.slice(from, to).map((cells, row) => cells.map((cell, place) => ({ ...cell, row, place }))),
+  printedRows: page.printedRows.slice(from, to),
+  text: page.printedRows.slice(from, to).join("\n"),
+});
 
 /** Lays positioned words out as rows of cells, each a phrase of text, a figure or a date. */
 export function layOutPage(words, { currencyDigits, exactText }) {
@@ -107,19 +120,13 @@ export function layOutPage(words, { currencyDigits, exactText }) {
     .filter((word) => word.text && word.width > 0 && word.height > 0 && Number.isFinite(word.x + word.y))
     // Specks and the ends of rules come back as short words that the engine itself distrusts.
     .filter((word) => !(word.confidence < 0.5 && /^\D{1,2}$/.test(word.text)));
-  if (usable.length === 0) return { rows: [], lineHeight: 1, text: "", exactText };
-
   const style = { decimalComma: usesDecimalComma(usable), currencyDigits, exactText };
-  const { rows, lineHeight } = arrangeRows(usable, exactText);
-  const spelled = rows.map((row) => spellOut(row, lineHeight, style));
-  return {
-    rows: spelled
-      .map((row) => splitIntoCells(row, style))
-      .filter((cells) => cells.length > 0)
-      .map((cells, row) => cells.map((cell, place) => ({ ...cell, row, place }))),
-    text: spelled.map(({ printed }) => printed.trim()).join("\n"),
-    lineHeight,
-    exactText,
-    decimalComma: style.decimalComma,
-  };
+  const { rows, lineHeight } =
+    usable.length > 0 ? arrangeRows(usable, exactText) : { rows: [], lineHeight: 1 };
+  const spelled = restoreSeparators(rows, lineHeight)
+    .map((row) => spellOut(row, lineHeight, style))
+    .map((row) => ({ printed: row.printed.trim(), cells: splitIntoCells(row, style) }))
+    .filter(({ cells }) => cells.length > 0);
+  const printedRows = spelled.map(({ printed }) => printed);
+  return partOfPage({ ...style, lineHeight, rows: spelled.map(({ cells }) => cells), printedRows }, 0);
 }

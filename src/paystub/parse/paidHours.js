@@ -10,18 +10,26 @@ const TOTAL_LABEL =
   /\btot(a?l)?\.? ?(paid |worked |work )?(hours|hrs)( worked| paid)?\b|^(hours|hrs) (worked|paid)\b/;
 const NOT_HOURS_PAID = /balance|accru|availab|leave|sick|vacation|\bpto\b|used|rate/;
 
+const UNTIMED = ["extra", "tips", "bonus", "backPay"];
+
 const hoursOf = (lines) => roundHours(sumOf(lines.map((line) => line.hours)));
 const rateOf = (line) => (line.amount && line.hours ? line.amount / line.hours : line.rate);
 
+/** Whether more rows follow under a figure, other than the year's. */
+const isOverMore = (page, figure) =>
+  valuesBelow(page, figure, "figure").some(({ row }) => !YEAR_TO_DATE.test(page.rows[row][0].text));
+
 /** Hours printed with a label of their own, outside the earnings table. */
-function findLabelledHours(page, pattern) {
+function findLabelledHours(page, pattern, lines = []) {
+  const isInLine = ({ row, place }) =>
+    lines.some(({ figures }) => figures.some((one) => one.row === row && one.place === place));
   const figures = findLabels(page, pattern)
     .filter(({ phrase }) => !YEAR_TO_DATE.test(phrase) && !NOT_HOURS_PAID.test(phrase))
     .flatMap((label) => {
       const beside = valuesBeside(page, label, "figure");
       const figure = beside[0] ?? valuesBelow(page, label, "figure")[0];
       // Under a column heading is only the first row's hours.
-      const isColumn = !beside[0] && figure && valuesBelow(page, figure, "figure").length > 0;
+      const isColumn = !beside[0] && figure && (isInLine(figure) || isOverMore(page, figure));
       return figure && !isColumn ? [figure] : [];
     });
   const figure = figures.find(
@@ -41,7 +49,7 @@ function findTotalRowHours({ closing, sum }) {
 
 /** Sorts the lines that have hours by whether those are new hours, or hours that a premium repeats. */
 function sortLines({ lines, anchor }) {
-  const timed = lines.filter((line) => line.hours && line.kind !== "extra");
+  const timed = lines.filter((line) => line.hours && !UNTIMED.includes(line.kind));
   // A salary is often printed as one unit at the whole amount.
   const regular = timed.filter((line) => line.kind === "regular" && line.hours !== 1);
   if (regular.length === 0 && ["unknown", "shift"].includes(anchor?.kind) && anchor.hours > 1) {
@@ -69,30 +77,35 @@ function sortLines({ lines, anchor }) {
   };
 }
 
-/** Regular, overtime and total hours, each `{ value, confidence }` or null. */
+/** Regular, overtime and total hours, each `{ value, confidence }` or null, and which each line `countsIn`. */
 export function findPaidHours(page, table, gross) {
   const { regular, overtime, overtimeTopUps, leave, uncertain, repeats, hasFullRatePremium } =
     sortLines(table);
-  const printedTotal = findLabelledHours(page, TOTAL_LABEL) ?? findTotalRowHours(table);
+  const printedTotal = findLabelledHours(page, TOTAL_LABEL, table.lines) ?? findTotalRowHours(table);
   const counted = [...regular, ...overtime, ...leave, ...uncertain];
   const addsUp = (lines) => printedTotal !== null && Math.abs(hoursOf(lines) - printedTotal.value) < 0.015;
 
   // A row that recognition missed leaves the lines short of the gross.
-  const isGrossPrinted = gross?.confidence > CONFIDENCE.guessed;
+  const isGrossPrinted = gross && !gross.isWorkedOut;
   const isComplete = addsUp(counted) || (isGrossPrinted && table.sum > gross.value - 0.02);
   const isSound = (line) =>
     line.isStated && !line.isUnnamed && (line.isProven || page.exactText || addsUp(counted));
   const listsHoursApart = table.lines.some((line) => line.hours && line.amount === null && !line.rate);
   const lacksHours = (kinds) =>
     !listsHoursApart && table.lines.some((line) => kinds.includes(line.kind) && !line.hours);
-  const addLines = (lines, kinds) => {
+  const rateSum = (lines, kinds) => {
     if (lines.length === 0 || hoursOf(lines) < 0 || hoursOf(lines) > MOST_HOURS) return null;
     const isSure = (isComplete || page.exactText) && lines.every(isSound) && !lacksHours(kinds);
     if (!lines.every((line) => line.isProven)) return finding(hoursOf(lines), isSure);
     if (!isSure) return { value: hoursOf(lines), confidence: CONFIDENCE.disputed };
     return { value: hoursOf(lines), confidence: isComplete ? CONFIDENCE.proven : CONFIDENCE.labelled };
   };
-  const doubt = (found, isInDoubt) => (found && isInDoubt ? finding(found.value, false) : found);
+  const addLines = (lines, kinds) => {
+    const sum = rateSum(lines, kinds);
+    return sum && { ...sum, isWorkedOut: lines.length > 1 };
+  };
+  const doubt = (found, isInDoubt) =>
+    found && isInDoubt ? { ...found, ...finding(found.value, false) } : found;
 
   // An unrecognised row at a full rate may be more regular hours, or another overtime tier.
   const baseRate = regular.length > 0 ? rateOf(regular[0]) : 0;
@@ -117,14 +130,20 @@ export function findPaidHours(page, table, gross) {
     added = finding(roundHours(added.value + otHours.value), false);
   }
 
-  let totalHours = printedTotal ?? added;
+  let totalHours = printedTotal ?? (added && { ...added, isWorkedOut: true });
   if (printedTotal && added) {
     const repeated = [...counted, ...repeats, ...overtimeTopUps];
     if (Math.abs(added.value - printedTotal.value) < 0.015) {
       totalHours = { value: printedTotal.value, confidence: CONFIDENCE.proven };
     } else {
-      totalHours = finding(addsUp(repeated) ? added.value : printedTotal.value, false);
+      const isWorkedOut = addsUp(repeated);
+      totalHours = { ...finding(isWorkedOut ? added.value : printedTotal.value, false), isWorkedOut };
     }
   }
-  return { regularHours, otHours, totalHours };
+  const countsIn = new Map([
+    ...counted.map(({ figures }) => [figures, "totalHours"]),
+    ...regular.map(({ figures }) => [figures, "regularHours"]),
+    ...(overtime.length > 0 ? overtime : overtimeTopUps).map(({ figures }) => [figures, "otHours"]),
+  ]);
+  return { regularHours, otHours, totalHours, countsIn };
 }

@@ -34,6 +34,7 @@ const FORMS = [
   read,
   mayEndRange,
 }));
+const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?[.,]? $/;
 const RANGE_OPENING = new RegExp(`(^|[\\s:])${DAY}${THROUGH}$`);
 
 /** Finds the dates in a row's lower-cased text, as `{ start, end, parts }` by character offset. */
@@ -50,6 +51,7 @@ export function findPrintedDates(text) {
         dates.unshift({ ...dates[0], day: opening[2] });
         start = opening.index + opening[1].length;
       }
+      start -= rest.slice(0, start).match(WEEKDAY)?.[0].length ?? 0;
       const share = (end - start) / dates.length;
       dates.forEach((parts, i) => {
         found.push({ start: Math.round(start + i * share), end: Math.round(start + (i + 1) * share), parts });
@@ -58,4 +60,10 @@ export function findPrintedDates(text) {
     }
   }
   return found.sort((a, b) => a.start - b.start);
+}
+
+/** The `{ month, year }` that a text opens with, as in "march 2026", or null. */
+export function findPrintedMonth(text) {
+  const [, month, year] = text.match(new RegExp(`^${MONTH}[ ,-]+${YEAR}`)) ?? [];
+  return month ? named(month, 1, Number(year)) : null;
 }

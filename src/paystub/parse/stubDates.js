@@ -1,4 +1,4 @@
-import { finding, isLegible } from "./confidence";
+import { CONFIDENCE, finding, isLegible } from "./confidence";
 import {
   dayFirstByCountry,
   isUsualPayDay,
@@ -8,14 +8,15 @@ import {
   toDayNumber,
   toIsoDate,
 } from "./dateOrder";
+import { DECOY, guessDates } from "./guessedDates";
 import { cellsAfter, findLabels, valuesBelow, valuesBeside } from "./labels";
 
 const FIELDS = ["payDate", "periodStart", "periodEnd"];
 // For each field, its clear labels and then its vague ones.
 const LABELS = {
   payDate: [
-    /\b(pay(ment)?|check|cheque|chk|advice|deposit) ?(date|day)\b|\bdate (paid|of pay(ment)?)\b|\bpaid (on|date)\b/,
-    /\b(process|issue|run|statement|voucher|payroll) date\b|\bdate (issued|of issue)\b|^(date|paid|datum):?$/,
+    /\b(pay(ment)?|check|cheque|chk|advice|deposit|paycheck) ?(date|day|dt)\b|\bdate (paid|of pay(ment)?)\b|\bpaid (on|date)\b/,
+    /\b(process(ed|ing)?|issued?|run|statement|voucher|payroll|payslip|transfer|credit) (date|on)\b|\bdate (issued|of issue)\b|^(date|paid|issued|datum):?$/,
   ],
   periodStart: [
     /\b(period|pay) ?(beg(in(ning|s)?)?|start(ing|s)?|from)\b\.?( date)?|\bweek (beginning|starting|commencing)/,
@@ -27,8 +28,8 @@ const LABELS = {
   ],
 };
 const PERIOD =
-  /\b(pay(roll|ment)? |reporting |earnings )?period( dates?| covered| from| of)?\b|\bpay (dates|cycle)\b|zeitraum|p[ée]riode( du)?/;
-const DECOY = /\b(next|last|previous|hire|birth|print|leave|tax year|employment)/;
+  /\b(pay(roll|ment)? |reporting |earnings )?period( dates?| covered| from| of)?\b|\b(pay|work) (dates|cycle|pd|week)\b|zeitraum|p[ée]riode( du)?/;
+const THROUGH = /^(to|through|thru|until|bis|au):?$/;
 
 function datesFor(page, label) {
   const beside = valuesBeside(page, label, "date");
@@ -44,11 +45,23 @@ const labelledDates = (page, pattern) =>
     .map((label) => datesFor(page, label))
     .filter((dates) => dates.length > 0);
 
+/** The labels that stand with a stub's own dates. */
+export const dateLabelsOf = (page) =>
+  [LABELS.payDate[0], LABELS.periodEnd[0], PERIOD]
+    .flatMap((pattern) => findLabels(page, pattern))
+    .filter((label) => !DECOY.test(label.phrase) && datesFor(page, label).length > 0);
+
 /** The date that a dash or "to" joins to this one. */
 function rangeEndOf(page, start) {
   const [next, afterNext] = cellsAfter(page, start);
   if (next?.type === "date" && next.left - start.right < 4.5 * page.lineHeight) return next;
-  return afterNext?.type === "date" && /^(to|through|thru|bis|au):?$/.test(next.text) ? afterNext : null;
+  if (afterNext?.type === "date" && THROUGH.test(next.text)) return afterNext;
+  // In a narrow box the range wraps, after or before its dash or "to".
+  const [under] = valuesBelow(page, start, "date");
+  if (!under || under.y - start.y > 2 * page.lineHeight) return null;
+  const before = page.rows[under.row][under.place - 1];
+  const isDashed = page.printedRows[start.row].toLowerCase().includes(`${start.text} -`);
+  return isDashed || [next, before].some((cell) => THROUGH.test(cell?.text)) ? under : null;
 }
 
 function findRange(page) {
@@ -105,15 +118,22 @@ function resolveAll(page, found, dayFirst, hints) {
   const impossible = page.rows
     .flat()
     .filter((cell) => cell.parts?.year && resolveDate(cell.parts, dayFirst, null) === null).length;
-  return { days, hasYear: Boolean(dated), score: plausibility(days, hints) + 2 * readable - 2 * impossible };
+  return {
+    days,
+    dayFirst,
+    hasYear: Boolean(dated),
+    score: plausibility(days, hints) + 2 * readable - 2 * impossible,
+  };
 }
 
 /** Pay date, period start and period end, each `{ value, confidence }` or null. */
 export function findStubDates(page, hints) {
-  const found = findDateCells(page);
+  const labelled = findDateCells(page);
   const byCountry = dayFirstByCountry(page);
   const expected = byCountry ?? hints.dayFirst ?? false;
-  const [usual, swapped] = [expected, !expected].map((dayFirst) => resolveAll(page, found, dayFirst, hints));
+  const [usual, swapped] = [expected, !expected].map((dayFirst) =>
+    resolveAll(page, labelled, dayFirst, hints),
+  );
   const lead = usual.score - swapped.score;
   const [chosen, other] = lead < (byCountry === null ? 0 : -1) ? [swapped, usual] : [usual, swapped];
   const isOrderSure = Math.abs(lead) >= 2 || (byCountry !== null && lead >= 0);
@@ -124,10 +144,13 @@ export function findStubDates(page, hints) {
   const isPayDayUsual = payDate !== null && end !== null && isUsualPayDay(payDate, end);
   const isPeriodPossible = !hasPeriod || (end >= start && end - start < 35);
 
+  const guesses = guessDates(page, chosen.days, chosen.dayFirst);
+
   const rate = (field) => {
     const day = chosen.days[field];
-    if (day === null) return null;
-    const { cell, isClear } = found[field];
+    if (day === null)
+      return field in guesses ? { value: toIsoDate(guesses[field]), confidence: CONFIDENCE.guessed } : null;
+    const { cell, isClear } = labelled[field];
     const isPayDate = field === "payDate";
     const isBacked =
       isPayDate || !hasPeriod ? isPayDayUsual : isPeriodUsual && (isPayDayUsual || payDate === null);

@@ -1,10 +1,10 @@
 import { act, renderHook } from "@testing-library/react-native";
-import { Image } from "react-native";
 
 import { discardScan, readStub } from "../../../device/stubReader";
 import { useStubScan } from "../useStubScan";
 
 jest.mock("../../../device/stubReader", () => ({
+  checkFile: async ({ kind }) => (kind === "image" ? 0.75 : null),
   readStub: jest.fn(),
   discardScan: jest.fn(async () => {}),
 }));
@@ -36,7 +36,7 @@ function pending() {
 beforeEach(() => jest.clearAllMocks());
 
 test("a reading hands over its image and removes the picked file", async () => {
-  readStub.mockResolvedValue(READING);
+  readStub.mockResolvedValue({ ...READING, others: [] });
   const { pick, onRead } = startScan();
   await pick(PDF);
   expect(onRead).toHaveBeenCalledWith(READING);
@@ -59,7 +59,6 @@ test("a refused file is removed, and the reason is kept", async () => {
 });
 
 test("leaving while cropping removes the photo", async () => {
-  jest.spyOn(Image, "getSize").mockImplementation((_, report) => report(300, 400));
   const { pick, result, unmount } = startScan();
   await pick({ uri: "photo.jpg", kind: "image" });
   expect(result.current).toMatchObject({ step: "crop", aspect: 0.75 });
@@ -73,7 +72,7 @@ test("leaving while reading stops the reader and removes whatever it still deliv
   const { pick, unmount, onRead } = startScan();
   await pick(PDF);
   unmount();
-  await reader.finish(READING);
+  await reader.finish({ ...READING, others: [] });
   expect(readStub.mock.calls[0][1].signal.aborted).toBe(true);
   expect(onRead).not.toHaveBeenCalled();
   expect(removedFiles()).toEqual(["picked.pdf", "scan.jpg"]);

@@ -1,8 +1,10 @@
 import { recognizeText } from "expo-mlkit-ocr";
+import { Image } from "react-native";
 
 import { typedWords } from "../../../../test/drawnStubs/typedWords";
 import { usePdfChannels } from "../pdfChannel";
-import { discardScan, readStub } from "../readStub";
+import { readStub } from "../readStub";
+import { discardScan } from "../scanFiles";
 
 const mockFiles = new Set();
 let mockSaved = 0;
@@ -48,11 +50,19 @@ jest.mock("expo-image-manipulator", () => ({
   },
 }));
 
-const WORDS = typedWords(`
+const STUB = `
 Pay period: 01/05/2026 - 01/11/2026     Pay date: 01/16/2026
 Earnings     Hours     Rate    Amount
 Regular      10.00    22.05    220.50
-Gross pay                      220.50`);
+Gross pay                      220.50`;
+const NEXT_STUB = STUB.replace("01/05/2026 - 01/11", "01/12/2026 - 01/18").replace("01/16", "01/23");
+const WORDS = typedWords(STUB);
+const textPage = (text, drawn = "shapes") => ({ words: typedWords(text), drawn });
+const PROSE = textPage(
+  "Staff are paid every week, and overtime is paid for hours over forty.\n".repeat(12),
+  "picture",
+);
+const SCAN = { words: [], drawn: "picture" };
 const PHOTO = { uri: "file:///photo.jpg", kind: "image", size: 1000 };
 const PDF = { uri: "file:///stub.pdf", kind: "pdf", size: 1000 };
 
@@ -74,8 +84,19 @@ function answerAsWebView(answers) {
   });
 }
 
+const answerWithPages = (...pages) =>
+  answerAsWebView({
+    open: () => ({ result: pages.length }),
+    read: (number) => ({ result: pages[number - 1] }),
+  });
+
 beforeEach(() => {
   mockFiles.clear();
+  jest
+    .spyOn(Image, "getSize")
+    .mockImplementation(async (uri) =>
+      uri.endsWith("huge.png") ? { width: 16000, height: 12000 } : { width: 3000, height: 4000 },
+    );
   recognizeText.mockReset().mockResolvedValue(recognized(WORDS));
 });
 
@@ -98,20 +119,54 @@ test("aborting during recognition leaves no file", async () => {
 });
 
 test("a stub on a PDF's second page is read from its text layer", async () => {
-  answerAsWebView({ open: () => ({ result: 2 }), words: (page) => ({ result: page === 2 ? WORDS : [] }) });
+  answerWithPages(PROSE, { words: WORDS, drawn: "shapes" });
   expect((await readStub(PDF)).fields.grossMinor).toBe(22050);
   expect(recognizeText).not.toHaveBeenCalled();
   expect(usePdfChannels.getState()).toEqual([]);
 });
 
 test("a PDF without a text layer is recognised as a picture", async () => {
-  answerAsWebView({ open: () => ({ result: 1 }), words: () => ({ result: [] }) });
+  answerWithPages(SCAN);
   const { fields, imageUri } = await readStub(PDF);
   expect(fields.grossMinor).toBe(22050);
   expect([...mockFiles]).toEqual([imageUri]);
 });
 
+test("twenty pages of sound text that is no stub are not recognised", async () => {
+  answerWithPages(...Array(18).fill(PROSE), textPage("Page 19"), { words: [], drawn: "nothing" });
+  expect((await readStub(PDF)).confidence).toEqual({});
+  expect(recognizeText).not.toHaveBeenCalled();
+});
+
 test.each([
+  ["garbled", textPage(STUB.replace(/\S/g, (letter) => String.fromCharCode(0xe000 + letter.charCodeAt(0))))],
+  ["garbled in its dates", textPage(STUB.replace(/Pay period.*/, "\u0003\u0011 \u0014\u0015"))],
+  ["only a scanner's stamp", textPage("Scanned with a phone", "picture")],
+])("a page whose text is %s is recognised", async (_, page) => {
+  answerWithPages(page);
+  expect((await readStub(PDF)).fields).toMatchObject({ payDate: "2026-01-16", grossMinor: 22050 });
+});
+
+test("each stub of a PDF comes with its own picture, from text or from a scan", async () => {
+  recognizeText.mockResolvedValue(recognized(typedWords(NEXT_STUB)));
+  answerWithPages(textPage(STUB), PROSE, SCAN);
+  const { others, ...first } = await readStub(PDF);
+  expect([first, ...others].map(({ fields }) => fields.payDate)).toEqual(["2026-01-16", "2026-01-23"]);
+  expect([...mockFiles]).toEqual([first.imageUri, others[0].imageUri]);
+});
+
+test("progress through many scanned pages rises evenly, and is whole only at the end", async () => {
+  answerWithPages(...Array(20).fill(SCAN));
+  const onProgress = jest.fn();
+  await readStub(PDF, { onProgress });
+  const [last, ...recognitions] = onProgress.mock.calls.flat().slice(20).reverse();
+  expect(last).toBe(1);
+  expect(recognitions[0]).toBeLessThan(0.99);
+  expect(recognitions[10]).toBeCloseTo(0.56, 1);
+});
+
+test.each([
+  ["tooManyPixels", { ...PHOTO, uri: "file:///huge.png" }, null, /65-megapixel/],
   ["tooLarge", { ...PHOTO, size: 26 * 1024 * 1024 }, null, /25 MB/],
   ["notAnImage", { ...PHOTO, uri: "file:///notes.txt" }, null, /picture/],
   ["tooManyPages", PDF, { result: 21 }, /20-page/],

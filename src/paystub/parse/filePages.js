@@ -1,0 +1,76 @@
+// From the words of a file's pages to its stubs.
+import { combineParses, hasMainFields, isSettled } from "./combineReadings";
+import { mergeWords } from "./mergedWords";
+import { parseStubs } from "./parseStubs";
+import { isBlank } from "./reading";
+import { isSameStub } from "./severalStubs";
+
+// What a font without a character map decodes to: control codes, private use, and rare Latin letters.
+const GARBLED = /[^\u0020-\u017f\u0218-\u021b\u0370-\ud7ff\ufb00-\ufb06\uff00-\uffef]|[\u007f-\u009f]/;
+const FEW_WORDS = 60;
+
+/** The stubs that several passes of recognition, and any `earlier` parses, agree on for one page. */
+export function parsePasses(passes, hints, earlier = []) {
+  const pages = passes.length > 1 ? [...passes, mergeWords(passes)] : passes;
+  return combineParses([...earlier, ...pages.map((words) => parseStubs(words, hints))]);
+}
+
+/**
+ * Whether a PDF's page may show more than its text layer says. `drawn` is what else it paints: "picture",
+ * "shapes" or "nothing".
+ */
+export function needsRecognition({ words, drawn, stubs }) {
+  if (words.length === 0) return drawn !== "nothing";
+  if (stubs.every(hasMainFields)) return false;
+  const garbled = words.filter(({ text }) => GARBLED.test(text)).length;
+  if (!isBlank(stubs[0])) return garbled > 0 || drawn === "picture" || stubs[0].fields.payDate === null;
+  // Text that was shifted to other letters, or that only fills in a printed form, holds few words.
+  const worded = words.filter(({ text }) =>
+    /^\W*[A-Za-z]?[a-z]*[aeiouy][a-z]*\W*$|^[A-Z]*[AEIOU][A-Z]*\W?$/.test(text),
+  );
+  const isIllegible =
+    garbled > 0.2 * words.length || (worded.length < 0.1 * words.length && words.length > 20);
+  return isIllegible || (drawn === "picture" && worded.length < FEW_WORDS);
+}
+
+/** The words of several pages, set one under another. */
+function stackWords(pages) {
+  let top = 0;
+  return pages.flatMap(({ words }) => {
+    const offset = top - Math.min(...words.map(({ y }) => y));
+    top = Math.max(top, ...words.map(({ y, height }) => offset + y + 2 * height));
+    return words.map((word) => ({ ...word, y: word.y + offset }));
+  });
+}
+
+/**
+ * The file's stubs, as `{ reading, page }` in order. A page with the dates of an earlier stub, or with
+ * none, is a copy of that stub or the rest of it.
+ */
+export function gatherStubs(pages, hints) {
+  const groups = [];
+  for (const page of pages) {
+    for (const reading of page.stubs.filter((stub) => !isBlank(stub))) {
+      const { payDate, periodEnd } = reading.fields;
+      const isDated = payDate !== null || periodEnd !== null;
+      const group = isDated
+        ? groups.find(([first]) => isSameStub(first.reading, reading))
+        : groups[groups.length - 1];
+      if (group) group.push({ reading, page });
+      else groups.push([{ reading, page }]);
+    }
+  }
+  return groups.map((group) => {
+    const [first, last] = [group[0], group[group.length - 1]];
+    if (isSettled(first.reading) || first.page.stubs.length > 1) return first;
+    const isPart = (page) =>
+      group.some((part) => part.page === page) ||
+      (isBlank(page.stubs[0]) && page.number >= first.page.number - 1 && page.number <= last.page.number + 1);
+    const parts = pages.filter((page) => isPart(page) && page.words.length > 0);
+    const whole =
+      parts.length > 1 ? parseStubs(stackWords(parts), { ...hints, exactText: true }).slice(0, 1) : [];
+    const readings = [...group.map(({ reading }) => reading), ...whole];
+    const settled = readings.find(isSettled);
+    return { page: first.page, reading: settled ?? combineParses(readings.map((reading) => [reading]))[0] };
+  });
+}

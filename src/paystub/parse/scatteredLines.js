@@ -1,0 +1,72 @@
+// Earnings that are not rows of a table: "Overtime hours: 3" and "Overtime pay: 90.00" printed apart,
+// or a table whose columns are the kinds of pay.
+import { YEAR_TO_DATE } from "./columns";
+import { isNamedPay, kindOfLabel } from "./earningKinds";
+import { gapBetween, valuesBelow, valuesBeside } from "./labels";
+import { toLine } from "./rowEntries";
+
+const ROLES = {
+  hours: /\b(hours|hrs)\b/,
+  rate: /\brate\b/,
+  current: /\b(pay|earnings|amount|wages|total|gross)\b/,
+};
+
+const roleIn = (text) => Object.keys(ROLES).find((role) => ROLES[role].test(text));
+
+function kindIn(text) {
+  if (/^(hourly |pay |base )?rate( of pay)?:?$|^hours worked:?$/.test(text)) return "regular";
+  const name = text.replace(/\brate\b/, "").trim();
+  return isNamedPay(name) && !/^hours\b|^wages?\b/.test(name) && !YEAR_TO_DATE.test(text)
+    ? kindOfLabel(name)
+    : null;
+}
+
+/** The figures under a kind of pay, each with the role that the start of its row gives it. */
+function factsUnder(page, cell) {
+  return page.rows.slice(cell.row + 1, cell.row + 5).flatMap((row) => {
+    const role =
+      row[0].type === "text" &&
+      !kindIn(row[0].text.replace(/^(hourly |pay )?rate/, "")) &&
+      roleIn(row[0].text);
+    const figure = row.find((one) => one.type === "figure" && gapBetween(one, cell) < 0);
+    return role && figure && !YEAR_TO_DATE.test(row[0].text) ? [{ ...figure, role }] : [];
+  });
+}
+
+function factsOf(page, cell) {
+  const label = { ...cell, endsCell: true };
+  const [beside] = valuesBeside(page, label, "figure");
+  const under = beside ? [] : factsUnder(page, cell);
+  if (under.length > 0) return under;
+  const figure = beside ?? valuesBelow(page, label, "figure")[0];
+  if (!figure || figure.role === "yearToDate") return [];
+  const role = figure.unit === "hours" || figure.unit === "rate" ? figure.unit : roleIn(cell.text);
+  return [{ ...figure, role: role ?? "current" }];
+}
+
+/** One line for each kind of pay whose figures are printed apart, with the other kinds among `listed`. */
+export function readScatteredLines(page, listed) {
+  const kinds = new Map();
+  for (const cell of page.rows.flat()) {
+    const kind = cell.type === "text" && cell.text.length < 32 && kindIn(cell.text);
+    for (const figure of kind ? factsOf(page, cell) : []) {
+      const facts = kinds.get(kind) ?? {};
+      facts[figure.role] ??= { cell, figure: { ...figure, heading: null } };
+      kinds.set(kind, facts);
+    }
+  }
+  const lines = [...kinds]
+    .filter(([, { hours, current }]) => hours && current?.figure.value)
+    .map(([kind, { hours, rate, current }]) => ({
+      ...toLine(
+        [current.cell],
+        [hours, rate, current].flatMap((fact) => fact?.figure ?? []),
+      ),
+      kind,
+    }));
+  const isOther = (line) =>
+    line.amount &&
+    !["unknown", "regular"].includes(line.kind) &&
+    !lines.some(({ kind }) => kind === line.kind);
+  return [...lines, ...listed.filter(isOther)];
+}

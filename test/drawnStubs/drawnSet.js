@@ -1,0 +1,34 @@
+const { writeFileSync } = require("node:fs");
+const path = require("node:path");
+
+const { seededRandom } = require("../seededRandom");
+const { drawStub } = require("./drawStub");
+const { fillLayout } = require("./fillLayout");
+
+// Pictures take these sizes and turns in rotation. At scale 1 a page is 900 pixels wide.
+const SHOTS = [
+  { scale: 1.5 },
+  { scale: 1.1 },
+  { scale: 1.6, turn: 3 },
+  { scale: 1.25 },
+  { scale: 1.4, turn: -2 },
+];
+
+/** Draws each layout once in each of `formats`, with other pay each time. Resolves to the truth by file. */
+async function drawSet(browser, layouts, folder, formats) {
+  const files = {};
+  for (const [index, [name, layout]] of Object.entries(layouts).entries()) {
+    for (const [copy, format] of formats.entries()) {
+      const { html, truth } = fillLayout(layout, seededRandom(7919 * (index + 1) + 104_729 * copy));
+      const file = `${name}-${copy + 1}.${format}`;
+      writeFileSync(
+        path.join(folder, file),
+        await drawStub(browser, html, format, SHOTS[index % SHOTS.length]),
+      );
+      files[file] = truth;
+    }
+  }
+  return files;
+}
+
+module.exports = { drawSet };

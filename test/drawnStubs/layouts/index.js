@@ -1,0 +1,3 @@
+module.exports = {
+  LAYOUTS: { ...require("./bureaus"), ...require("./smallEmployers"), ...require("./abroad") },
+};
