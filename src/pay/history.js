@@ -7,6 +7,8 @@ import { addDays } from "../utils/calendar";
 import { rateOn } from "./engine/terms";
 import { sameSchedule } from "./periods";
 
+export const PAST_LISTS = { schedule: "pastSchedules", options: "pastOptions" };
+
 export const SCHEDULE_FIELDS = ["payFrequency", "anchorDate"];
 
 const optionFieldsOf = (record) => Object.keys(record.id === "settings" ? SETTINGS_OPTIONS : JOB_OPTIONS);
@@ -103,8 +105,3 @@ export const termsToSave = ({ job, rules, settings }) => ({
   rules,
   settings: pick(settings, Object.keys(SETTINGS_OPTIONS)),
 });
-
-export const replaceRule = (rules, id, next) =>
-  [...rules.filter((rule) => rule.id !== id), ...(next ? [next] : [])].sort((a, b) => a.order - b.order);
-
-export const hasEnded = (rule, today) => Boolean(rule.to) && rule.to < today;

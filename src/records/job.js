@@ -1,12 +1,12 @@
 import * as v from "valibot";
 
+import { MOST_DAYS_TO_PAYDAY } from "../pay/payday";
 import { FREQUENCIES } from "../pay/periods";
 import { later } from "../utils/calendar";
 import { isCurrency } from "../utils/money";
 import { isZone, localDate } from "../utils/zones";
 import { declareRecord } from "./declare";
 import {
-  anything,
   checked,
   checksOf,
   date,
@@ -23,9 +23,17 @@ import {
   text,
 } from "./fields";
 import { currencyField } from "./settings";
-import { LIMITS, clockTimeRule, errorsOf, weekdayRule } from "./validation";
+import { LIMITS, clockTimeRule, errorsOf, weekdayRule, wholeNumberRule } from "./validation";
 
 const RAISE = { from: date, rateMinor: rate };
+
+const PAYDAY = v.union(
+  [
+    v.object({ daysAfter: wholeNumberRule(0, MOST_DAYS_TO_PAYDAY) }),
+    v.object({ monthDays: v.pipe(v.array(wholeNumberRule(1, 31)), v.nonEmpty()) }),
+  ],
+  "Choose when this job pays.",
+);
 
 const SCHEDULE = {
   payFrequency: oneOf(Object.keys(FREQUENCIES), "Choose how often you are paid."),
@@ -84,13 +92,16 @@ export const JOB = declareRecord({
     ...JOB_PAY_FIELDS,
     pastSchedules: listOf(group({ until: date, ...SCHEDULE })),
     pastOptions: listOf(group({ until: date, ...JOB_OPTIONS })),
-    payday: anything,
-    stubLabels: mapOf(anything),
+    payday: optional(strict("json", PAYDAY)),
+    stubLabels: mapOf(text()),
   },
   upgrades: { 2: toFormat2 },
 });
 
 export const validateRaise = (raise, currency) => errorsOf(checksOf(RAISE, currency), raise);
+
+export const validateRate = (rateMinor, currency) =>
+  errorsOf(checksOf({ rateMinor: rate }, currency), { rateMinor });
 
 export const validateJob = (job) =>
   isCurrency(job.currency) ? JOB.fieldErrors(job, job.currency) : { currency: "Choose a currency." };

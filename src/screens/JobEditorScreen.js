@@ -1,81 +1,86 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
-import ColorField from "../components/jobs/ColorField";
+import { useEditor } from "../components/forms/useEditor";
+import { useForm } from "../components/forms/useForm";
 import JobActions from "../components/jobs/JobActions";
-import { readJobValues, toJobValues } from "../components/jobs/jobForm";
+import JobDetails from "../components/jobs/JobDetails";
+import JobFooter from "../components/jobs/JobFooter";
+import { NO_EDITS, readJobEdits } from "../components/jobs/jobForm";
+import JobPlan from "../components/jobs/JobPlan";
 import PayOptions from "../components/jobs/PayOptions";
-import RaiseList from "../components/jobs/RaiseList";
+import RatePanel from "../components/jobs/RatePanel";
 import ScheduleFields from "../components/jobs/ScheduleFields";
+import UnlinkedStubs from "../components/paystubs/UnlinkedStubs";
 import RuleList from "../components/rules/RuleList";
-import ActionButton from "../components/ui/ActionButton";
-import AmountField from "../components/forms/AmountField";
 import { scrollToFirstError } from "../components/ui/errorScroll";
 import Page from "../components/ui/Page";
-import Panel from "../components/ui/Panel";
-import TextField from "../components/forms/TextField";
 import { showRefusal } from "../components/ui/toasts";
-import { useEditor } from "../components/forms/useEditor";
-import { useWholeForm } from "../components/forms/useForm";
-import { jobById, rulesOf, useAppStore, useToday } from "../store/appStore";
-import { blankJob, saveJob, setDraftJob } from "../store/actions/jobs";
+import { blankJob, dropDraftJob, setDraftJob } from "../store/actions/jobs";
+import { useAppStore, useToday } from "../store/appStore";
+import { useTerms } from "../store/queries/useTerms";
+
+const hasPayTerms = ({ errors }) =>
+  !errors.rateMinor && !errors.rates && !errors.overtimeMinRateMinor && !errors.anchorDate;
+
+/** A new job's rules wait in the store, and follow what is typed here so that they show real amounts. */
+function useDraft(form, jobId, isNew) {
+  useEffect(() => {
+    if (!isNew) return;
+    const stop = form.subscribe((state) => {
+      if (hasPayTerms(state) && useAppStore.getState().draft?.job.id === jobId) setDraftJob(state.record);
+    });
+    return () => {
+      stop();
+      dropDraftJob(jobId);
+    };
+  }, [form, jobId, isNew]);
+}
 
 export default function JobEditorScreen({ navigation, route }) {
-  const [original] = useState(() => jobById(route.params?.jobId) ?? blankJob());
   const isNew = !route.params?.jobId;
-  const form = useWholeForm(() => toJobValues(original), readJobValues);
-  const { record, errors } = form;
-  const today = useToday(record.timezone);
+  const [blank] = useState(blankJob);
+  const jobId = route.params?.jobId ?? blank.id;
+  const terms = useTerms(jobId);
+  // A deleted job is still drawn while its screen closes.
+  const [lastSaved, setLastSaved] = useState(terms.job);
+  if (!isNew && terms.job && terms.job !== lastSaved) setLastSaved(terms.job);
+  const job = isNew ? blank : (terms.job ?? lastSaved);
+  const { rules } = terms;
 
-  const draft = useAppStore((state) => (state.draft?.job.id === original.id ? state.draft : null));
-  const savedRules = rulesOf(
-    original.id,
-    useAppStore((state) => state.rules),
+  const today = useToday(job.timezone);
+  const settings = useAppStore((state) => state.settings);
+  const form = useForm(
+    () => NO_EDITS,
+    (edits) => readJobEdits(edits, { job, isNew, rules, settings, today }),
   );
-  const rules = isNew ? (draft?.rules ?? []) : savedRules;
-  const editor = useEditor(form, form.isChanged || (isNew && rules.length > 0));
-
-  const hasPay = !errors.baseRateMinor && !errors.overtimeMinRateMinor;
-  const { rateChanges } = record;
+  const editor = useEditor(form, isNew && rules.length > 0);
+  useDraft(form, jobId, isNew);
 
   const openRule = (rule) => {
-    if (isNew && !hasPay) {
+    if (isNew && !hasPayTerms(form.getState())) {
       form.reveal();
       scrollToFirstError();
       return showRefusal("Enter the hourly rate first, so that rules can show real amounts.");
     }
-    if (isNew) setDraftJob(record);
-    navigation.navigate(rule ? "RuleEditor" : "RuleChooser", { jobId: original.id, versionId: rule?.id });
+    if (isNew) setDraftJob(form.getState().record);
+    navigation.navigate(rule ? "RuleEditor" : "RuleChooser", { jobId, versionId: rule?.id });
   };
 
   return (
-    <Page
-      tag="Jobs"
-      title={isNew ? "New job" : "Edit job"}
-      footer={<ActionButton title="Save job" icon="checkmark" onPress={() => editor.save(saveJob)} />}
-    >
-      <Panel>
-        <TextField
-          label="Job name"
-          placeholder="Employer or role"
-          autoCapitalize="words"
-          {...form.field("name")}
-        />
-        <AmountField
-          label={rateChanges.length > 0 ? "Starting hourly rate" : "Hourly rate"}
-          currency={record.currency}
-          suffix="/h"
-          hint={
-            rateChanges.length > 0 ? "It holds until the first raise. For a new rate, add a raise." : null
-          }
-          {...form.field("baseRateMinor")}
-        />
-        <RaiseList currency={record.currency} today={today} {...form.field("rateChanges")} />
-        <ColorField {...form.field("color")} />
-      </Panel>
-      <ScheduleFields form={form} today={today} />
-      <RuleList job={hasPay ? record : (draft?.job ?? original)} rules={rules} onOpen={openRule} />
-      <PayOptions form={form} />
-      {!isNew && <JobActions job={original} editor={editor} />}
-    </Page>
+    <JobPlan form={form}>
+      <Page
+        tag="Jobs"
+        title={isNew ? "New job" : "Edit job"}
+        footer={<JobFooter form={form} editor={editor} isNew={isNew} />}
+      >
+        <RatePanel form={form} isNew={isNew} today={today} />
+        <RuleList job={terms.job ?? job} rules={rules} onOpen={openRule} />
+        <ScheduleFields form={form} job={job} isNew={isNew} today={today} />
+        <PayOptions form={form} job={job} />
+        <JobDetails form={form} />
+        {!isNew && <UnlinkedStubs job={job} />}
+        {!isNew && <JobActions job={job} form={form} editor={editor} />}
+      </Page>
+    </JobPlan>
   );
 }

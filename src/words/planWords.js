@@ -2,6 +2,7 @@
 
 import { changesGross, changesStubs } from "../pay/plan/effects";
 import { isClosed } from "../pay/statements";
+import { later } from "../utils/calendar";
 import { formatDate, formatDay, formatRange, formatTime } from "../utils/dates";
 import { formatMoney, minorPerUnit } from "../utils/money";
 import { plural } from "../utils/numbers";
@@ -30,6 +31,14 @@ export function effectRows(effects) {
       value: amountsOf(effect),
     };
   });
+}
+
+/** The effects in one line; null if there are none. */
+export function effectsInBrief(effects) {
+  if (effects.length === 0) return null;
+  if (effects.length === 1) return `${formatRange(effects[0])}: ${amountsOf(effects[0])}`;
+  const end = effects.map((effect) => effect.end).reduce(later);
+  return `This changes pay periods in ${formatRange({ start: effects[0].start, end })}`;
 }
 
 function periodsQuestion({ effects }) {

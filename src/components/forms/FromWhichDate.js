@@ -60,8 +60,8 @@ export default function FromWhichDate({ preview, term }) {
   const from = chosen === undefined ? offer?.from : chosen;
   const isAsked = offer !== undefined && from !== undefined;
   const asksWeekStart = change.weekStart !== undefined && ASKS_WEEK_START.includes(term);
-  const isOnlyTerm = change.kind !== "job" || offer !== undefined;
-  const { effects = [], notes = [], refusal } = (isOnlyTerm && plan) || {};
+
+  const { effects = [], notes = [], refusal } = plan ?? {};
   const remarks = noteSentences(notes.filter((note) => note.term === term));
   const error = refusal && (refusal.term ?? term) === term ? refusalMessage(refusal) : null;
 

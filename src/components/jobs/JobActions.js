@@ -1,19 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { deleteJob, saveJob, setArchived } from "../../store/actions/jobs";
-import UnlinkedStubs from "../paystubs/UnlinkedStubs";
+import { deleteJob, setArchived } from "../../store/actions/jobs";
 import ActionButton from "../ui/ActionButton";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Stack from "../ui/Stack";
+import { useJobPlan } from "./JobPlan";
 
-/** What can be done with a saved job. Archiving saves the form first, so that nothing typed is lost. */
-export default function JobActions({ job, editor }) {
+/** Archiving saves the form with it, so that nothing typed is lost. */
+function ArchiveButton({ job, form, editor }) {
+  const { complete } = useJobPlan();
+  const archive = () => {
+    const { change } = form.getState();
+    return setArchived(job.id, !job.archived, change ? complete(change) : undefined);
+  };
+  return (
+    <ActionButton
+      title={job.archived ? "Bring job back" : "Archive job"}
+      icon="archive-outline"
+      variant="outline"
+      onPress={() => editor.save(archive)}
+    />
+  );
+}
+
+/** What can be done with a saved job. */
+export default function JobActions({ job, form, editor }) {
   const navigation = useNavigation();
-  const archive = async (record) => (await saveJob(record)) && setArchived(job.id, !job.archived);
   return (
     <>
-      <UnlinkedStubs job={job} />
       <Panel tight>
         <ListRow
           icon="bar-chart-outline"
@@ -22,12 +37,7 @@ export default function JobActions({ job, editor }) {
         />
       </Panel>
       <Stack>
-        <ActionButton
-          title={job.archived ? "Bring job back" : "Archive job"}
-          icon="archive-outline"
-          variant="outline"
-          onPress={() => editor.save(archive)}
-        />
+        <ArchiveButton job={job} form={form} editor={editor} />
         <ActionButton
           title="Delete job"
           icon="trash-outline"

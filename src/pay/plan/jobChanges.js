@@ -5,6 +5,7 @@
 import { JOB_OPTIONS } from "../../records/job";
 import { addDays, later } from "../../utils/calendar";
 import {
+  PAST_LISTS,
   SCHEDULE_FIELDS,
   raiseOn,
   sinceOf,
@@ -18,8 +19,6 @@ import { relabelNeeds, relabelWrites } from "./currencyChanges";
 import { redrawWrites, zoneWrites } from "./redraw";
 import { chosenDay, currentStart, earliestOf, jobIn, periodStartOn, todayIn } from "./terms";
 import { joinWrites, ledgerAfter } from "./writes";
-
-const PAST_FIELDS = { schedule: "pastSchedules", options: "pastOptions" };
 
 const pick = (set, fields) =>
   Object.fromEntries(Object.entries(set).filter(([field]) => fields.includes(field)));
@@ -43,11 +42,16 @@ function partsOf({ set = {} }) {
 function applyChange(saved, change, today) {
   const { rateMinor, schedule, options, undated } = partsOf(change);
   const { revert, weekStart } = change;
-  let job = { ...(revert ? withoutLatest(saved, PAST_FIELDS[revert]) : saved), ...undated };
+  let job = { ...(revert ? withoutLatest(saved, PAST_LISTS[revert]) : saved), ...undated };
   const days = {};
   if (rateMinor !== null) {
     days.rate = chosenDay(change, "rate", raiseOn(job, today)?.from ?? null);
+    // A raise to come that this same change adds is not among those that the new rate replaces.
+    const isAdded = ({ from }) =>
+      from > later(days.rate ?? "", today) && !saved.rateChanges.some((old) => old.from === from);
+    const added = job.rateChanges.filter(isAdded);
     job = withRateFrom(job, rateMinor, days.rate);
+    job = { ...job, rateChanges: [...job.rateChanges, ...added] };
   }
   if (schedule) {
     days.schedule = chosenDay(change, "schedule", null);
@@ -59,7 +63,7 @@ function applyChange(saved, change, today) {
     job = withOptionsFrom(job, options, days.options);
   }
   if (revert) {
-    const since = sinceOf(saved, PAST_FIELDS[revert]);
+    const since = sinceOf(saved, PAST_LISTS[revert]);
     days[revert] = revert in days ? earliestOf([days[revert], since]) : since;
   }
   return { job, days };
@@ -89,7 +93,7 @@ function laterChanges(saved, change, days, today) {
   const isReplaced = (term, date) =>
     term in days && term !== change.revert && date > later(days[term] ?? "", today);
   const dates = {
-    rate: (change.set?.rateChanges ?? saved.rateChanges).map(({ from }) => from),
+    rate: saved.rateChanges.map(({ from }) => from),
     schedule: saved.pastSchedules.map(({ until }) => addDays(until, 1)),
   };
   return Object.entries(dates).flatMap(([term, own]) =>
@@ -103,7 +107,7 @@ export const JOB_CHANGES = {
     const { rateMinor, schedule, options, undated } = partsOf(change);
     const [today, start] = [todayIn(terms, job), currentStart(terms, job)];
     const offer = (term, usual, set) => ({
-      usual: change.revert === term ? sinceOf(job, PAST_FIELDS[term]) : usual,
+      usual: change.revert === term ? sinceOf(job, PAST_LISTS[term]) : usual,
       date: usual,
       isAsked: change.revert === term,
       jobIds: [job.id],

@@ -1,62 +1,45 @@
 // Rules of one job: `{ kind: "rules", jobId, put, remove, from: { rules } }`. A change from a date
 // replaces every version from that date on. `period` is the first day of the period it was made from,
-// `only` corrects just the version that was opened, and `dropEarlier` leaves none before the date.
+// and `only` corrects just the version that was opened.
 
 import { withOptionsFrom } from "../history";
 import { renameWrites } from "./renames";
-import {
-  editsOf,
-  firstDayInPlace,
-  needsFirstDay,
-  usualFirstDay,
-  versionsAfter,
-  versionsRelabelled,
-} from "./ruleEdits";
+import { editsOf, firstDayInPlace, needsFirstDay, usualFirstDay } from "./ruleEdits";
 import { chosenDay, currentStart, earliestOf, jobIn, periodStartOn } from "./terms";
-
-const isDated = (edit, change) =>
-  !change.only && (needsFirstDay(edit) || change.dropEarlier || change.from?.rules !== undefined);
+import { versionsAfter } from "./versionsAfter";
 
 function firstDayOf(edit, change, job) {
   if (change.only) return edit.opened.from ?? null;
-  const from = isDated(edit, change)
-    ? chosenDay(change, "rules", firstDayInPlace(edit))
-    : firstDayInPlace(edit);
+  const from = chosenDay(change, "rules", firstDayInPlace(edit));
   // A share of a period's pay is paid on the whole period or not at all.
-  return (edit.next ?? edit.opened)?.type === "percentPay" ? periodStartOn(job, from) : from;
+  const isWholePeriods = (edit.next ?? edit.opened)?.type === "percentPay" && from !== firstDayInPlace(edit);
+  return isWholePeriods ? periodStartOn(job, from) : from;
 }
 
 /** The first date whose pay the edit can change: null for any, and undefined for none. */
 function reachOf(edit, change, job) {
-  if (edit.renames.length > 0 || change.dropEarlier) return null;
-  const ends =
-    edit.keepsEnd || !edit.next || !edit.opened ? [] : [edit.opened.to, edit.next.to].filter(Boolean);
-  return earliestOf([
-    ...ends,
-    ...(change.only || isDated(edit, change) ? [firstDayOf(edit, change, job)] : []),
-  ]);
+  const { versions, opened, next } = edit;
+  if (edit.renames.length > 0) return null;
+  const [from, was] = [firstDayOf(edit, change, job), firstDayInPlace(edit)];
+  const ends = opened && next && !edit.keepsEnd ? [versions.at(-1).to, next.to].filter(Boolean) : [];
+  return earliestOf([...ends, ...(needsFirstDay(edit) ? [from] : from === was ? [] : [from, was])]);
 }
 
 function planEdit(edit, change, job, newId) {
-  const { versions, opened, next } = edit;
-  const from = firstDayOf(edit, change, job);
-  const isRedrawn = change.only || isDated(edit, change);
-  const after = isRedrawn ? versionsAfter(edit, from, change, newId) : versionsRelabelled(edit);
-  const endsTooSoon = next?.to && (isRedrawn ? from && next.to < from : after.length === 0);
-  const replaced = versions.filter(
-    (version) =>
-      opened.from !== version.from &&
-      version.from > (opened.from ?? "") &&
-      !after.some(({ id }) => id === version.id),
-  );
+  const { versions, opened } = edit;
+  const { after = [], refusal } = versionsAfter(edit, firstDayOf(edit, change, job), change.only, newId);
+  const isReplaced = (version) =>
+    version.from > (opened.from ?? "") && !after.some(({ id }) => id === version.id);
   return {
     put: { rules: after },
     remove: { rules: versions },
     notes: [
-      ...replaced.map((version) => ({ kind: "replaces", term: "rules", date: version.from })),
+      ...versions
+        .filter(isReplaced)
+        .map((version) => ({ kind: "replaces", term: "rules", date: version.from })),
       ...edit.renames.map((rename) => ({ kind: "renames", term: "rules", ...rename })),
     ],
-    refusal: endsTooSoon ? { kind: "endsTooSoon", from: from ?? versions[0].from, to: next.to } : null,
+    refusal,
   };
 }
 
@@ -72,7 +55,7 @@ export const RULE_CHANGES = {
         date: earliestOf([currentStart(terms, job), ...latest]),
         isNew: edits.every(({ opened }) => !opened),
         isMove: !edits.some(needsFirstDay),
-        isAsked: Boolean(change.dropEarlier),
+        isAsked: false,
         // New names and a last day need no first day, though one can be given.
         jobIds: edits.some(needsFirstDay) ? [job.id] : [],
         probe: { ...change, weekStart: undefined, from: { rules: null } },

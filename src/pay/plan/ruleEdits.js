@@ -1,12 +1,14 @@
-// One rule of a change, as `{ versions, opened, next, renames, changed }`: its saved versions and the
+// One rule of a change, as `{ versions, opened, next, renames, changed, keepsEnd }`: its saved versions and the
 // one that was opened (both under any new names), and the edited rule, which is null for a deletion.
 
-import { addDays, earlier, later } from "../../utils/calendar";
+import { dequal } from "dequal";
+
+import { addDays, later } from "../../utils/calendar";
 import { renamedRule, renamesIn } from "./renames";
-import { differingFields, versionOn, versionsBefore, versionsOf, withVersion } from "./ruleVersions";
+import { differingFields, versionOn, versionsOf } from "./ruleVersions";
 import { currentStart, earliestOf, jobIn, rulesIn, todayIn } from "./terms";
 
-export function editsOf({ jobId, put = [], remove = [], only }, terms) {
+export function editsOf({ jobId, put = [], remove = [] }, terms) {
   const rules = rulesIn(terms, jobId);
   const today = todayIn(terms, jobIn(terms, jobId));
   const editOf = (rule, isRemoved) => {
@@ -16,7 +18,7 @@ export function editsOf({ jobId, put = [], remove = [], only }, terms) {
     const versions = saved.map((version) => renamedRule(version, renames));
     const opened = versions[saved.indexOf(found)];
     // A last day that is only where the next version takes over is not the end of the rule.
-    const keepsEnd = opened && !only && (rule.to ?? null) === (opened.to ?? null);
+    const keepsEnd = opened && [opened, versions.at(-1)].some(({ to }) => (to ?? null) === (rule.to ?? null));
     const next = isRemoved ? null : { ...rule, to: (keepsEnd ? versions.at(-1).to : rule.to) ?? null };
     const changed = opened && next ? differingFields(opened, next) : [];
     return { versions, opened, next, renames, changed, keepsEnd };
@@ -32,9 +34,7 @@ export const needsFirstDay = ({ opened, next, changed }) =>
 export const firstDayInPlace = ({ opened, next }) => (next && opened?.from) ?? null;
 
 const addedIn = ({ opened, next }, field) =>
-  (next?.[field] ?? []).filter(
-    (day) => !opened?.[field]?.some((old) => JSON.stringify(old) === JSON.stringify(day)),
-  );
+  (next?.[field] ?? []).filter((day) => !opened?.[field]?.some((old) => dequal(old, day)));
 
 function onlyAddsDays(edit) {
   const lengthOf = (rule, field) => rule[field]?.length ?? 0;
@@ -55,45 +55,4 @@ export function usualFirstDay(edit, job, terms) {
   const usual = staysInPlace ? firstDayInPlace(edit) : later(start, opened?.from ?? start);
   // A shift that starts the evening before a listed date is paid by the rule of that evening.
   return earliestOf([usual, ...addedIn(edit, "dates").map((date) => addDays(date, -1))]);
-}
-
-/** A version given only another first day moves, and the one that it took over from fills the gap. */
-function beforeOpened({ versions, opened }) {
-  const before = versions.slice(0, versions.indexOf(opened));
-  return before.map((version) =>
-    addDays(version.to, 1) === opened.from ? { ...version, to: null } : version,
-  );
-}
-
-/** The rule's versions once the edit holds from `from`, which is null for always. */
-export function versionsAfter(edit, from, { only, dropEarlier }, newId) {
-  const { versions, opened, next } = edit;
-  if (only) {
-    const corrected = next ? { ...next, id: opened.id, from: opened.from, to: opened.to } : [];
-    return versions.flatMap((version) => (version === opened ? corrected : version));
-  }
-  if (!next) return versionsBefore(versions, from);
-
-  const end = next.to && addDays(next.to, 1);
-  const standing = dropEarlier ? [] : needsFirstDay(edit) ? versions : beforeOpened(edit);
-  const earlierOnes = versionsBefore(standing, from && end ? earlier(from, end) : from);
-  if (from && end && end <= from) return earlierOnes;
-  const id = earlierOnes.some((version) => version.id === next.id) ? newId() : next.id;
-  return withVersion(earlierOnes, { ...next, id, from });
-}
-
-/** The versions of a rule whose edit is only a new name or last day. */
-export function versionsRelabelled({ versions, opened, next, keepsEnd }) {
-  const named = versions.map((version) =>
-    (version.name ?? "") === (opened.name ?? "") && (next.name ?? "") !== (opened.name ?? "")
-      ? { ...version, name: next.name ?? null }
-      : version,
-  );
-  if (keepsEnd) return named;
-  const kept = next.to
-    ? versionsBefore(named, addDays(next.to, 1))
-    : named.slice(0, versions.indexOf(opened) + 1);
-  return kept.map((version) =>
-    version.id === opened.id && version === kept.at(-1) ? { ...version, to: next.to } : version,
-  );
 }

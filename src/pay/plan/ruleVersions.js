@@ -2,8 +2,6 @@
 
 import { dequal } from "dequal";
 
-import { addDays } from "../../utils/calendar";
-
 const byFirstDay = (a, b) => ((a.from ?? "") < (b.from ?? "") ? -1 : 1);
 
 /** Each rule as its versions in date order. The rules keep their order. */
@@ -27,19 +25,4 @@ const isBlank = (value) => value == null || value === false || value.length === 
 export function differingFields(a, b) {
   const fields = Object.keys({ ...a, ...b }).filter((field) => !["id", "from", "to"].includes(field));
   return fields.filter((field) => !(isBlank(a[field]) && isBlank(b[field])) && !dequal(a[field], b[field]));
-}
-
-/** What is left of the versions before a date; nothing if that is null. */
-export function versionsBefore(versions, date) {
-  if (date === null) return [];
-  return versions
-    .filter(({ from }) => !from || from < date)
-    .map((version) => (version.to && version.to < date ? version : { ...version, to: addDays(date, -1) }));
-}
-
-/** The versions with `next` at their end, as one with the last if it only carries that on. */
-export function withVersion(versions, next) {
-  const last = versions.at(-1);
-  const carriesOn = last && addDays(last.to, 1) === next.from && differingFields(last, next).length === 0;
-  return carriesOn ? [...versions.slice(0, -1), { ...last, to: next.to }] : [...versions, next];
 }

@@ -68,6 +68,17 @@ describe("a change from a date", () => {
     expect(await grossOn(job, "2026-06-15")).toBe(36000);
   });
 
+  test("moved later names the ended periods that it gives up, and keeps later versions", async () => {
+    const { rule } = await evenings("2026-01-05");
+    await carryOut(edit(rule, { extraPerHourMinor: 300 }, "2026-07-01"));
+    await carryOut(edit(rule, {}, "2026-06-14"));
+    expect(asked[0].rows).toMatchObject([{ value: "$176.00 → $160.00" }]);
+    expect(outline(rule)).toEqual([
+      ["2026-06-14", "2026-06-30", 200],
+      ["2026-07-01", null, 300],
+    ]);
+  });
+
   test("in the middle of a period keeps the earlier version", async () => {
     const { job, rule } = await evenings("2026-06-15", "2026-06-16");
     await carryOut(edit(rule, { extraPerHourMinor: 300 }, "2026-06-16"));
@@ -246,7 +257,7 @@ describe("renaming", () => {
   test("a rule makes no version and drops none", async () => {
     const { rule } = await evenings("2026-06-08");
     await carryOut(edit(rule, { extraPerHourMinor: 300 }, "2026-07-01"));
-    await carryOut(edit(rule, { name: "Lates" }));
+    await carryOut(edit(rule, { name: "Lates", to: null }));
     expect(versions(rule).map(({ name }) => name)).toEqual(["Lates", "Lates"]);
   });
 });

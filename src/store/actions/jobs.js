@@ -2,9 +2,10 @@ import { JOB_COLORS } from "../../constants/tokens";
 import { newId } from "../../device/ids";
 import { deviceRegion } from "../../device/region";
 import { cancel } from "../../device/reminders";
-import { JOB, validateJob } from "../../records/job";
+import { JOB, validateJob, validateRate } from "../../records/job";
 import { fitsCurrency, relabelled } from "../../records/relabel";
 import { startOfWeek } from "../../utils/calendar";
+import { isCurrency } from "../../utils/money";
 import { isZone } from "../../utils/zones";
 import { appState, jobById, todayFor, useAppStore } from "../appStore";
 import { withImageChanges } from "../images";
@@ -30,43 +31,41 @@ export function blankJob() {
 /** The rules added so far to a job that is not saved yet, in the currency that it has now. */
 function draftRulesOf(job) {
   const { draft } = appState();
-  const rules = draft?.job.id === job.id ? relabelled(draft.rules, draft.job.currency, job.currency) : [];
-  if (fitsCurrency(rules)) return rules;
-  throw new InputError({ currency: `A pay rule has an amount with more decimals than ${job.currency}.` });
+  return draft?.job.id === job.id ? relabelled(draft.rules, draft.job.currency, job.currency) : [];
 }
 
 /** Lets the rule editor work on a job that is not saved yet. */
 export const setDraftJob = (job) => useAppStore.setState({ draft: { job, rules: draftRulesOf(job) } });
 
+export function dropDraftJob(jobId) {
+  if (appState().draft?.job.id === jobId) useAppStore.setState({ draft: null });
+}
+
 /** Saves a new job, with the rules added to it so far. */
 export async function saveJob(job) {
   assertValid(validateJob(job));
-  const rules = draftRulesOf(job);
   if (jobById(job.id)) throw new Error("This job is already saved.");
+  const rules = draftRulesOf(job);
+  if (!fitsCurrency(rules))
+    throw new InputError({ currency: `A pay rule has an amount with more decimals than ${job.currency}.` });
   await commit(async (tx) => {
     await tx.put("jobs", job);
     await tx.putAll("rules", rules);
   });
-  useAppStore.setState({ draft: null });
+  dropDraftJob(job.id);
   return true;
 }
 
-/** Carries out a change of `kind: "job"`, once its fields are sound. */
+/** Carries out a change of `kind: "job"`, once the fields that it sets are sound. */
 export async function changeJob(change) {
-  const job = jobById(change.jobId);
-  if (job) {
-    const { rateMinor, ...fields } = change.set;
-    const next = { ...job, ...fields, ...(rateMinor !== undefined && { baseRateMinor: rateMinor }) };
-    const { baseRateMinor, ...errors } = validateJob(next);
-    if (baseRateMinor) errors.rateMinor = baseRateMinor;
-    // Fields that the change leaves alone are the plan's to relabel or keep.
-    assertValid(
-      Object.fromEntries(
-        Object.entries(errors).filter(
-          ([field]) => field in change.set || (field === "rateMinor" && "baseRateMinor" in fields),
-        ),
-      ),
-    );
+  const { set } = change;
+  const next = { ...jobById(change.jobId), ...set };
+  if (jobById(change.jobId)) {
+    const errors = {
+      ...validateJob(next),
+      ...(isCurrency(next.currency) && validateRate(set.rateMinor, next.currency)),
+    };
+    assertValid(Object.fromEntries(Object.entries(errors).filter(([field]) => field in set)));
   }
   return carryOut({ ...change, kind: "job" });
 }
