@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 
 import { useEditor } from "../components/forms/useEditor";
-import { useForm } from "../components/forms/useForm";
+import { useForm, useFormState } from "../components/forms/useForm";
 import JobActions from "../components/jobs/JobActions";
 import JobDetails from "../components/jobs/JobDetails";
+import JobField from "../components/jobs/JobField";
 import JobFooter from "../components/jobs/JobFooter";
 import { NO_EDITS, readJobEdits } from "../components/jobs/jobForm";
 import JobPlan from "../components/jobs/JobPlan";
@@ -12,6 +13,7 @@ import RatePanel from "../components/jobs/RatePanel";
 import ScheduleFields from "../components/jobs/ScheduleFields";
 import UnlinkedStubs from "../components/paystubs/UnlinkedStubs";
 import RuleList from "../components/rules/RuleList";
+import PaydayField from "../components/shifts/PaydayField";
 import { scrollToFirstError } from "../components/ui/errorScroll";
 import Page from "../components/ui/Page";
 import { showRefusal } from "../components/ui/toasts";
@@ -34,6 +36,14 @@ function useDraft(form, jobId, isNew) {
       dropDraftJob(jobId);
     };
   }, [form, jobId, isNew]);
+}
+
+function Payday({ form }) {
+  const job = useFormState(form, ({ record, errors, job: saved }) => {
+    const { payFrequency, anchorDate, timezone } = errors.anchorDate ? saved : record;
+    return { payFrequency, anchorDate, timezone };
+  });
+  return <JobField form={form} name="payday" as={PaydayField} job={job} />;
 }
 
 export default function JobEditorScreen({ navigation, route }) {
@@ -75,7 +85,9 @@ export default function JobEditorScreen({ navigation, route }) {
       >
         <RatePanel form={form} isNew={isNew} today={today} />
         <RuleList job={terms.job ?? job} rules={rules} onOpen={openRule} />
-        <ScheduleFields form={form} job={job} isNew={isNew} today={today} />
+        <ScheduleFields form={form} job={job} isNew={isNew} today={today}>
+          <Payday form={form} />
+        </ScheduleFields>
         <PayOptions form={form} job={job} />
         <JobDetails form={form} />
         {!isNew && <UnlinkedStubs job={job} />}
