@@ -10,6 +10,8 @@ import { RULE_TYPES, SPAN_NAMES, kindOf, sameTag } from "./rules/ruleTypes";
 
 // Shifts at most this far apart are one stretch of work, with no rest between them.
 const SHORTEST_REST_HOURS = 1;
+// A threshold above this was surely meant for more than one week.
+const LONG_WEEK_HOURS = 60;
 const ONLY_THE_FIRST_COUNTS = ["punchRounding", "lengthRounding", "wageFloor"];
 
 const firstDate = (rule) => rule.from ?? FIRST_DATE;
@@ -132,12 +134,14 @@ function mostMatchingHours(rule) {
   return rule.type === "timeDiff" ? windowOf(rule).length / 60 : Infinity;
 }
 
-function ownDoubt(rule, others, { extraGap, rateMinor }) {
+function ownDoubt(rule, others, job, { extraGap, rateMinor }) {
   // A night that starts on the rule's last day reaches the next date.
   const lastDay = dayOf(lastDate(rule)) + (kindOf(rule) === "overtime" ? 0 : 1);
   if (firstListedDay(rule, dayOf(firstDate(rule)), lastDay) === null) return { reason: "noDayInForce" };
   if (mostMatchingHours(rule) <= 0) return { reason: "restTooShort" };
   if (rule.minHours > mostMatchingHours(rule)) return { reason: "tooFewHours" };
+  const countsOneWeek = rule.type === "periodOT" && !rule.cycleDays && job.payFrequency === "weekly";
+  if (countsOneWeek && rule.thresholdHours > LONG_WEEK_HOURS) return { reason: "oneWeekPeriod" };
   if (rule.type === "tierOT") {
     const feeders = others.filter(isOvertime);
     if (feeders.length === 0) return { reason: "needsOvertime" };
@@ -166,5 +170,5 @@ export function ruleDoubts(rule, rules, job, rateMinor) {
     if (spansDatesOf(other, rule) && overrides(other, rule, terms)) return { reason: "covered", other };
     return doubling(rule, other) ?? lowering(rule, other, terms);
   });
-  return [ownDoubt(rule, others, terms), ...amongOthers].filter(Boolean);
+  return [ownDoubt(rule, others, job, terms), ...amongOthers].filter(Boolean);
 }

@@ -10,6 +10,7 @@ import {
   weekdayOfDay,
 } from "../utils/calendar";
 import { estimatePeriods } from "./index";
+import { FREQUENCIES } from "./periods";
 import { firstListedDay } from "./ruleDays";
 import { kindOf } from "./rules/ruleTypes";
 
@@ -41,7 +42,7 @@ function matchingTime(rule, usual, before = 0) {
 const RUNS = {
   dailyOT: (rule) => days(1, pastThreshold(rule) + Math.floor((rule.marginMinutes ?? 0) / HOUR) * HOUR),
   weeklyOT: (rule) => daysPast(rule, 7),
-  periodOT: (rule) => daysPast(rule, rule.cycleDays ?? Math.max(14, Math.ceil(rule.thresholdHours / 12))),
+  periodOT: (rule, job) => daysPast(rule, rule.cycleDays ?? FREQUENCIES[job.payFrequency].longestDays),
   consecutiveDayOT: (rule) => days(rule.dayNumber, pastThreshold(rule)),
   rollingOT: (rule) => {
     const minutes = Math.ceil(rule.thresholdHours) * HOUR;
@@ -116,7 +117,7 @@ function firstTier(rule) {
 export function ruleExample(edited, { job, rateMinor, today }) {
   const day = firstListedDay(edited, dayOf(today)) ?? dayOf(edited.dates.at(-1));
   const tags = edited.tag ? [edited.tag] : [];
-  const runs = (RUNS[edited.type] ?? ordinaryDay)(edited).map(({ at, minutes, ...more }) => {
+  const runs = (RUNS[edited.type] ?? ordinaryDay)(edited, job).map(({ at, minutes, ...more }) => {
     const start = (day * DAY_MINUTES + at) * MINUTE_MS;
     return { start, end: start + minutes * MINUTE_MS, tags, breakMinutes: 0, ...more };
   });

@@ -9,7 +9,7 @@ const MOST_DAYS_SPELLED = 3;
 const NTH = { 1: "first", 2: "second", 3: "third", 4: "fourth", [-1]: "last" };
 
 /** "Dec 25" or "fourth Thursday of November" */
-export const yearlyDay = ({ month, day, weekday, nth }) =>
+const yearlyDay = ({ month, day, weekday, nth }) =>
   day == null
     ? `${NTH[nth]} ${weekdayName(weekday)} of ${formatMonthName(month)}`
     : formatMonthDay(inLeapYear({ month, day }));
@@ -18,7 +18,7 @@ export const everyYear = (entry) => `Every ${yearlyDay(entry)}`;
 
 export const hasDates = ({ dates, yearly }) => isSet(dates) || isSet(yearly);
 
-/** "on Sat and Sun", "on Jun 4, 2026 and every Dec 25", "on 6 days each year"; "" for any day. */
+/** "on Sat and Sun", "on Dec 25 each year", "on 6 days each year"; "" for any day. */
 export function onDays(rule) {
   if (isSet(rule.weekdays)) {
     return rule.weekdays.length === 7 ? "on any day" : `on ${formatWeekdays(rule.weekdays)}`;
@@ -27,7 +27,10 @@ export function onDays(rule) {
   const count = dates.length + yearly.length;
   if (count === 0) return "";
   if (count <= MOST_DAYS_SPELLED) {
-    return `on ${listInWords([...dates.map(formatDate), ...yearly.map((entry) => `every ${yearlyDay(entry)}`)])}`;
+    const once = dates.length > 0 && `on ${listInWords(dates.map(formatDate))}`;
+    const days = yearly.map((entry) => (entry.day == null ? `the ${yearlyDay(entry)}` : yearlyDay(entry)));
+    const repeated = days.length > 0 && `on ${listInWords(days)} each year`;
+    return [once, repeated].filter(Boolean).join(" and ");
   }
   return dates.length === 0 ? `on ${count} days each year` : `on ${count} chosen days`;
 }

@@ -51,3 +51,25 @@ export function searchChoices(query) {
       .slice(0, MOST_GUESSES);
   return (matches.length > 0 ? matches : guesses()).map(({ id }) => CHOICES[id]);
 }
+
+export const AVERAGE_RATE_REMARK =
+  "To figure overtime on an average rate, or on a minimum rate, open the job's Overtime options.";
+
+const SET_ELSEWHERE = [
+  [/\b(average|blended|weighted|regular rate)/, AVERAGE_RATE_REMARK],
+  [
+    /\b(toil|lieu|comp time|banked)/,
+    "Overtime taken as time off is marked on the shift, once the job has an overtime rule.",
+  ],
+  [
+    /\b(tip ?out|cash tips|bonus|sick|pto|paid leave)/,
+    "Tips, bonuses and paid leave need no rule: enter them when you log a shift.",
+  ],
+  [
+    /\b(raise|pay rise|weekly pay|four weekly|payday)/,
+    "A raise and the pay schedule are set on the job itself.",
+  ],
+];
+
+/** Where to find what people search for here, but is not a rule; or null. */
+export const pointerFor = (query) => SET_ELSEWHERE.find(([words]) => words.test(plain(query)))?.[1] ?? null;

@@ -80,6 +80,14 @@ const COVERED_SHIFTS = {
   start: "A shift whose first minute is",
 };
 
+const WHOLE_SHIFTS = {
+  tagDiff: (rule) => `A shift ${tagged(rule)}`,
+  restDiff: (rule) => `A shift that starts ${WHICH_HOURS.restDiff(rule)}`,
+  splitDiff: () => "A split shift",
+  spreadDiff: (rule) => `A shift that ends more than ${hoursOf(rule)} after the day's first start`,
+  mealDiff: (rule) => `A shift that runs ${WHICH_HOURS.mealDiff(rule)}`,
+};
+
 function amountPerShift(rule, { job, rate, perHour }) {
   if (rule.perShiftMinor != null) return `${formatMoney(rule.perShiftMinor, job.currency)} extra`;
   return rule.perShiftHours != null && `an extra ${formatNumber(rule.perShiftHours)} h at ${perHour(rate)}`;
@@ -88,14 +96,13 @@ function amountPerShift(rule, { job, rate, perHour }) {
 function differential(rule, terms) {
   const { rate, perHour } = terms;
   const which = WHICH_HOURS[rule.type](rule);
-  const shift = COVERED_SHIFTS[rule.coverage];
+  const covered = COVERED_SHIFTS[rule.coverage] && `${COVERED_SHIFTS[rule.coverage]} ${which}`;
   const amount = amountPerShift(rule, terms);
-  const hourly = () => `${perHour(extraOf(rule, rate))} on top of ${perHour(rate)}`;
-  let pay;
-  if (amount) pay = `${shift ?? "A shift with time"} ${which} pays ${amount}`;
-  else pay = shift ? `${shift} ${which} pays ${hourly()} throughout` : `Hours ${which} pay ${hourly()}`;
+  const hourly = `${perHour(extraOf(rule, rate))} on top of ${perHour(rate)}`;
+  const shift = covered ?? WHOLE_SHIFTS[rule.type]?.(rule) ?? `A shift with time ${which}`;
+  const byTheHour = covered ? `${covered} pays ${hourly} throughout` : `Hours ${which} pay ${hourly}`;
   return clauses(
-    pay,
+    amount ? `${shift} pays ${amount}` : byTheHour,
     rule.minHours > 0 && `if the shift has at least ${formatNumber(rule.minHours)} h of such time`,
     rule.oncePerDay && "at most once a day",
     rule.lessPayAboveMinor && `less what that day earns above ${perHour(fraction(rule.lessPayAboveMinor))}`,

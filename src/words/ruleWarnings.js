@@ -11,6 +11,8 @@ const WARNINGS = {
   needsOvertime: () => "This can never pay on its own: add the overtime rule that pays the first hours.",
   tierNoHigher: () => "This can never add anything: the other overtime rules already pay as much.",
   floorBelowRate: () => "This adds nothing at your hourly rate, which is already that high.",
+  oneWeekPeriod: () =>
+    "This job is paid weekly, so these hours are counted over one week. For two, give the rule a cycle of 14 days under More options.",
   same: ({ other }) => `This is the same as ${named(other)}.`,
   paidTwice: ({ other }) => `This is the same as ${named(other)}, so it would be paid twice.`,
   covered: ({ other }) => `This can never add anything: ${named(other)} already covers it.`,

@@ -3,8 +3,6 @@ import { formatClock, formatWeekdays } from "../utils/dates";
 import { formatNumber, ordinal } from "../utils/numbers";
 import { hasDates } from "./ruleDays";
 
-export const capitalized = (words) => words[0].toUpperCase() + words.slice(1);
-
 export const hoursOf = ({ thresholdHours }) => `${formatNumber(thresholdHours)} h`;
 
 /** A share of 0.125 as "12.5%". */

@@ -39,6 +39,14 @@ export default function HolidayPicker({ form, place, type, currency, today }) {
         value={picked}
         onChange={pickYearly}
       />
+      <Fold
+        icon="calendar-outline"
+        tone="info"
+        title="Other days"
+        detail="Pick any date, once or every year. Easter moves, so pick it each year."
+      >
+        <HolidayCalendar days={days} today={today} onChange={setDays} />
+      </Fold>
       {days.dates.length > 0 ? (
         <Chips
           multiple
@@ -48,14 +56,6 @@ export default function HolidayPicker({ form, place, type, currency, today }) {
           onChange={(dates) => setDays({ ...days, dates })}
         />
       ) : null}
-      <Fold
-        icon="calendar-outline"
-        tone="info"
-        title="Other days"
-        detail="Pick any date, once or every year. Easter moves, so pick it each year."
-      >
-        <HolidayCalendar days={days} today={today} onChange={setDays} />
-      </Fold>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
 
-import { BARE_KINDS, searchChoices } from "../../words/ruleSearch";
+import { BARE_KINDS, pointerFor, searchChoices } from "../../words/ruleSearch";
 import { SITUATIONS } from "../../words/ruleSituations";
 import ListRow from "../ui/ListRow";
 import Notice from "../ui/Notice";
@@ -9,6 +9,7 @@ import Txt from "../ui/Txt";
 import { lookOf } from "./kindLooks";
 
 const FIRST_SCREENFUL = 10;
+const NO_MATCH = "Nothing matches that. Try another word, or start from one of these kinds of rule.";
 
 function ChoiceRow({ choice: { title, detail, rules }, onChoose }) {
   const { icon, tone } = lookOf(rules[0]);
@@ -40,12 +41,12 @@ function Choices({ title, choices, onChoose }) {
 export default function RuleChooser({ search, onChoose }) {
   const isWhole = useDeferredValue(true, false);
   const found = search.trim() ? searchChoices(search) : null;
+  const remark = pointerFor(search) ?? (found?.length === 0 && NO_MATCH);
   return (
     <>
       <Txt variant="small">These are examples to edit, not advice. Enter what your own job pays.</Txt>
-      {found?.length === 0 ? (
-        <Notice>Nothing matches that. Try another word, or start from one of these kinds of rule.</Notice>
-      ) : (
+      {remark ? <Notice>{remark}</Notice> : null}
+      {found?.length === 0 ? null : (
         <Choices
           title={found ? "Matches" : "Everyday situations"}
           choices={found ?? (isWhole ? SITUATIONS : SITUATIONS.slice(0, FIRST_SCREENFUL))}

@@ -1,8 +1,10 @@
 import { useState } from "react";
 
 import { versionOn, versionsOf } from "../../pay/plan/ruleVersions";
+import { kindOf } from "../../pay/rules/ruleTypes";
 import { useToday } from "../../store/appStore";
 import { RULE_KINDS } from "../../words/ruleKinds";
+import { AVERAGE_RATE_REMARK } from "../../words/ruleSearch";
 import { ruleName } from "../../words/ruleWords";
 import { useForm } from "../forms/useForm";
 import Txt from "../ui/Txt";
@@ -30,6 +32,7 @@ export default function RuleEditor({ terms, opened, title, period }) {
     () => toRuleValues(opened, job.currency),
     (values) => readRuleValues(values, opened, job),
   );
+  const isOnOwnRate = kindOf(opened[0]) === "overtime" && (job.overtimeBase ?? "base") === "base";
   const titleOf = (rule) => {
     if (saved) return ruleName(rule);
     return opened.length > 1 ? RULE_KINDS[rule.type].title : title;
@@ -62,6 +65,7 @@ export default function RuleEditor({ terms, opened, title, period }) {
           today={today}
         />
       ))}
+      {isOnOwnRate ? <Txt variant="small">{AVERAGE_RATE_REMARK}</Txt> : null}
     </RulePage>
   );
 }

@@ -5,17 +5,18 @@ import { space } from "../../constants/tokens";
 import { ruleName } from "../../words/ruleWords";
 import ActionButton from "../ui/ActionButton";
 import Inline from "../ui/Inline";
-import { showDone } from "../ui/toasts";
 
 /** `onSave(leave)` saves the form's `count` rules, and then calls `leave` with them. */
 export default function RuleFooter({ isNew, count, onSave }) {
   const navigation = useNavigation();
   // A new rule was reached through the chooser.
   const leave = () => navigation.pop(isNew ? 2 : 1);
-  const addAnother = ([rule]) => {
-    navigation.popTo("RuleChooser", { added: rule.id }, { merge: true });
-    showDone(count > 1 ? "Rules added" : `“${ruleName(rule)}” added`);
-  };
+  const addAnother = (rules) =>
+    navigation.popTo(
+      "RuleChooser",
+      { added: { id: rules[0].id, names: rules.map(ruleName) } },
+      { merge: true },
+    );
   return (
     <Inline style={styles.buttons}>
       {isNew ? (

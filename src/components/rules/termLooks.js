@@ -136,7 +136,7 @@ export const TERM_LOOKS = {
     hint: "It is left out where overtime is figured on an average rate, or on the rate with extras.",
   }),
   lessPayAboveMinor: rate(
-    "Less pay above",
+    "Reduced by pay above",
     "Optional. What the day earns above this hourly rate comes off the extra.",
   ),
   extraPerHourMinor: rate("Extra per hour"),

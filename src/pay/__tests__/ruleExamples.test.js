@@ -2,7 +2,7 @@ import { CASE_RULES } from "../../../test/caseRules";
 import { ruleExample } from "../ruleExamples";
 
 const today = "2026-06-17";
-const job = { currency: "USD" };
+const job = { currency: "USD", payFrequency: "monthly" };
 
 const gainOf = (rule, terms = { job, rateMinor: 2000 }) => {
   const { before, after } = ruleExample(rule, { ...terms, today });

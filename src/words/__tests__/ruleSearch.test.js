@@ -1,5 +1,5 @@
 import { RULE_TYPES } from "../../pay/rules/ruleTypes";
-import { BARE_KINDS, searchChoices } from "../ruleSearch";
+import { BARE_KINDS, pointerFor, searchChoices } from "../ruleSearch";
 import { SITUATIONS } from "../ruleSituations";
 
 test.each([
@@ -38,6 +38,12 @@ test("“holiday pay” finds both of its meanings", () => {
 
 test.each(["xylophone", "?!"])("“%s” finds nothing", (words) => {
   expect(searchChoices(words)).toEqual([]);
+});
+
+test("what is no rule is pointed to", () => {
+  expect(pointerFor("Average rate")).toMatch(/Overtime options/);
+  expect(pointerFor("TOIL")).toMatch(/on the shift/);
+  expect(pointerFor("nights")).toBeNull();
 });
 
 test("every type has a situation, and every choice its own title", () => {

@@ -31,11 +31,11 @@ test.each([
   [sundays, "All hours on a shift that starts on Sun pay $40.00/h instead of $20.00/h."],
   [
     { type: "dateDiff", yearly: [{ month: 11, weekday: 4, nth: 4 }], multiplier: 1.5 },
-    "Hours on every fourth Thursday of November pay $10.00/h on top of $20.00/h.",
+    "Hours on the fourth Thursday of November each year pay $10.00/h on top of $20.00/h.",
   ],
   [
     { type: "splitDiff", perShiftMinor: 1300, lessPayAboveMinor: 1300, oncePerDay: true },
-    "A shift with time after the gap in a split shift pays $13.00 extra, at most once a day, less what that day earns above $13.00/h.",
+    "A split shift pays $13.00 extra, at most once a day, less what that day earns above $13.00/h.",
   ],
   [
     { type: "tagDiff", tag: "Charge", extraPerHourMinor: 275.25 },

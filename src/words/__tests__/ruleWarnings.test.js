@@ -20,7 +20,7 @@ const floor = { type: "wageFloor", rateMinor: 1500 };
 /** The warnings for the last of the rules. */
 function warningsFor(...terms) {
   const rules = terms.map((rule, order) => ({ ruleId: order, order, ...rule }));
-  return ruleWarnings(ruleDoubts(rules.at(-1), rules, {}, 2000));
+  return ruleWarnings(ruleDoubts(rules.at(-1), rules, { payFrequency: "weekly" }, 2000));
 }
 
 test.each([
@@ -53,6 +53,7 @@ test.each([
   [[tier], /add the overtime rule/],
   [[{ ...weekly, multiplier: 2 }, tier], /already pay as much/],
   [[floor], /already that high/],
+  [[{ ...weekly, type: "periodOT", thresholdHours: 80 }], /counted over one week/],
 ])("a rule that can never pay, or doubles another, gets a warning: %#", (rules, warning) => {
   expect(warningsFor(...rules)).toEqual([expect.stringMatching(warning)]);
 });
