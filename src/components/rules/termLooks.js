@@ -52,9 +52,13 @@ export function dayHint(type) {
   return "It goes by the work day: the day a shift starts, unless the job's days start at a set time.";
 }
 
-/** Each takes the rule's type and the job's currency. */
+/** Each takes the rule's type, the job's currency, and whether the rule counts over a cycle. */
 export const TERM_LOOKS = {
-  thresholdHours: (type) => ({ as: HoursField, label: RULE_KINDS[type].hours, hint: HOURS_HINTS[type] }),
+  thresholdHours: (type, _, hasCycle) => ({
+    as: HoursField,
+    label: hasCycle ? "After hours in a cycle" : RULE_KINDS[type].hours,
+    hint: HOURS_HINTS[type],
+  }),
   marginMinutes: () =>
     minutes(
       "Grace time",
