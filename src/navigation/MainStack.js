@@ -5,11 +5,14 @@ import { enableScreens } from "react-native-screens";
 
 import { APP_NAME } from "../constants/disclaimer";
 import AppSettingsScreen from "../screens/AppSettingsScreen";
+import BackPayScreen from "../screens/BackPayScreen";
 import BonusEditorScreen from "../screens/BonusEditorScreen";
 import ComparisonScreen from "../screens/ComparisonScreen";
 import ExportScreen from "../screens/ExportScreen";
 import JobEditorScreen from "../screens/JobEditorScreen";
+import OpenStubsScreen from "../screens/OpenStubsScreen";
 import PastPeriodsScreen from "../screens/PastPeriodsScreen";
+import PayrollQueryScreen from "../screens/PayrollQueryScreen";
 import PeriodDetailScreen from "../screens/PeriodDetailScreen";
 import RotaScreen from "../screens/RotaScreen";
 import RuleChooserScreen from "../screens/RuleChooserScreen";
@@ -54,6 +57,9 @@ export default function MainStack() {
         <Stack.Screen name="StubCapture" getComponent={() => StubCaptureScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="StubReview" getComponent={() => StubReviewScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
+        <Stack.Screen name="PayrollQuery" getComponent={() => PayrollQueryScreen} />
+        <Stack.Screen name="BackPay" getComponent={() => BackPayScreen} />
+        <Stack.Screen name="OpenStubs" getComponent={() => OpenStubsScreen} />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />
         <Stack.Screen name="PastPeriods" getComponent={() => PastPeriodsScreen} />
         <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />

@@ -1,6 +1,7 @@
 // A "ledger" is one job's records around the dates `from` to `to`: `{ job, rules, settings, saved, shifts,
-// bonuses, stubs, clock, now, from, to }`, where `saved` are its stored periods. A "statement" is a
-// period's estimate with the terms it was figured on.
+// bonuses, stubs, repayingStubs, clock, now, from, to }`, where `saved` are its stored periods and
+// `repayingStubs` may hold back pay for them. A "statement" is a period's estimate with the terms it was
+// figured on.
 
 import { countedShifts } from "./clockRun";
 import { estimatePeriods } from "./engine/estimate";
@@ -58,7 +59,7 @@ function shiftFinder(shifts) {
  * first day, or on the terms it was closed on. `unplanned` is the same without plans, if there are any.
  */
 export function statementsOf(ledger, { explain = false } = {}) {
-  const { bonuses, stubs } = ledger;
+  const { bonuses, stubs, repayingStubs } = ledger;
   const savedByStart = new Map(ledger.saved.map((saved) => [saved.start, saved]));
   const savedAt = ({ start }) => savedByStart.get(start) ?? null;
   const runs = runsOf(ledger, periodsBetween(ledger.job, ledger.saved, ledger.from, ledger.to), savedAt);
@@ -76,6 +77,7 @@ export function statementsOf(ledger, { explain = false } = {}) {
       const shared = {
         ...terms,
         saved,
+        repayingStubs,
         stubs: saved ? stubs.filter(({ periodId }) => periodId === saved.id) : [],
       };
       return {

@@ -1,5 +1,5 @@
 import { DISCLAIMER } from "../constants/disclaimer";
-import { formatComparisonLine } from "../paystub/check/comparison";
+import { formatComparisonLine } from "../words/comparisonWords";
 import { formatDate, formatRange } from "../utils/dates";
 import { formatMoney } from "../utils/money";
 import { html, trusted } from "./markup";

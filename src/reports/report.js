@@ -74,7 +74,8 @@ export function buildReport(statement, sections, now) {
       lines: comparison.lines,
       remarks: [
         comparison.stubCount > 1 && `${comparison.stubCount} paystubs are added up.`,
-        ...Object.values(describeComparison(comparison, job.currency)),
+        ...describeComparison(comparison, job.currency).notes,
+        describeComparison(comparison, job.currency).method,
       ].filter(Boolean),
     },
   };

@@ -1,36 +1,58 @@
-import { verdictOf } from "../components/paystubs/comparisonLooks";
+import BackPayList from "../components/paystubs/BackPayList";
+import BackPayOffer from "../components/paystubs/BackPayOffer";
+import ComparisonDates from "../components/paystubs/ComparisonDates";
+import { toneOf } from "../components/paystubs/comparisonLooks";
 import ComparisonTable from "../components/paystubs/ComparisonTable";
+import Explanations from "../components/paystubs/Explanations";
+import FollowUp from "../components/paystubs/FollowUp";
+import LineComparison from "../components/paystubs/LineComparison";
 import StubRow from "../components/paystubs/StubRow";
+import { usePeriodBeneath } from "../components/paystubs/usePeriodBeneath";
+import DidYouWorkIt from "../components/shifts/DidYouWorkIt";
 import ActionButton from "../components/ui/ActionButton";
 import BlankSlate from "../components/ui/BlankSlate";
+import ListRow from "../components/ui/ListRow";
 import Notice from "../components/ui/Notice";
 import Page from "../components/ui/Page";
 import Panel from "../components/ui/Panel";
+import Skeleton from "../components/ui/Skeleton";
 import Txt from "../components/ui/Txt";
 import { DISCLAIMER } from "../constants/disclaimer";
-import { compareWithStubs } from "../paystub/check/comparison";
-import { describeComparison } from "../words/comparisonWords";
-import { useJob } from "../store/appStore";
+import { duePlans } from "../pay/planned";
+import { compareWithStubs, hasDifference, isOpen } from "../paystub/check/comparison";
+import { useAppStore, useJob } from "../store/appStore";
 import { loadStatement } from "../store/queries/ledgers";
 import { useQuery } from "../store/queries/useQuery";
 import { formatRange } from "../utils/dates";
+import { describeComparison } from "../words/comparisonWords";
 
 /** The stubs of `jobId`'s period around `date`, against what was tracked. */
 export default function ComparisonScreen({ navigation, route }) {
   const { jobId, date } = route.params;
   const { name, currency } = useJob(jobId);
+  const now = useAppStore((state) => state.now);
   const { data: statement } = useQuery(loadStatement, jobId, date);
+  const openPeriod = usePeriodBeneath(jobId, date);
   const comparison = statement && compareWithStubs(statement);
-  const verdict = comparison && verdictOf(comparison);
   const words = comparison && describeComparison(comparison, currency);
+  const unconfirmed = comparison ? duePlans(statement, now) : [];
+  // Until the plans are confirmed, a difference may only be a shift that is not counted yet.
+  const isSound = unconfirmed.length === 0;
   const open = (screen) => () => navigation.navigate(screen, { jobId, date });
+  const followStub = ({ periodStart, periodEnd }) => navigation.setParams({ date: periodStart ?? periodEnd });
 
   return (
     <Page tag={name} title="Comparison">
-      {statement && (
-        <Txt variant="heading" center>
-          {formatRange(statement)}
-        </Txt>
+      {statement ? (
+        <Panel tight>
+          <ListRow
+            title={formatRange(statement)}
+            label={`Open the pay period ${formatRange(statement)}`}
+            onPress={openPeriod}
+          />
+        </Panel>
+      ) : (
+        <Skeleton />
       )}
       {statement && !comparison && (
         <BlankSlate
@@ -42,9 +64,28 @@ export default function ComparisonScreen({ navigation, route }) {
       )}
       {comparison && (
         <>
-          <Notice tone={verdict.tone}>{verdict.text}</Notice>
+          <DidYouWorkIt shifts={unconfirmed} />
+          {isSound && hasDifference(comparison) && (
+            <Explanations statement={statement} gaps={comparison.gaps} />
+          )}
+          <Notice tone={toneOf(comparison)}>{words.verdict}</Notice>
+          {comparison.otherDates && (
+            <ComparisonDates
+              statement={statement}
+              printed={comparison.otherDates}
+              onFixed={() => followStub(comparison.otherDates)}
+            />
+          )}
+          {isSound && isOpen(comparison) && <BackPayOffer statement={statement} comparison={comparison} />}
           <ComparisonTable lines={comparison.lines} currency={currency} />
-          {words.cashTips && <Notice>{words.cashTips}</Notice>}
+          {words.notes.map((note) => (
+            <Notice key={note}>{note}</Notice>
+          ))}
+          {isSound && comparison.state !== "match" && !comparison.isRepaid && (
+            <FollowUp statement={statement} comparison={comparison} />
+          )}
+          <LineComparison statement={statement} comparison={comparison} />
+          <BackPayList statement={statement} comparison={comparison} />
           <Txt variant="small">{words.method}</Txt>
           <Panel
             tight
@@ -54,7 +95,12 @@ export default function ComparisonScreen({ navigation, route }) {
               <StubRow key={stub.id} stub={stub} currency={currency} date={statement.start} />
             ))}
           </Panel>
-          <ActionButton title="Export report" icon="share-outline" onPress={open("Export")} />
+          <ActionButton
+            title="Export report"
+            icon="share-outline"
+            variant="outline"
+            onPress={open("Export")}
+          />
           <Txt variant="small">{DISCLAIMER}</Txt>
         </>
       )}

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import ClockPanel from "../components/clock/ClockPanel";
 import NoJobsYet from "../components/jobs/NoJobsYet";
+import OpenDifferences from "../components/paystubs/OpenDifferences";
 import JobEstimate from "../components/periods/JobEstimate";
 import OtherJobEstimate from "../components/periods/OtherJobEstimate";
 import BackupReminder from "../components/settings/BackupReminder";
@@ -34,6 +35,7 @@ export default function HomeScreen() {
       ) : (
         <NoJobsYet />
       )}
+      <OpenDifferences />
       <BackupReminder />
     </Page>
   );

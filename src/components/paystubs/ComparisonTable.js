@@ -1,13 +1,13 @@
 import { View } from "react-native";
 
 import { space } from "../../constants/tokens";
-import { formatComparisonLine } from "../../paystub/check/comparison";
+import { formatComparisonLine } from "../../words/comparisonWords";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
 import Pill from "../ui/Pill";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
-import { STATUS_LOOKS } from "./comparisonLooks";
+import { statusLook } from "./comparisonLooks";
 import { themedStyles } from "../ui/theme";
 
 const COLUMNS = { tracked: "Tracked", stub: "Paystub", diff: "Difference" };
@@ -29,7 +29,7 @@ export default function ComparisonTable({ lines, currency }) {
               <Txt variant="heading" role="heading" aria-level={2}>
                 {line.label}
               </Txt>
-              <Pill {...STATUS_LOOKS[line.status]} />
+              <Pill {...statusLook(line.status)} />
             </Inline>
             <Inline wrap gap={space.xs}>
               {Object.entries(COLUMNS).map(([column, heading]) => (

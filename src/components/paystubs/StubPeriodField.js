@@ -1,44 +1,66 @@
+import { otherDatesOf } from "../../paystub/check/linking";
 import { loadStubPeriods } from "../../store/queries/stubPeriods";
 import { useQuery } from "../../store/queries/useQuery";
 import { formatRange } from "../../utils/dates";
-import Panel from "../ui/Panel";
+import { noPeriodReason } from "../../words/stubWords";
 import SelectField from "../forms/SelectField";
+import { useField, useFormState } from "../forms/useForm";
+import ActionButton from "../ui/ActionButton";
+import Panel from "../ui/Panel";
+import OtherDates from "./OtherDates";
 import { UNLINKED } from "./stubForm";
 
-export const NO_PERIOD_FITS = "No tracked period fits these dates. Choose one, or leave the stub unlinked.";
+const FIT_REASONS = { dates: "Matched by the stub's dates.", payDate: "Matched by the job's payday." };
 
-function hintFor({ link, periodStart, periodEnd }, fit) {
-  const hasDates = Boolean(periodStart || periodEnd);
-  if (link === UNLINKED) return "It is kept with its job, where you can link it later.";
-  if (link !== null)
-    return hasDates && fit && fit.start !== link ? `Its dates fit ${formatRange(fit)}.` : null;
-  if (!fit) return NO_PERIOD_FITS;
-  return hasDates ? "Matched by the stub's dates." : "The period that you came from.";
+function hintFor(link, { fit, basis }, hasOtherDates) {
+  if (link === UNLINKED) return "It waits on Home, where you can link it later.";
+  if (link !== null) return null;
+  if (!fit) return noPeriodReason(basis);
+  return hasOtherDates ? "The closest period." : (FIT_REASONS[basis] ?? "The period that you came from.");
 }
 
 /** The period to link to. It follows the stub's dates until the user chooses. */
-export default function StubPeriodField({ form, openedOn = null }) {
-  const { jobId, link, periodStart, periodEnd } = form.values;
-  const { data } = useQuery(loadStubPeriods, jobId, openedOn, { periodStart, periodEnd });
+export default function StubPeriodField({ form, job, openedOn = null }) {
+  const { value: link, error, onChange } = useField(form, "link");
+  const printed = useFormState(form, ({ values: { periodStart, periodEnd, payDate } }) => ({
+    periodStart,
+    periodEnd,
+    payDate,
+  }));
+  const { data, isStale } = useQuery(loadStubPeriods, job.id, openedOn, printed);
   if (!data) return null;
 
-  const value = link ?? data.fit?.start ?? null;
-  const periods = data.periods.map((period) => ({ value: period.start, label: formatRange(period) }));
-  const isOffered = value === UNLINKED || periods.some((option) => option.value === value);
+  const { periods, suggested, fit, basis } = data;
+  const value = link ?? fit?.start ?? null;
+  const options = periods.map((period) => ({ value: period.start, label: formatRange(period) }));
+  const isOffered = value === UNLINKED || options.some((option) => option.value === value);
   // A choice made near the stub's earlier dates stays on the list after they are changed.
   const current = {
     value,
     label: value ? `From ${formatRange({ start: value, end: value })}` : "Choose a period",
   };
+  const otherDates = !isStale && basis === "dates" && suggested && otherDatesOf([printed], suggested);
   return (
     <Panel>
       <SelectField
         label="Pay period"
-        hint={hintFor(form.values, data.fit)}
-        options={[...(isOffered ? [] : [current]), { value: UNLINKED, label: "Leave unlinked" }, ...periods]}
-        {...form.field("link")}
+        hint={hintFor(link, data, Boolean(otherDates))}
+        options={[...(isOffered ? [] : [current]), { value: UNLINKED, label: "Leave unlinked" }, ...options]}
         value={value}
+        error={error}
+        onChange={onChange}
       />
+      {suggested && suggested.start !== value && (
+        <ActionButton
+          title={`Link to ${formatRange(suggested)}`}
+          variant="secondary"
+          compact
+          onPress={() => onChange(suggested.start)}
+        />
+      )}
+      {otherDates && (
+        <OtherDates job={job} printed={otherDates} period={suggested} onFixed={() => onChange(null)} />
+      )}
     </Panel>
   );
 }

@@ -1,17 +1,19 @@
-import { listInWords } from "../../utils/numbers";
+import { STATUS_NAMES } from "../../words/comparisonWords";
 
-export const STATUS_LOOKS = {
-  match: { label: "Match", icon: "checkmark-circle", tone: "success" },
-  mismatch: { label: "Mismatch", icon: "alert-circle", tone: "danger" },
-  missing: { label: "Missing", icon: "remove-circle", tone: "neutral" },
+const SETTLED = { icon: "checkmark-circle", tone: "success" };
+const NEUTRAL = { icon: "remove-circle", tone: "neutral" };
+
+const LOOKS = {
+  match: SETTLED,
+  repaid: SETTLED,
+  explained: SETTLED,
+  mismatch: { icon: "alert-circle", tone: "danger" },
+  otherDates: { icon: "calendar", tone: "warning" },
 };
 
-/** The whole comparison in one sentence, with the name of its tone. */
-export function verdictOf({ lines }) {
-  const differing = lines
-    .filter(({ status }) => status === "mismatch")
-    .map(({ label }) => label.toLowerCase());
-  return differing.length === 0
-    ? { tone: "success", text: "Every figure entered matches your records." }
-    : { tone: "danger", text: `Differs from your records in ${listInWords(differing)}.` };
-}
+/** A Pill's props for a figure's status. */
+export const statusLook = (status) => ({ label: STATUS_NAMES[status], ...(LOOKS[status] ?? NEUTRAL) });
+
+/** The tone of a whole comparison. */
+export const toneOf = ({ state }) =>
+  ({ open: "danger", asked: "warning", otherDates: "warning" })[state] ?? "success";

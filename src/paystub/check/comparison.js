@@ -1,81 +1,105 @@
-import { paidSeconds } from "../../pay/totals";
-import { HOUR_SECONDS, formatHours, secondsOf, toHundredths } from "../../utils/hours";
-import { formatMoney, formatMoneyChange, minorPerUnit } from "../../utils/money";
+import { workedOf } from "../../pay/planned";
+import { paidSeconds, paycheckGross } from "../../pay/totals";
+import { HOUR_SECONDS } from "../../utils/hours";
+import { minorPerUnit } from "../../utils/money";
+import { otherDatesOf } from "./linking";
+import { sumOf } from "./printings";
+import { backPayOf, inHundredths, stubsTotal } from "./stubSide";
 
 export const TOLERANCE_HOURS = 0.05;
 
-// Each unit is compared in whole seconds or minor units, so that the bounds themselves are a match.
-const UNITS = {
-  hours: {
-    toWhole: secondsOf,
-    fromWhole: (seconds) => seconds / HOUR_SECONDS,
-    tolerance: () => secondsOf(TOLERANCE_HOURS),
-  },
-  money: { toWhole: (minor) => minor, fromWhole: (minor) => minor, tolerance: minorPerUnit },
-};
+/** Whether a difference, in "hours" or "money", is small enough to be a match. */
+export const isWithinTolerance = (diff, unit, currency) =>
+  unit === "hours"
+    ? Math.abs(inHundredths(diff)) <= TOLERANCE_HOURS
+    : Math.abs(diff) <= minorPerUnit(currency);
 
 const hoursLine = (key, label, seconds) => ({
   key,
   label,
   unit: "hours",
   field: key,
-  track: (totals) => toHundredths(seconds(totals)),
+  track: (totals) => inHundredths(seconds(totals) / HOUR_SECONDS),
 });
 
 const LINES = [
   hoursLine("regularHours", "Regular hours", (totals) => totals.regularSeconds),
   hoursLine("otHours", "Overtime hours", (totals) => totals.otSeconds),
   hoursLine("totalHours", "Total hours", paidSeconds),
-  {
-    key: "gross",
-    label: "Gross pay",
-    unit: "money",
-    field: "grossMinor",
-    track: (totals) => totals.grossEstimate - totals.cashTips,
-  },
+  { key: "gross", label: "Gross pay", unit: "money", field: "grossMinor", track: paycheckGross },
 ];
 
-function compareLine({ field, track, ...line }, statement) {
-  const { toWhole, fromWhole, tolerance } = UNITS[line.unit];
-  const tracked = track(statement);
-  // A bonus-only stub prints no hours, and must not hide those of the regular stub beside it.
-  const printed = statement.stubs.map((stub) => stub[field]).filter((value) => value != null);
-  if (printed.length === 0) {
-    return { ...line, tracked: fromWhole(tracked), stub: null, diff: null, status: "missing" };
+function compareLine({ track, ...line }, { stubs, job }, worked) {
+  const tracked = track(worked);
+  const { value: stub, isSure } = stubsTotal(stubs, line.field);
+  const diff = inHundredths(stub - tracked);
+  const isMatch = isWithinTolerance(diff, line.unit, job.currency);
+  // A sum that may lack a part is known to be whole only when it accounts for everything tracked.
+  if (stub !== null && (isSure || isMatch)) {
+    return { ...line, tracked, stub, diff, status: isMatch ? "match" : "mismatch" };
   }
-  const stub = printed.reduce((sum, value) => sum + toWhole(value), 0);
-  return {
-    ...line,
-    tracked: fromWhole(tracked),
-    stub: fromWhole(stub),
-    diff: fromWhole(stub - tracked),
-    status: Math.abs(stub - tracked) <= tolerance(statement.job.currency) ? "match" : "mismatch",
-  };
+  const isPartial = stubs.some((each) => each[line.field] != null);
+  return { ...line, tracked, stub: null, diff: null, status: "missing", isPartial };
+}
+
+/** A mark that settles a difference lapses when the figures change, since it was about the old ones. */
+function followUpOf(stubs, gaps) {
+  const stands = ({ state, gaps: marked }) =>
+    state === "asked" || Object.keys(gaps).every((field) => gaps[field] === marked[field]);
+  return stubs.map(({ followUp }) => followUp).find((followUp) => followUp && stands(followUp)) ?? null;
 }
 
 /**
- * A period's stubs, added up, against what was tracked; null if it has none. `diff` is stub minus
- * tracked. Cash tips never reach a paystub, so the tracked gross leaves them out.
+ * A period's stubs, added up, against what was worked; null if it has none. A `diff` is stub minus
+ * tracked. `state` is "match", "open", "asked", "explained", "repaid" or "otherDates". `openMinor` is
+ * the gross difference once the back pay that is `received` from later stubs is added. `paidOut` is
+ * the back pay that these stubs hold for earlier periods, which their figures here leave out.
  */
 export function compareWithStubs(statement) {
-  if (statement.stubs.length === 0) return null;
+  const { stubs, job } = statement;
+  if (stubs.length === 0) return null;
+  const worked = workedOf(statement);
+  const lines = LINES.map((line) => compareLine(line, statement, worked));
+  const gaps = Object.fromEntries(lines.map(({ field, diff }) => [field, diff]));
+
+  const received = backPayOf(statement.repayingStubs ?? [], statement);
+  const receivedMinor = sumOf(received, ({ part }) => part.amountMinor);
+  const openMinor = gaps.grossMinor === null ? null : gaps.grossMinor + receivedMinor;
+  const isRepaid =
+    receivedMinor > 0 && openMinor !== null && isWithinTolerance(openMinor, "money", job.currency);
+  const otherDates = otherDatesOf(stubs, statement);
+  const followUp = followUpOf(stubs, gaps);
+
+  const differs = lines.some(({ status }) => status === "mismatch") || (receivedMinor > 0 && !isRepaid);
+  const unsettled = followUp?.state ?? (otherDates ? "otherDates" : "open");
+  const state = !differs ? "match" : isRepaid ? "repaid" : unsettled;
   return {
-    lines: LINES.map((line) => compareLine(line, statement)),
-    cashTips: statement.cashTips,
-    stubCount: statement.stubs.length,
+    lines: lines.map((line) => (line.status === "mismatch" ? { ...line, status: mismatchIn(state) } : line)),
+    state,
+    followUp,
+    gaps,
+    openMinor,
+    received,
+    receivedMinor,
+    isRepaid,
+    paidOut: backPayOf(stubs),
+    otherDates,
+    cashTips: worked.cashTips,
+    tipOut: worked.tipOut,
+    apartSeconds: worked.standbySeconds + worked.bankedSeconds,
+    hasPlans: worked.shifts.length < statement.shifts.length,
+    stubCount: stubs.length,
   };
 }
 
-const hoursText = (hours) => formatHours(secondsOf(Math.abs(hours)));
+/** The status of a figure that differs. */
+export const mismatchIn = (state) =>
+  ["repaid", "explained", "otherDates"].includes(state) ? state : "mismatch";
 
-const hoursChange = (hours) => `${hours < 0 ? "−" : hours > 0 ? "+" : ""}${hoursText(hours)}`;
+export const isOpen = (comparison) => ["open", "asked", "otherDates"].includes(comparison?.state);
 
-/** A line's figures as text, with a dash where the stub has none. */
-export function formatComparisonLine({ unit, tracked, stub, diff }, currency) {
-  const [plain, change] = unit === "hours" ? [hoursText, hoursChange] : [formatMoney, formatMoneyChange];
-  return {
-    tracked: plain(tracked, currency),
-    stub: stub === null ? "—" : plain(stub, currency),
-    diff: diff === null ? "—" : change(diff, currency),
-  };
-}
+/** Whether the stubs' own figures differ from the records of the same dates, whatever became of that. */
+export const hasDifference = (comparison) =>
+  Boolean(comparison) &&
+  comparison.state !== "otherDates" &&
+  comparison.lines.some(({ status }) => status !== "match" && status !== "missing");

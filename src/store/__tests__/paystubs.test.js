@@ -1,13 +1,13 @@
 import { answerWith, asked, openStore } from "../../../test/storeHarness";
 
 import { putCachedFile } from "../../../test/memoryFiles";
-import { addJob, addShift } from "../../../test/storeRecords";
+import { addJob, editJob, logShifts } from "../../../test/storeRecords";
 import { listImages } from "../../device/stubImages";
 import { loadStatement } from "../queries/ledgers";
-import { deleteStub, draftStub, loadUnlinkedStubs, saveStub } from "../actions/paystubs";
+import { deleteStub, draftStub, saveStub } from "../actions/paystubs";
 import { closePeriod } from "../actions/periods";
 import { repository } from "../records";
-import { loadStubPeriods } from "../queries/stubPeriods";
+import { loadStubPeriods, loadUnlinkedStubs } from "../queries/stubPeriods";
 
 const [LAST_WEEK, THIS_WEEK] = ["2026-06-08", "2026-06-15"];
 
@@ -21,12 +21,12 @@ const scanUri = () => putCachedFile("scan.jpg", "picture");
 beforeEach(async () => {
   database = await openStore();
   job = await addJob();
-  await addShift(job, "2026-06-09");
+  await logShifts(job, ["2026-06-09"]);
 });
 
 test("a stub keeps its image when it is linked later, and takes it along when deleted", async () => {
   await saveStub(stubWith(), { date: null, imageUri: scanUri() });
-  const [unlinked] = await loadUnlinkedStubs(job.id);
+  const [{ stub: unlinked }] = await loadUnlinkedStubs(job.id);
   await saveStub(unlinked, { date: LAST_WEEK });
   const [linked] = await stubsOn(LAST_WEEK);
   expect(await loadUnlinkedStubs(job.id)).toEqual([]);
@@ -83,7 +83,36 @@ test.each([
   ["the period it was opened from, if it prints none", THIS_WEEK, {}, THIS_WEEK],
   ["that period while a year is half typed", THIS_WEEK, { periodEnd: "0002-06-14" }, THIS_WEEK],
   ["nothing, if nothing was tracked then", THIS_WEEK, { periodEnd: "2020-06-14" }, undefined],
+  ["nothing, if it prints only its pay date", THIS_WEEK, { payDate: "2026-06-14" }, undefined],
   ["nothing, with no dates to go on", null, {}, undefined],
 ])("a stub fits %s", async (_, openedOn, printed, start) => {
   expect((await loadStubPeriods(job.id, openedOn, printed)).fit?.start).toBe(start);
+});
+
+test("a pay date alone finds its period by the job's payday", async () => {
+  await editJob(job, { payday: { daysAfter: 5 } });
+  expect((await loadStubPeriods(job.id, THIS_WEEK, { payDate: "2026-06-19" })).fit.start).toBe(LAST_WEEK);
+});
+
+test("an unlinked stub suggests the period of its dates, tracked or not", async () => {
+  await saveStub(stubWith({ periodStart: "2026-05-04", periodEnd: "2026-05-10" }), { date: null });
+  expect((await loadUnlinkedStubs(job.id))[0].suggested).toEqual({ start: "2026-05-04", end: "2026-05-10" });
+});
+
+test("a stub that was corrected is still known when it is imported again", async () => {
+  const fields = { regularHours: 3, totalHours: 3, grossMinor: 10000 };
+  const imported = () => draftStub(job.id, { fields, rawText: "Regular 3.00 Gross 100.00" });
+  await saveStub({ ...imported(), regularHours: 8, totalHours: 8, grossMinor: 16000 }, { date: THIS_WEEK });
+  answerWith(null);
+  expect(await saveStub(imported(), { date: LAST_WEEK })).toBe(false);
+  expect(asked[0].title).toBe("Save the same paystub twice?");
+});
+
+test("a form can't save over a stub that has changed under it", async () => {
+  await saveStub(stubWith(), { date: LAST_WEEK });
+  const [opened] = await stubsOn(LAST_WEEK);
+  await saveStub({ ...opened, grossMinor: 17000 }, { date: LAST_WEEK, opened });
+  await expect(saveStub({ ...opened, totalHours: 8 }, { date: LAST_WEEK, opened })).rejects.toThrow(
+    /changed/,
+  );
 });

@@ -56,14 +56,15 @@ export async function loadLedger(jobId, from, to, otherRules = []) {
   const ofJob = (table, field, { start, end }) =>
     repository().list(table, { where: { jobId }, range: { field, from: start, to: end }, orderBy: field });
   const periodIds = saved.filter(({ start, end }) => end >= from && start <= to).map(({ id }) => id);
-  const [shifts, bonuses, stubs] = await Promise.all([
+  const [shifts, bonuses, stubs, repayingStubs] = await Promise.all([
     ofJob("shifts", "periodDate", datesNeededFor(covered, rulesWith(jobId, saved, otherRules))),
     ofJob("bonuses", "date", covered),
     periodIds.length > 0
       ? repository().list("paystubs", { where: { periodId: periodIds }, orderBy: "createdAt" })
       : [],
+    periodIds.length > 0 ? ofJob("paystubs", "repaysThrough", { start: covered.start }) : [],
   ]);
-  return { job, rules, settings, saved, shifts, bonuses, stubs, clock, now, from, to };
+  return { job, rules, settings, saved, shifts, bonuses, stubs, repayingStubs, clock, now, from, to };
 }
 
 /** The ledger of every period whose pay a shift on these dates can change. */
