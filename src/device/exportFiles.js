@@ -3,6 +3,7 @@ import { printToFileAsync } from "expo-print";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { isStorageFull } from "../utils/errors";
 import { EXPORT_FOLDER } from "./cacheFolders";
 import { deleteIfPresent, writeWholeFile } from "./wholeFile";
 
@@ -17,7 +18,9 @@ export const canSaveToFolder = Platform.OS === "android";
 async function fill(file, { text, html, produce }) {
   if (text !== undefined) return file.write(text);
   if (html !== undefined) {
-    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS });
+    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS }).catch((error) => {
+      throw isStorageFull(error) ? error : new Error("The PDF could not be made. Try fewer dates, or a CSV.");
+    });
     return new File(uri).move(file);
   }
   file.create();
