@@ -36,8 +36,11 @@ function simpleStub({
   );
 }
 
+const asPhoto = (lean) => `html { background: #4a4038 }
+  body { transform: perspective(1400px) rotateX(${lean}deg); background: linear-gradient(120deg, #f4f1ea, #b9b5ac); filter: blur(0.45px) }`;
+
 /** Draws a stub's HTML in a Playwright browser, and returns the bytes of a "png", "jpeg" or "pdf". */
-async function drawStub(browser, html, format, { scale = 1.5, turn = 0 } = {}) {
+async function drawStub(browser, html, format, { scale = 1.5, turn = 0, lean = 0 } = {}) {
   const page = await browser.newPage({
     viewport: { width: PAGE_WIDTH, height: 300 },
     deviceScaleFactor: scale,
@@ -47,6 +50,7 @@ async function drawStub(browser, html, format, { scale = 1.5, turn = 0 } = {}) {
     if (format === "pdf") return await page.pdf({ width: PAGE_WIDTH, height: 1200, printBackground: true });
     if (turn) await page.addStyleTag({ content: `body { width: ${PAGE_WIDTH - 72}px; rotate: ${turn}deg }` });
     if (turn) await page.addStyleTag({ content: "html { padding: 320px 90px }" });
+    if (lean) await page.addStyleTag({ content: asPhoto(lean) });
     return await page.screenshot({ type: format, fullPage: true });
   } finally {
     await page.close();

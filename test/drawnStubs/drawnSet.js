@@ -5,13 +5,13 @@ const { seededRandom } = require("../seededRandom");
 const { drawStub } = require("./drawStub");
 const { fillLayout } = require("./fillLayout");
 
-// Pictures take these sizes and turns in rotation. At scale 1 a page is 900 pixels wide.
+// Pictures take these sizes, turns and leans in rotation. At scale 1 a page is 900 pixels wide.
 const SHOTS = [
   { scale: 1.5 },
-  { scale: 1.1 },
+  { scale: 1 },
   { scale: 1.6, turn: 3 },
   { scale: 1.25 },
-  { scale: 1.4, turn: -2 },
+  { scale: 1.5, turn: -2, lean: 14 },
 ];
 
 /** Draws each layout once in each of `formats`, with other pay each time. Resolves to the truth by file. */

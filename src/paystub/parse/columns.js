@@ -46,13 +46,23 @@ const tiersAbove = (page, { row, y }) =>
     .filter((cell) => cell.type === "text" && y - cell.y < 4.5 * page.lineHeight)
     .filter((cell) => page.rows[cell.row].every(({ type }) => type !== "figure"));
 
+const isOverLabel = (page, heading) =>
+  page.rows[heading.row + 1]?.some(
+    (cell) =>
+      gapBetween(cell, heading) < 0 &&
+      /^[a-z]{3}/.test(cell.text) &&
+      page.rows[cell.row][cell.place + 1]?.type === "figure",
+  );
+
 /** A heading's role, where the line above completes or overrules it. */
 function roleInTier(page, heading, before, next) {
   const above = phraseAbove(page, heading)?.text ?? "";
   if (YEAR_TO_DATE.test(above) && !THIS_PERIOD.test(above) && (heading.role || heading.text === "date")) {
     return "yearToDate";
   }
-  if (["hours", "rate", "times"].includes(before) && MONEY_OR_TITLE.test(heading.text)) return "current";
+  if (["hours", "rate", "times"].includes(before) && MONEY_OR_TITLE.test(heading.text)) {
+    return isOverLabel(page, heading) ? null : "current";
+  }
   if (next?.role === "rate" && HOURS_BEFORE_RATE.test(heading.text)) return "hours";
   const [tier] = tiersAbove(page, heading).sort((a, b) => gapBetween(a, heading) - gapBetween(b, heading));
   const isUnderHours =
@@ -77,6 +87,11 @@ function readHeadings(page, cells) {
   const headings = cells
     .filter((cell) => cell.type === "text" && cells[cell.place + 1]?.type !== "figure")
     .flatMap(headingsInCell);
+  // "Hours" over the labels is the title of a table of hours.
+  const [title, next] = headings;
+  if (title?.role === "hours" && THIS_PERIOD.test(next?.text) && isOverLabel(page, title)) {
+    [title.role, title.text, next.role] = [null, "", "hours"];
+  }
   const runs = [[]];
   headings.forEach((heading, i) => {
     const run = runs[runs.length - 1];

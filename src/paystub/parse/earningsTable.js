@@ -46,7 +46,15 @@ function frameOf(page, anchor, lines) {
 function alignWith(page, { columns }, frame, line) {
   const overlaps = (column, figure) =>
     column && [column, column.heading].some((box) => box && gapBetween(box, figure) < 0);
+  // In running text there are no columns, and a lone figure is an amount.
+  const isLoneAmount = (figure) =>
+    line.figures.length === 1 &&
+    frame.headingRow < 0 &&
+    figure.unit !== "hours" &&
+    figure.left < frame.right &&
+    columns.current;
   const roleOf = (figure) =>
+    (isLoneAmount(figure) ? "current" : null) ??
     Object.keys(columns).find((role) => columns[role] && gapBetween(columns[role], figure) < 0) ??
     Object.keys(columns).find((role) => columns[role]?.role === role && overlaps(columns[role], figure)) ??
     figure.role ??
@@ -151,8 +159,9 @@ export function readEarningsTable(page) {
   const isSound = (line) =>
     line.hours && line.amount && line.isStated && line.kind !== "unknown" && !/^hours:?$/.test(line.label);
   const scattered = table.lines.some(isSound) ? [] : readScatteredLines(page, table.lines);
-  const isBetter = scattered.some((line) => line.isProven || (line.hours && !anchor?.isProven));
-  return isBetter ? withLines({ anchor: scattered[0] }, scattered) : withLines(table, table.lines);
+  return scattered.length > 0
+    ? withLines({ anchor: scattered[0] }, scattered)
+    : withLines(table, table.lines);
 }
 
 export const withLines = (table, lines) => ({ ...table, lines, sum: amountOf(lines) || null });

@@ -1,11 +1,11 @@
 import { parseFigure, usesDecimalComma } from "./figures";
 import { findPrintedDates } from "./printedDates";
-import { arrangeRows } from "./rows";
+import { arrangeRows, median } from "./rows";
 import { restoreSeparators } from "./spacedFigures";
 import { normalizeWord } from "./spelling";
 
 // Gaps between words, in heights of a line.
-const WITHIN_A_PHRASE = 1.15;
+const WITHIN_A_PHRASE = { least: 0.8, most: 1.3 };
 const WITHIN_A_WORD = 0.12;
 
 const IN_HOURS = /^(h|hrs?|hours?)[.,)]?$/;
@@ -31,6 +31,18 @@ function belongTogether(before, word, gap, { decimalComma, exactText }) {
   );
 }
 
+/** The widest gap inside a phrase: a little over two of the page's own spaces. */
+function measurePhraseGap(rows, lineHeight) {
+  const isWord = ({ text }) => /^[a-z]{2,}/i.test(text);
+  const spaces = rows
+    .flatMap((row) =>
+      row.slice(1).flatMap((word, i) => (isWord(word) && isWord(row[i]) ? [word.left - row[i].right] : [])),
+    )
+    .map((gap) => gap / lineHeight)
+    .filter((gap) => gap > WITHIN_A_WORD && gap < WITHIN_A_PHRASE.most);
+  return Math.min(WITHIN_A_PHRASE.most, Math.max(WITHIN_A_PHRASE.least, 2.3 * (median(spaces) ?? 1)));
+}
+
 /** A row as one string, with a tab at each wide gap, and the word that each character came from. */
 function spellOut(words, lineHeight, style) {
   const joined = [];
@@ -44,7 +56,7 @@ function spellOut(words, lineHeight, style) {
       before.right = word.right;
       before.legibility = Math.min(before.legibility, word.legibility);
     } else {
-      joined.push({ ...word, separator: gap > WITHIN_A_PHRASE ? "\t" : " " });
+      joined.push({ ...word, separator: gap > style.phraseGap ? "\t" : " " });
     }
   }
   const spelled = { text: "", printed: "", characters: [] };
@@ -123,6 +135,7 @@ export function layOutPage(words, { currencyDigits, exactText }) {
   const style = { decimalComma: usesDecimalComma(usable), currencyDigits, exactText };
   const { rows, lineHeight } =
     usable.length > 0 ? arrangeRows(usable, exactText) : { rows: [], lineHeight: 1 };
+  style.phraseGap = measurePhraseGap(rows, lineHeight);
   const spelled = restoreSeparators(rows, lineHeight)
     .map((row) => spellOut(row, lineHeight, style))
     .map((row) => ({ printed: row.printed.trim(), cells: splitIntoCells(row, style) }))

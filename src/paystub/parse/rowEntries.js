@@ -4,7 +4,7 @@ import { readEarningRow } from "./earningRow";
 import { gapBetween } from "./labels";
 
 const BETWEEN_FIGURES =
-  /^(x|at|(per|an|\/) ?h(ou)?r ?[=x@]?|hrs?|hours|hourly|units?|usd|n\/a|.{1,2}|[\d.]+ ?[x%]|x ?[\d.]+)$/;
+  /^(x|at|(per|an|\/) ?h(ou)?r ?[=x@]?|hrs?|hours|units?|usd|n\/a|.{1,2}|[\d.]+ ?[x%]|x ?[\d.]+)$/;
 
 function splitRow(cells) {
   const entries = [];
@@ -22,7 +22,6 @@ function splitRow(cells) {
     } else if (
       !open ||
       /^(ot|dt|ei|ni)$/.test(cell.text) ||
-      (cell.place === 1 && isNamedPay(cell.text) && !cell.isJoined) ||
       !(isInLabel || BETWEEN_FIGURES.test(cell.text))
     ) {
       entries.push((open = { labels: [cell], figures: [] }));

@@ -1,4 +1,4 @@
-const median = (values) => [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+export const median = (values) => [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
 function steps(limit, step) {
   const count = Math.round(limit / step);

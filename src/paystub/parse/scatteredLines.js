@@ -39,8 +39,9 @@ function factsOf(page, cell) {
   const under = beside ? [] : factsUnder(page, cell);
   if (under.length > 0) return under;
   const figure = beside ?? valuesBelow(page, label, "figure")[0];
-  if (!figure || figure.role === "yearToDate") return [];
-  const role = figure.unit === "hours" || figure.unit === "rate" ? figure.unit : roleIn(cell.text);
+  if (!figure || beside?.role === "yearToDate") return [];
+  const role =
+    [figure.unit, beside?.role].find((name) => name === "hours" || name === "rate") ?? roleIn(cell.text);
   return [{ ...figure, role: role ?? "current" }];
 }
 
@@ -68,5 +69,6 @@ export function readScatteredLines(page, listed) {
     line.amount &&
     !["unknown", "regular"].includes(line.kind) &&
     !lines.some(({ kind }) => kind === line.kind);
-  return [...lines, ...listed.filter(isOther)];
+  const isBetter = lines.some((line) => line.isProven) || !listed.some((line) => line.isProven);
+  return lines.length > 0 && isBetter ? [...lines, ...listed.filter(isOther)] : [];
 }

@@ -42,17 +42,17 @@ function datesFor(page, label) {
 const labelledDates = (page, pattern) =>
   findLabels(page, pattern)
     .filter(({ phrase }) => !DECOY.test(phrase))
-    .map((label) => datesFor(page, label))
-    .filter((dates) => dates.length > 0);
+    .map((label) => ({ label, dates: datesFor(page, label) }))
+    .filter(({ dates }) => dates.length > 0);
 
 /** The labels that stand with a stub's own dates. */
 export const dateLabelsOf = (page) =>
-  [LABELS.payDate[0], LABELS.periodEnd[0], PERIOD]
-    .flatMap((pattern) => findLabels(page, pattern))
-    .filter((label) => !DECOY.test(label.phrase) && datesFor(page, label).length > 0);
+  [LABELS.payDate[0], LABELS.periodEnd[0], PERIOD].flatMap((pattern) =>
+    labelledDates(page, pattern).map(({ label }) => label),
+  );
 
 /** The date that a dash or "to" joins to this one. */
-function rangeEndOf(page, start) {
+function rangeEndOf(page, start, isLabelled) {
   const [next, afterNext] = cellsAfter(page, start);
   if (next?.type === "date" && next.left - start.right < 4.5 * page.lineHeight) return next;
   if (afterNext?.type === "date" && THROUGH.test(next.text)) return afterNext;
@@ -61,11 +61,15 @@ function rangeEndOf(page, start) {
   if (!under || under.y - start.y > 2 * page.lineHeight) return null;
   const before = page.rows[under.row][under.place - 1];
   const isDashed = page.printedRows[start.row].toLowerCase().includes(`${start.text} -`);
-  return isDashed || [next, before].some((cell) => THROUGH.test(cell?.text)) ? under : null;
+  return (isLabelled && before?.type !== "text") ||
+    isDashed ||
+    [next, before].some((cell) => THROUGH.test(cell?.text))
+    ? under
+    : null;
 }
 
 function findRange(page) {
-  const labelled = labelledDates(page, PERIOD).flatMap(([first]) => {
+  const labelled = labelledDates(page, PERIOD).flatMap(({ dates: [first] }) => {
     const before = page.rows[first.row][first.place - 1];
     const starts = before?.type === "date" && !rangeEndOf(page, first) ? [before] : [first];
     return starts.map((start) => ({ start, isClear: true }));
@@ -75,7 +79,7 @@ function findRange(page) {
     .flatMap((cell) => (cell.type === "date" ? [{ start: cell, isClear: false }] : []));
   const ranges = [...labelled, ...anywhere].map((range) => ({
     ...range,
-    end: rangeEndOf(page, range.start),
+    end: rangeEndOf(page, range.start, range.isClear),
   }));
   return { range: ranges.find(({ end }) => end), lone: labelled[0]?.start };
 }
@@ -83,15 +87,23 @@ function findRange(page) {
 /** For each field, the date cell that its label points to, and whether that label is a clear one. */
 function findDateCells(page) {
   const byLabel = (field, rank) => {
-    const [dates] = labelledDates(page, LABELS[field][rank]);
+    const [{ label, dates } = {}] = labelledDates(page, LABELS[field][rank]);
     if (!dates) return null;
     const cell = field === "periodEnd" && dates.length === 2 && rank === 0 ? dates[1] : dates[0];
-    return { cell, isClear: rank === 0 };
+    // A column of dates gives each row its own.
+    const isColumn =
+      label.row < cell.row && valuesBelow(page, cell, "date").some(({ text }) => text !== cell.text);
+    return { cell, isClear: rank === 0 && !isColumn };
   };
   const { range, lone } = findRange(page);
   const fromRange = (side) => range && { cell: range[side], isClear: range.isClear };
-  const pick = (field, side) =>
-    byLabel(field, 0) ?? (range?.isClear ? fromRange(side) : (byLabel(field, 1) ?? fromRange(side)));
+  const pick = (field, side) => {
+    const [clear, ranged] = [byLabel(field, 0), fromRange(side)];
+    const isOverruled = range?.isClear && clear?.cell.text !== ranged.cell.text && !clear?.isClear;
+    if (isOverruled) return ranged;
+    if (clear) return { ...clear, isDisputed: range?.isClear && clear.cell.text !== ranged.cell.text };
+    return byLabel(field, 1) ?? ranged;
+  };
   const found = {
     payDate: byLabel("payDate", 0) ?? byLabel("payDate", 1),
     periodStart: pick("periodStart", "start"),
@@ -150,7 +162,7 @@ export function findStubDates(page, hints) {
     const day = chosen.days[field];
     if (day === null)
       return field in guesses ? { value: toIsoDate(guesses[field]), confidence: CONFIDENCE.guessed } : null;
-    const { cell, isClear } = labelled[field];
+    const { cell, isClear, isDisputed } = labelled[field];
     const isPayDate = field === "payDate";
     const isBacked =
       isPayDate || !hasPeriod ? isPayDayUsual : isPeriodUsual && (isPayDayUsual || payDate === null);
@@ -158,6 +170,7 @@ export function findStubDates(page, hints) {
     const isProven = !isPayDate && isPeriodUsual && isPayDayUsual;
     const isSure =
       chosen.hasYear &&
+      !isDisputed &&
       (isOrderSure || other.days[field] === day) &&
       (isProven || (isClear && isRead && isLegible(cell)));
     return finding(toIsoDate(day), isSure);

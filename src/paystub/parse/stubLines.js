@@ -8,10 +8,12 @@ const toCents = (value) => Math.round(value * 100 + 1e-6) / 100;
 /** The table, and what else it may have been: shorter, if it ran on into other rows, or with one slip mended. */
 export function readingsOfTable(table) {
   const { lines } = table;
-  const lastTimed = lines.map((line) => Boolean(line.isProven)).lastIndexOf(true);
+  const anchorAt = lines.indexOf(table.anchor);
   const shorter = lines
-    .map((_, i) => lines.slice(0, i))
-    .filter((some) => some.length > Math.max(0, lastTimed));
+    .slice(0, anchorAt + 1)
+    .flatMap((_, from) => lines.slice(anchorAt).map((__, after) => lines.slice(from, anchorAt + after + 1)))
+    .filter((some) => lines.every((line) => some.includes(line) || !line.isProven || line.kind === "unknown"))
+    .sort((a, b) => b.length - a.length);
   const mended = lines.flatMap((line, i) => {
     if (!line.hours || !line.rate || line.isExact || line.columns.rate.isExact) return [];
     return [
@@ -20,14 +22,15 @@ export function readingsOfTable(table) {
       ),
     ];
   });
-  return [lines, ...shorter.reverse(), ...mended].map((some) => withLines(table, some));
+  return [lines, ...shorter, ...mended].map((some) => withLines(table, some));
 }
 
 function rateLine(page, line, addsUp) {
   const isNamed =
     line.cells.length > 0 &&
     !line.isUnnamed &&
-    (page.exactText || (line.kind !== "unknown" && line.cells.every(isLegible) && line.cells.length < 3));
+    ((page.exactText && (addsUp || line.kind !== "unknown")) ||
+      (line.kind !== "unknown" && line.cells.every(isLegible) && line.cells.length < 3));
   const { hours, rate, current } = line.columns;
   const isMultiplied = line.isProven && line.isStated && (line.isExact || addsUp || page.exactText);
   // With no product, only the text layer vouches for hours, and only the gross for an amount.

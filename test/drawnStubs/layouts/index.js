@@ -1,3 +1,8 @@
 module.exports = {
-  LAYOUTS: { ...require("./bureaus"), ...require("./smallEmployers"), ...require("./abroad") },
+  LAYOUTS: {
+    ...require("./bureaus"),
+    ...require("./smallEmployers"),
+    ...require("./abroad"),
+    ...require("./oddities"),
+  },
 };
