@@ -14,11 +14,11 @@ const SHOTS = [
   { scale: 1.5, turn: -2, lean: 14 },
 ];
 
-/** Draws each layout once in each of `formats`, with other pay each time. Resolves to the truth by file. */
-async function drawSet(browser, layouts, folder, formats) {
+/** Draws each layout as a PDF and as a picture, with other pay each time. Resolves to the truth by file. */
+async function drawSet(browser, layouts, folder) {
   const files = {};
   for (const [index, [name, layout]] of Object.entries(layouts).entries()) {
-    for (const [copy, format] of formats.entries()) {
+    for (const [copy, format] of ["pdf", "jpeg"].entries()) {
       const { html, truth } = fillLayout(layout, seededRandom(7919 * (index + 1) + 104_729 * copy));
       const file = `${name}-${copy + 1}.${format}`;
       writeFileSync(

@@ -12,7 +12,7 @@ const SET_ASIDE = require("./layouts/setAside");
 async function writeFolder(folder, layouts) {
   mkdirSync(folder, { recursive: true });
   const browser = await chromium.launch({ executablePath: findChromium() });
-  const files = await drawSet(browser, layouts, folder, ["pdf", "jpeg"]).finally(() => browser.close());
+  const files = await drawSet(browser, layouts, folder).finally(() => browser.close());
   writeFileSync(path.join(folder, "truth.json"), JSON.stringify({ files }, null, 1));
 }
 

@@ -1,5 +1,5 @@
 import { CONFIDENCE, SURE_CONFIDENCE } from "./confidence";
-import { sumOf } from "./figures";
+import { roundHours, sumOf } from "./figures";
 import { FIELD_NAMES, toReading } from "./reading";
 
 const NEEDED = ["payDate", "periodEnd", "totalHours", "grossMinor"];
@@ -67,7 +67,18 @@ function combineReadings(readings) {
   const weight = (reading) => sumOf(Object.values(reading.confidence)) + reading.rawText.length / 1e6;
   const [fullest] = [...readings].sort((a, b) => weight(b) - weight(a));
   const findings = Object.fromEntries(FIELD_NAMES.map((name) => [name, vote(readings, name)]));
-  return toReading(findings, combineLines(readings, findings.grossMinor), fullest.rawText);
+  const lines = combineLines(readings, findings.grossMinor);
+  // A doubtful sum is of the lines that were chosen, and not of another reading's.
+  const sums = {
+    totalHours: roundHours(sumOf(lines.map((line) => (line.countsIn ? line.hours : 0)))),
+    grossMinor: sumOf(lines.map((line) => line.amountMinor)),
+  };
+  for (const [name, sum] of Object.entries(sums)) {
+    const found = findings[name];
+    if (readings.length > 1 && sum > 0 && found?.isWorkedOut && found.confidence < SURE_CONFIDENCE)
+      found.value = sum;
+  }
+  return toReading(findings, lines, fullest.rawText);
 }
 
 /** Merges several parses of one page, each a list of its stubs. Those that found the most stubs count. */

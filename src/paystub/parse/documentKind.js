@@ -20,6 +20,6 @@ export function kindOfDocument(page) {
   const text = page.rows.flatMap((cells) => cells.map((cell) => cell.text)).join(" ");
   const [payroll, trade] = [OF_PAYROLL, OF_TRADE].map((all) => all.filter((sign) => sign.test(text)).length);
   if (payroll >= 2 * trade + 2) return "stub";
-  const hasHours = /\b(hours|hrs)\b/.test(text) && /\brate\b/.test(text);
+  const hasHours = /\b(hours|hrs)\b/.test(text) && /\b(reg(ular)?|ordinary|basic)\b/.test(text);
   return payroll + Number(hasHours) > trade && (trade === 0 || payroll > 2) ? "unclear" : "other";
 }

@@ -3,7 +3,7 @@ const KINDS = Object.entries({
   hoursTotal: String.raw`\b(tot(a?l)?\.? ?(paid |worked |work )?(hours|hrs))|^(hours|hrs) (worked|paid|total)\b`,
   total: String.raw`^(sub ?)?totals?\b|\bgross\b|\btotals?:?$`,
   deduction: String.raw`\btax(es)?\b|deduct|withh|fica|medicare|soc(ial)?\.? ?sec|insurance|\bnett?\b|take.home|40[13]\(?[kb]|
-    pension|superann|kiwisaver|dental|vision\b|\bdues\b|student loan|garnish|^(employer|taxable) |
+    pension|superann|kiwisaver|dental|vision\b|\bdues\b|student loan|garnish|^employer |taxable (wages|pay|income|earn|benefits)|
     \b(paye|payg|cpp|qpp|ei|ni|prsi|usc|fitw?|fwt|sitw?|swt|oasdi|sdi|fed(eral)?)\b`,
   memo: String.raw`balance|\bbal\b|accru|availab|remaining|entitlement|\bmemo\b|
     ^(hourly |pay |base |basic |standard |normal |regular |overtime |ot )?rate\b`,
@@ -29,3 +29,6 @@ export const kindOfLabel = (label) => KINDS.find(([, pattern]) => pattern.test(l
 export const isPayKind = (kind) => !["total", "hoursTotal", "deduction", "memo"].includes(kind);
 
 export const isNamedPay = (label) => kindOfLabel(label) !== "unknown" && isPayKind(kindOfLabel(label));
+
+/** Whether hours beside pay of this kind are hours of this period's work or leave. */
+export const isTimedKind = (kind) => !["extra", "tips", "bonus", "backPay"].includes(kind);

@@ -1,4 +1,5 @@
 import { possibleValues } from "./figures";
+import { gapBetween } from "./labels";
 
 export const MOST_HOURS = 400;
 
@@ -10,12 +11,16 @@ function orderFactors([first, second], values) {
   const vote = (figure) => ({ hours: 1, rate: -1, money: -1 })[figure.unit] ?? 0;
   const byUnit = vote(first) - vote(second);
   if (byUnit) return { hoursFirst: byUnit > 0, isStated: true };
+  const side = (figure) => ({ hours: 1, rate: -1 })[figure.role] ?? 0;
+  const byHeading = side(first) - side(second);
+  // One heading alone may be a neighbour's, or the half of "YTD hours" that was recognised.
+  const isSquare = (figure) => side(figure) && figure.heading && gapBetween(figure, figure.heading) < 0;
+  const isPlain = Math.abs(byHeading) === 2 || first.isExact || [first, second].some(isSquare);
+  if (byHeading) return { hoursFirst: byHeading > 0, isStated: isPlain };
   const table = first.heading?.table ?? second.heading?.table ?? [];
   if (table.includes("hours") && table.includes("rate")) {
-    return { hoursFirst: table.indexOf("hours") < table.indexOf("rate"), isStated: true };
+    return { hoursFirst: table.indexOf("hours") < table.indexOf("rate"), isStated: first.isExact };
   }
-  if (first.role === "hours" || second.role === "rate") return { hoursFirst: true, isStated: true };
-  if (second.role === "hours" || first.role === "rate") return { hoursFirst: false, isStated: true };
   if (first.decimals !== second.decimals) return { hoursFirst: first.decimals < second.decimals };
   // Hours are more often round than rates are, and more often the larger.
   const [a, b] = values.map((value) => [8, 1, 0.25].filter((step) => value % step === 0).length);
@@ -32,43 +37,37 @@ function* triples(figures) {
 
 /** The triple as hours × rate = amount, restoring lost decimal points if that is what it takes. */
 function asProduct([first, second, total], multipliers) {
-  for (const a of possibleValues(first)) {
-    for (const b of possibleValues(second)) {
-      const { hoursFirst, isStated = false } = orderFactors([first, second], [a, b]);
-      const [hours, rate] = hoursFirst ? [a, b] : [b, a];
-      const missBy = (value) => Math.min(...multipliers.map((times) => Math.abs(a * b - value / times)));
-      // Payroll often multiplies by more decimals than it prints.
-      const slack = (Math.abs(a) + Math.abs(b)) * 0.0051 + (total.decimals ? 0.01 : 0.5);
-      const amount = possibleValues(total).find((value) => missBy(value) <= slack);
-      if (amount === undefined || Math.abs(amount) < 2 || !isHoursValue(hours)) continue;
-      const columns = {
-        hours: hoursFirst ? first : second,
-        rate: hoursFirst ? second : first,
-        current: total,
-      };
-      const isMended = a !== first.value || b !== second.value || amount !== total.value;
-      return {
-        hours,
-        rate,
-        amount,
-        columns,
-        isStated,
-        isMended,
-        isProven: true,
-        isExact: missBy(amount) < 0.0075,
-      };
-    }
+  // The fewest restored points first, and the likeliest sizes.
+  const pairs = possibleValues(first).flatMap((a, i) =>
+    possibleValues(second).map((b, j) => [
+      a,
+      b,
+      i * i + j * j + (i + j > 0 && Math.max(a, b) > MOST_HOURS ? 1.5 : 0),
+    ]),
+  );
+  for (const [a, b] of pairs.sort((one, other) => one[2] - other[2])) {
+    const { hoursFirst, isStated = false } = orderFactors([first, second], [a, b]);
+    const [hours, rate] = hoursFirst ? [a, b] : [b, a];
+    const missBy = (value) => Math.min(...multipliers.map((times) => Math.abs(a * b - value / times)));
+    // Payroll often multiplies by more decimals than it prints.
+    const slack = (Math.abs(a) + Math.abs(b)) * 0.0051 + (total.decimals ? 0.01 : 0.5);
+    const amount = possibleValues(total).find((value) => missBy(value) <= slack);
+    if (amount === undefined || Math.abs(amount) < 2 || !isHoursValue(hours)) continue;
+    return {
+      ...{ hours, rate, amount, isStated, isProven: true },
+      columns: { hours: hoursFirst ? first : second, rate: hoursFirst ? second : first, current: total },
+      isMended: a !== first.value || b !== second.value || amount !== total.value,
+      isExact: Math.abs(a * b - amount / multipliers[0]) < 0.0051,
+      pinsHours: missBy(amount) < 0.0051 * Math.max(1, Math.abs(rate)),
+    };
   }
   return null;
 }
 
 function findProduct(figures, kind) {
   const printed = figures.filter(({ role }) => role === "times").map(({ value }) => value);
-  const multipliers = [
-    1,
-    ...printed,
-    ...(["overtime", "holidayWork", "shift"].includes(kind) ? [1.5, 2] : []),
-  ];
+  const usual = ["overtime", "holidayWork", "shift"].includes(kind) ? [1, 1.5, 2] : [1];
+  const multipliers = printed[0] > 0 ? [printed[0], 1] : usual;
   const usable = figures.filter((figure) => isThisPeriod(figure) && figure.role !== "times" && figure.value);
   const headed = ["hours", "rate", "current"].map((name) => usable.find(({ role }) => role === name));
   const byHeadings = headed.every(Boolean)
@@ -116,7 +115,8 @@ function readByColumns(label, figures) {
 
 /**
  * Reads the figures of one earnings row as `{ hours, rate, amount, columns }`. `isProven` means that they
- * multiply out (`isExact`, to the cent), and `isStated` that a heading, unit or label says which is the hours.
+ * multiply out (`isExact`, to the cent, and `pinsHours`, with no other hours), and
+ * `isStated` that a heading, unit or label says which is the hours.
  */
 export const readEarningRow = (label, kind, figures) =>
   findProduct(figures, kind) ?? readByColumns(label, figures);

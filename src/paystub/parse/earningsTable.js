@@ -1,4 +1,4 @@
-import { isPayKind } from "./earningKinds";
+import { isNamedPay, isPayKind } from "./earningKinds";
 import { settleFactorOrder } from "./factorOrder";
 import { isSameFigure, sumOf } from "./figures";
 import { gapBetween } from "./labels";
@@ -87,7 +87,12 @@ function walkFrom(page, anchor, frame, lines, linesAbove = []) {
   const headingRow = (line) => (line.columns.current ?? lastOf(line.figures)).heading?.row;
   const taken = [];
   let last = anchor;
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
+    const next = lines[index + 1];
+    const leadsOn =
+      next?.row === line.row + 1 && next.amount && isNamedPay(next.label) && next.amount !== anchor.amount;
+    const isSubtotal = line.kind === "total" && leadsOn && !/gross|earnings|payments/.test(line.label);
+    if (isSubtotal) continue;
     if (line.kind === "total" || isBareTotal(line, [...linesAbove, anchor, ...taken]))
       return { taken, closing: line };
     const isFar = Math.abs(line.y - last.y) > 8 * page.lineHeight;
@@ -98,7 +103,8 @@ function walkFrom(page, anchor, frame, lines, linesAbove = []) {
       line.kind === "deduction" || (line.amount < 0 && !line.hours && line.kind === "unknown");
     if (isFar || isTakenOff || (hasOtherHeading && !isNewEarning)) break;
     if (startsSection(page, frame, [last.row, line.row])) break;
-    if (line.label || line.hours || line.figures.length < 3) taken.push(line);
+    const isUnlabelledAmount = line.figures.length < 3 && line.columns.current?.decimals > 1;
+    if (line.label || line.hours || isUnlabelledAmount) taken.push(line);
     last = line;
   }
   return { taken };
@@ -122,7 +128,8 @@ function readAround(page, found, entries) {
   const frame = frameOf(page, found, entries);
   const aligned = frame.lines.map((line) => alignWith(page, found, frame, line));
   const anchor = aligned[frame.lines.indexOf(found)];
-  const isEarlier = (line) => line.row < anchor.row && (line.isProven || line.row > frame.headingRow);
+  const isEarlier = (line) =>
+    line.row < anchor.row && (line.row > frame.headingRow || (line.isExact && line.label));
   const isUnheaded = (line) => frame.headingRow < 0 && !line.isProven && line.kind === "unknown";
   const above = walkFrom(
     page,
@@ -148,7 +155,10 @@ function readAround(page, found, entries) {
     Object.assign(line, { kind: lines[i - 1].kind, cells: lines[i - 1].cells, isUnnamed: true });
   });
   settleFactorOrder(lines, anchor);
-  return { lines, anchor, closing: opening ?? below.closing };
+  const hasNoOvertime = below.taken.some(
+    (line) => line.kind === "overtime" && line.columns.hours?.value === 0,
+  );
+  return { lines, anchor, hasNoOvertime, closing: opening ?? below.closing };
 }
 
 /** Finds this period's earnings lines, the total line under them, and what they add up to. */

@@ -32,12 +32,12 @@ export function settleFactorOrder(lines, anchor) {
   inColumns.filter((line) => !line.isStated && isHoursFirst(line) !== order).forEach(swap);
 
   const [asRate, asHours] = ["rate", "hours"].map((role) => countRelated(inColumns, anchor, role));
-  if (!stated && asHours > asRate) inColumns.forEach(swap);
-  const hasOvertimeRate =
-    countRelated(
-      inColumns.filter(({ kind }) => kind === "overtime"),
-      anchor,
-      "rate",
-    ) > 0;
-  if (stated || (hasOvertimeRate && asRate !== asHours)) inColumns.forEach((line) => (line.isStated = true));
+  const overtime = inColumns.filter(({ kind }) => kind === "overtime");
+  const isContradicted = asHours > asRate && countRelated(overtime, anchor, "hours") > 0;
+  if (asHours > asRate && (!stated || (isContradicted && !anchor.columns.hours.isExact)))
+    inColumns.forEach(swap);
+  const isProven = countRelated(overtime, anchor, "rate") > 0 && asRate !== asHours;
+  inColumns.forEach(
+    (line) => (line.isStated = stated ? !isContradicted || line.columns.hours.isExact : isProven),
+  );
 }

@@ -103,7 +103,13 @@ function rateGross(page, table) {
   const mayLackCents =
     figure.decimals === 0 && /^\W?\d\d$/.test(next?.text) && gapBetween(figure, next) < 2 * page.lineHeight;
   if (hasRival || mayLackCents) return { value, confidence: CONFIDENCE.doubtful };
-  if (addedUp && (strength > 1 || leavesNetPay(value))) return { value, confidence: CONFIDENCE.proven };
+  // With a heading missed, a column of hours or of the year's pay also adds up to its total.
+  const isOwn = table.lines.some(
+    ({ columns }) => columns.current?.row === figure.row && columns.current.place === figure.place,
+  );
+  const isEarnings = page.exactText || (table.lines.some((line) => line.isProven) && !isOwn);
+  if (addedUp && ((strength > 1 && isEarnings) || leavesNetPay(value)))
+    return { value, confidence: CONFIDENCE.proven };
   const isClean = strength === CLEAR && figure.decimals === page.currencyDigits && isLegible(figure);
   const isBacked = leavesNetPay(value) || (page.exactText && figure.role === "current");
   const isAlone = page.exactText && scored.every((other) => other.value >= value);

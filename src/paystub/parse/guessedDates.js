@@ -28,7 +28,8 @@ function monthOf(page) {
 /** Days for the fields whose labels were missed, as white headings often are, from how the dates fit together. */
 export function guessDates(page, known, dayFirst) {
   const days = freeDays(page, dayFirst);
-  const choices = (field) => (known[field] === null ? days : [known[field]]);
+  const choices = (field) =>
+    known[field] === null ? days.filter((day) => day !== known.payDate) : [known[field]];
   const periods = choices("periodStart").flatMap((start) =>
     choices("periodEnd").flatMap((end) => (isUsualPeriod(start, end) ? [[start, end]] : [])),
   );

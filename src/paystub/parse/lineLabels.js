@@ -11,7 +11,10 @@ function phraseFrom(page, cell, line) {
   for (const next of page.rows[cell.row].slice(cell.place + 1)) {
     const isColumn =
       used.some((figure) => figure.place <= next.place) || next.unit === "money" || next.decimals > 1;
-    if (!next.isJoined || next.type === "date" || isColumn) break;
+    const isValue =
+      phrase[phrase.length - 1].text.endsWith(":") ||
+      (line.figures.length === 1 && next.place === line.figures[0].place && next.row === line.row);
+    if (isValue || !next.isJoined || next.type === "date" || isColumn) break;
     phrase.push(next);
   }
   return phrase;

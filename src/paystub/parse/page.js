@@ -13,7 +13,7 @@ const IN_HOURS = /^(h|hrs?|hours?)[.,)]?$/;
 const tidy = (text) =>
   text
     .replace(/[‐-―−]/g, "-")
-    .replace(/^~$/, "-")
+    .replace(/(^|\d)~(\d|$)/, "$1-$2")
     .replace(/[|[\]{}_“”"‘~]|\.{3,}|^-{2,}|-{2,}$/g, "")
     .trim();
 

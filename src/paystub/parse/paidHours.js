@@ -1,5 +1,6 @@
 import { YEAR_TO_DATE } from "./columns";
 import { CONFIDENCE, finding, isLegible } from "./confidence";
+import { isTimedKind } from "./earningKinds";
 import { MOST_HOURS } from "./earningRow";
 import { isSameFigure, roundHours, sumOf } from "./figures";
 import { findLabels, valuesBelow, valuesBeside } from "./labels";
@@ -9,8 +10,6 @@ const OVERTIME_LABEL = /\b(overtime|o\/?t) (hours|hrs)( worked)?\b/;
 const TOTAL_LABEL =
   /\btot(a?l)?\.? ?(paid |worked |work )?(hours|hrs)( worked| paid)?\b|^(hours|hrs) (worked|paid)\b/;
 const NOT_HOURS_PAID = /balance|accru|availab|leave|sick|vacation|\bpto\b|used|rate/;
-
-const UNTIMED = ["extra", "tips", "bonus", "backPay"];
 
 const hoursOf = (lines) => roundHours(sumOf(lines.map((line) => line.hours)));
 const rateOf = (line) => (line.amount && line.hours ? line.amount / line.hours : line.rate);
@@ -49,17 +48,24 @@ function findTotalRowHours({ closing, sum }) {
 
 /** Sorts the lines that have hours by whether those are new hours, or hours that a premium repeats. */
 function sortLines({ lines, anchor }) {
-  const timed = lines.filter((line) => line.hours && !UNTIMED.includes(line.kind));
+  const timed = lines.filter((line) => line.hours && isTimedKind(line.kind));
   // A salary is often printed as one unit at the whole amount.
   const regular = timed.filter((line) => line.kind === "regular" && line.hours !== 1);
+  // Some payrolls name the job or the shift instead.
   if (regular.length === 0 && ["unknown", "shift"].includes(anchor?.kind) && anchor.hours > 1) {
-    regular.push({ ...anchor, isUnnamed: true });
+    const isAlike = (line) =>
+      line.kind === anchor.kind && Math.abs(Math.log(rateOf(line) / rateOf(anchor))) < 0.34;
+    regular.push(
+      ...timed
+        .filter((line) => line === anchor || isAlike(line))
+        .map((line) => ({ ...line, isUnnamed: true })),
+    );
   }
   const baseRate = regular.length > 0 ? rateOf(regular[0]) : null;
   const isTopUp = (line) => rateOf(line) < 0.7 * baseRate;
   const ofKind = (...kinds) => timed.filter((line) => kinds.includes(line.kind));
   const others = ofKind("shift", "unknown", "holidayWork").filter(
-    (line) => line.figures !== regular[0]?.figures,
+    (line) => !regular.some(({ figures }) => figures === line.figures),
   );
   const overtimePremiums = timed.filter(
     (line) =>
@@ -82,20 +88,27 @@ export function findPaidHours(page, table, gross) {
   const { regular, overtime, overtimeTopUps, leave, uncertain, repeats, hasFullRatePremium } =
     sortLines(table);
   const printedTotal = findLabelledHours(page, TOTAL_LABEL, table.lines) ?? findTotalRowHours(table);
+  // Lines that were each rounded may miss their total by a hundredth, and so does a misread digit.
+  const slack = page.exactText ? 0.015 : 0.005;
   const counted = [...regular, ...overtime, ...leave, ...uncertain];
-  const addsUp = (lines) => printedTotal !== null && Math.abs(hoursOf(lines) - printedTotal.value) < 0.015;
+  const addsUp = (lines) => printedTotal !== null && Math.abs(hoursOf(lines) - printedTotal.value) < slack;
 
   // A row that recognition missed leaves the lines short of the gross.
   const isGrossPrinted = gross && !gross.isWorkedOut;
   const isComplete = addsUp(counted) || (isGrossPrinted && table.sum > gross.value - 0.02);
   const isSound = (line) =>
-    line.isStated && !line.isUnnamed && (line.isProven || page.exactText || addsUp(counted));
+    line.isStated && !line.isUnnamed && (line.pinsHours || page.exactText || addsUp(counted));
   const listsHoursApart = table.lines.some((line) => line.hours && line.amount === null && !line.rate);
   const lacksHours = (kinds) =>
     !listsHoursApart && table.lines.some((line) => kinds.includes(line.kind) && !line.hours);
+  // A label that was missed or cut short puts its hours under another kind.
+  const mayBeMisnamed =
+    counted.some((line) => line.isUnnamed) ||
+    regular.some((line) => rateOf(line) > 1.4 * Math.min(...regular.map(rateOf)));
   const rateSum = (lines, kinds) => {
     if (lines.length === 0 || hoursOf(lines) < 0 || hoursOf(lines) > MOST_HOURS) return null;
-    const isSure = (isComplete || page.exactText) && lines.every(isSound) && !lacksHours(kinds);
+    const isSure =
+      (page.exactText || (isComplete && !mayBeMisnamed)) && lines.every(isSound) && !lacksHours(kinds);
     if (!lines.every((line) => line.isProven)) return finding(hoursOf(lines), isSure);
     if (!isSure) return { value: hoursOf(lines), confidence: CONFIDENCE.disputed };
     return { value: hoursOf(lines), confidence: isComplete ? CONFIDENCE.proven : CONFIDENCE.labelled };
@@ -116,9 +129,13 @@ export function findPaidHours(page, table, gross) {
     mayBeRegular || (overtimeTopUps.length > 0 && overtime.length === 0),
   );
   const otHours =
-    doubt(addLines(overtime, ["overtime"]), mayBeOvertime) ??
+    doubt(
+      addLines(overtime, ["overtime"]),
+      mayBeOvertime || overtimeTopUps.some((line) => !line.isExact || line.isMended),
+    ) ??
     doubt(addLines(overtimeTopUps, []), true) ??
-    findLabelledHours(page, OVERTIME_LABEL);
+    findLabelledHours(page, OVERTIME_LABEL) ??
+    (table.hasNoOvertime ? finding(0, isComplete && !mayBeOvertime) : null);
 
   let added = doubt(
     addLines(counted, ["regular", "overtime", "leave"]),
@@ -133,7 +150,7 @@ export function findPaidHours(page, table, gross) {
   let totalHours = printedTotal ?? (added && { ...added, isWorkedOut: true });
   if (printedTotal && added) {
     const repeated = [...counted, ...repeats, ...overtimeTopUps];
-    if (Math.abs(added.value - printedTotal.value) < 0.015) {
+    if (Math.abs(added.value - printedTotal.value) < slack) {
       totalHours = { value: printedTotal.value, confidence: CONFIDENCE.proven };
     } else {
       const isWorkedOut = addsUp(repeated);

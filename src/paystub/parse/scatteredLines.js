@@ -57,10 +57,10 @@ export function readScatteredLines(page, listed) {
     }
   }
   const lines = [...kinds]
-    .filter(([, { hours, current }]) => hours && current?.figure.value)
+    .filter(([, { hours, rate, current }]) => hours?.figure.value && (current ?? rate)?.figure.value)
     .map(([kind, { hours, rate, current }]) => ({
       ...toLine(
-        [current.cell],
+        [(current ?? hours).cell],
         [hours, rate, current].flatMap((fact) => fact?.figure ?? []),
       ),
       kind,

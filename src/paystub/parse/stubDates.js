@@ -19,21 +19,24 @@ const LABELS = {
     /\b(process(ed|ing)?|issued?|run|statement|voucher|payroll|payslip|transfer|credit) (date|on)\b|\bdate (issued|of issue)\b|^(date|paid|issued|datum):?$/,
   ],
   periodStart: [
-    /\b(period|pay) ?(beg(in(ning|s)?)?|start(ing|s)?|from)\b\.?( date)?|\bweek (beginning|starting|commencing)/,
+    /\b(period|pay) ?(beg(in(ning|s)?)?|start(ing|s)?|from)\b(?! ?[/-] ?(end|to))\.?( date)?|\bweek (beginning|starting|commencing)/,
     /^(start|begin(ning)?|from)( date)?:?$|\bbegin date/,
   ],
   periodEnd: [
-    /\b(period|pay|week|fortnight|month) ?(end(ing|ed|s)?|to)\b( date)?|\bw\/e\b|\bppe\b/,
+    /\b(period|pay|week|fortnight|month) ?(end(ing|ed|s)?|to)\b( date)?|\b[wp]\/e\b( date)?|\bppe\b/,
     /^(end(ing)?|to|through|thru)( date)?:?$/,
   ],
 };
 const PERIOD =
-  /\b(pay(roll|ment)? |reporting |earnings )?period( dates?| covered| from| of)?\b|\b(pay|work) (dates|cycle|pd|week)\b|zeitraum|p[ée]riode( du)?/;
+  /\b(pay(roll|ment)? |reporting |earnings )?period( (start|begin|from) ?[/-] ?(end|to)| dates?| covered| from| of)?\b|\b(pay|work) (dates|cycle|pd|week)\b|zeitraum|p[ée]riode( du)?/;
 const THROUGH = /^(to|through|thru|until|bis|au):?$/;
 
 function datesFor(page, label) {
   const beside = valuesBeside(page, label, "date");
-  const below = valuesBelow(page, label, "date");
+  const hasOwnLabel = ({ row, place }) =>
+    /[a-z]{4}:$/.test(page.rows[row][place - 1]?.text) &&
+    !/(from|start):$/.test(page.rows[row][place - 1].text);
+  const below = valuesBelow(page, label, "date").filter((cell) => !hasOwnLabel(cell));
   // In a row of headings the last one may happen to be followed by another box's date.
   const isBesideFar = beside[0]?.left - label.right > 25 * page.lineHeight;
   return beside.length > 0 && !(isBesideFar && below.length > 0) ? beside : below;
@@ -126,6 +129,8 @@ function resolveAll(page, found, dayFirst, hints) {
   for (const field of FIELDS) {
     days[field] = found[field] ? resolveDate(found[field].cell.parts, dayFirst, nearDay) : null;
   }
+  // A bare "Start date" may be the day of hiring.
+  if (!found.periodStart?.isClear && days.periodEnd - days.periodStart > 366) days.periodStart = null;
   const readable = FIELDS.filter((field) => days[field] !== null).length;
   const impossible = page.rows
     .flat()

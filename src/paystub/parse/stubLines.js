@@ -1,4 +1,5 @@
-import { CONFIDENCE, isLegible } from "./confidence";
+import { CONFIDENCE, SURE_CONFIDENCE, isLegible } from "./confidence";
+import { isTimedKind } from "./earningKinds";
 import { withLines } from "./earningsTable";
 import { isSameFigure, roundHours, sumOf } from "./figures";
 import { printedLabel } from "./lineLabels";
@@ -32,21 +33,23 @@ function rateLine(page, line, addsUp) {
     ((page.exactText && (addsUp || line.kind !== "unknown")) ||
       (line.kind !== "unknown" && line.cells.every(isLegible) && line.cells.length < 3));
   const { hours, rate, current } = line.columns;
-  const isMultiplied = line.isProven && line.isStated && (line.isExact || addsUp || page.exactText);
+  const isMultiplied = line.isProven && line.isStated && (line.isExact || page.exactText);
   // With no product, only the text layer vouches for hours, and only the gross for an amount.
   const isListed =
-    addsUp && !line.isProven && !(line.hours && line.rate) && (page.exactText || !(hours || rate));
+    addsUp &&
+    !line.isProven &&
+    !(line.hours && line.rate) &&
+    (page.exactText || (!(hours || rate) && !isTimedKind(line.kind)));
   const isSure =
     isNamed && current && !line.isGuessed && (isMultiplied || (isListed && (!line.hours || line.isStated)));
-  if (!isSure || (line.isMended && !addsUp))
-    return line.isProven || addsUp ? CONFIDENCE.disputed : CONFIDENCE.doubtful;
+  if (!isSure || line.isMended) return line.isExact || addsUp ? CONFIDENCE.disputed : CONFIDENCE.doubtful;
   return isMultiplied && addsUp ? CONFIDENCE.proven : CONFIDENCE.labelled;
 }
 
 /** The table's lines as the reading gives them. `countsIn` maps a line to the hours it is part of. */
 export function describeLines(page, table, gross, countsIn) {
   const total = sumOf(table.lines.map((line) => line.amount ?? 0));
-  const addsUp = Boolean(gross) && !gross.isWorkedOut && isSameFigure(total, gross.value);
+  const addsUp = gross?.confidence >= SURE_CONFIDENCE && isSameFigure(total, gross.value);
   const unit = 10 ** page.currencyDigits;
   return table.lines.map((line) => ({
     label: printedLabel(line.cells, page.exactText),
