@@ -58,7 +58,7 @@ export const phone = {
   /** Android's date and time dialogs. */
   openDialog: require("react-native").TurboModuleRegistry.getEnforcing("RNCDatePicker").open,
   /** notifee keeps the module that it first saw, so this one is refilled and never replaced. */
-  notifications: (NativeModules.NotifeeApiModule = {}),
+  notifications: (NativeModules.NotifeeApiModule = createNotifeeNativeModule({})),
 };
 
 /** What the user will say when asked to allow notifications. Android reports "denied" until it has asked. */
