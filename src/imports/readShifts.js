@@ -10,7 +10,7 @@ import { columnsWith } from "./layout/roles";
 import { tableOf } from "./layout/table";
 import { foldBreakRows, lengthenToHours, settleBreaks } from "./rows/breaks";
 import { FileClock, halfDaysOf } from "./rows/clock";
-import { FileCalendar, dateOrderOfFile } from "./rows/dates";
+import { FileCalendar, dateOrderOfFile, yearOfDay } from "./rows/dates";
 import { chooseLengths, roundingOf } from "./rows/hoursCheck";
 import { breakWays, hoursWays } from "./rows/lengthColumns";
 import { RowProblem, readEach } from "./rows/problem";
@@ -26,7 +26,7 @@ const ROLES = [
 const LENGTH_ROLES = ["break", "hours", "regularHours", "overtimeHours"];
 const SAMPLE_ENTRIES = 120;
 // The first version's CSV gives paid leave its hours but no times.
-const LEAVE_START = "09:00";
+const LEAVE_START = "00:00";
 
 function describeFile(table, read, answers) {
   const guessed = guessLayout(table, read);
@@ -74,9 +74,10 @@ function settleCalendar(entries, file, today, found) {
     own.map((pair, index) => ({ ...pair, line, isFirst: index === 0 })),
   );
   const { isTwelveHour, doubtful } = halfDaysOf(file.isOwn ? [] : pairs, read.usesHalfDays && !file.isOwn);
-  found.lacksHalves =
-    isTwelveHour && pairs.some(({ start, end }) => !start.time.hasHalf && !end?.time.hasHalf);
   file.clock = new FileClock(isTwelveHour, answers.earliestHour);
+  const lacksHalves =
+    isTwelveHour && pairs.some(({ start, end }) => !start.time.hasHalf && !end?.time.hasHalf);
+  if (lacksHalves) found.earliestHour = file.clock.earliest / 60;
   return doubtful && answers.earliestHour === undefined ? { ask: "earliestHour", line: doubtful.line } : null;
 }
 
@@ -174,7 +175,8 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
   if (question) return finish(question);
 
   const timed = yield* stage(readEach(sorted, skipped, spanReader(file)), 0.4, 0.6);
-  found.lacksYear = file.calendar.lacksYear || answers.year !== undefined;
+  const hasYear = ({ date }) => date?.year || date?.numbers?.length === 3;
+  if (timed.length > 0 && !hasYear(timed[0].dates)) found.firstYear = yearOfDay(timed[0].day);
   if (file.calendar.lacksYear) return finish({ ask: "year" });
   const entries =
     at.punch.length > 0 ? pairPunches(timed, skipped) : hasEnds ? foldBreakRows(timed, skipped) : timed;

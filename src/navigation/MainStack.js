@@ -9,6 +9,7 @@ import BackPayScreen from "../screens/BackPayScreen";
 import BonusEditorScreen from "../screens/BonusEditorScreen";
 import ComparisonScreen from "../screens/ComparisonScreen";
 import ExportScreen from "../screens/ExportScreen";
+import ImportScreen from "../screens/ImportScreen";
 import JobEditorScreen from "../screens/JobEditorScreen";
 import OpenStubsScreen from "../screens/OpenStubsScreen";
 import PastPeriodsScreen from "../screens/PastPeriodsScreen";
@@ -60,6 +61,7 @@ export default function MainStack() {
         <Stack.Screen name="PayrollQuery" getComponent={() => PayrollQueryScreen} />
         <Stack.Screen name="BackPay" getComponent={() => BackPayScreen} />
         <Stack.Screen name="OpenStubs" getComponent={() => OpenStubsScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />
         <Stack.Screen name="PastPeriods" getComponent={() => PastPeriodsScreen} />
         <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />

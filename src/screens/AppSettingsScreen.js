@@ -1,3 +1,4 @@
+import ShiftFilesPanel from "../components/imports/ShiftFilesPanel";
 import AboutPanels from "../components/settings/AboutPanels";
 import BackupPanel from "../components/settings/BackupPanel";
 import PaySettings from "../components/settings/PaySettings";
@@ -16,6 +17,7 @@ export default function AppSettingsScreen() {
       <PaySettings />
       <ReminderSetting />
       <ThemeSetting />
+      <ShiftFilesPanel />
       <BackupPanel />
       <AboutPanels />
       <ActionButton

@@ -31,12 +31,20 @@ export default function ShiftsScreen({ navigation }) {
 
   const add = (date) => navigation.navigate("ShiftEditor", { jobId, date });
   const whenEmpty = jobId ? (
-    <BlankSlate
-      icon="calendar-outline"
-      title="No shifts yet"
-      message="Log a shift here, or clock in from Home."
-      action={{ title: "Log a shift", icon: "add", onPress: add }}
-    />
+    <Stack gap={space.lg}>
+      <BlankSlate
+        icon="calendar-outline"
+        title="No shifts yet"
+        message="Log a shift here, or clock in from Home."
+        action={{ title: "Log a shift", icon: "add", onPress: add }}
+      />
+      <ActionButton
+        title="Import shifts"
+        icon="download-outline"
+        variant="outline"
+        onPress={() => navigation.navigate("Import")}
+      />
+    </Stack>
   ) : (
     <NoJobsYet />
   );

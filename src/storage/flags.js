@@ -8,6 +8,8 @@ export const NO_FLAGS = {
   reminderRefused: false,
   lastJobId: null,
   theme: "system",
+  /** What the user has said of each layout of file, newest first: `{ key, answers }`. */
+  importLayouts: [],
   lastBackupAt: null,
   /** When the records first changed after that backup. */
   unsavedSince: null,

@@ -1,5 +1,9 @@
-import { formatDate } from "../utils/dates";
+import { isPlanned } from "../pay/planned";
+import { formatDate, formatWeekday } from "../utils/dates";
 import { formatHours } from "../utils/hours";
+import { formatMoney, formatRate } from "../utils/money";
+import { listInWords, plural } from "../utils/numbers";
+import { shiftTimesText } from "./shiftRows";
 
 const FILE_REFUSALS = {
   spreadsheet: () =>
@@ -60,7 +64,10 @@ const SKIP_REASONS = {
   breakInShift: ({ otherLine }) => `It is a break during the shift on line ${otherLine}.`,
   breakOutside: () => "Its break is not during the shift.",
   hoursDiffer: ({ minutes }) => `Its ${formatHours(minutes * 60)} are far fewer than its times make.`,
-  bonusExists: () => "This bonus is already in your records.",
+  running: () => "It was still on the clock when the report was made.",
+  exists: () => "It is already in your records.",
+  repeats: ({ otherLine }) => `It repeats line ${otherLine}.`,
+  overlapsRow: ({ otherLine }) => `It overlaps line ${otherLine}.`,
   refused: ({ message }) => message,
 };
 
@@ -96,3 +103,49 @@ const QUESTIONS = {
 
 /** What a reading has to ask. */
 export const describeQuestion = (reading) => QUESTIONS[reading.question.ask](reading);
+
+/** "12 shifts and 1 bonus"; "" when there is nothing to import. */
+export const importedCount = ({ shifts, bonuses }) =>
+  listInWords(
+    [
+      shifts.length > 0 && plural(shifts.length, "shift"),
+      bonuses.length > 0 && `${bonuses.length} ${bonuses.length === 1 ? "bonus" : "bonuses"}`,
+    ].filter(Boolean),
+  );
+
+export function outcomeSummary(outcome, { replacedPlans }) {
+  const known = outcome.skipped.filter(({ reason }) => reason === "exists").length;
+  const planned = outcome.shifts.filter(({ shift }) => isPlanned(shift)).length;
+  const count = importedCount(outcome);
+  const details = [
+    known > 0 && `Already in your records: ${plural(known, "row")}.`,
+    replacedPlans.length > 0 && `Worked shifts replace ${plural(replacedPlans.length, "plan")}.`,
+    planned > 0 && `${plural(planned, "shift")} will be saved as planned.`,
+  ];
+  return {
+    title: count ? `${count} · ${formatHours(outcome.seconds)}` : known > 0 ? "Nothing new" : NO_SHIFTS,
+    detail: details.filter(Boolean).join(" "),
+  };
+}
+
+/** A shift or a bonus as it was read, as a ListRow's props. */
+export function importedRow({ shift, bonus }, jobs) {
+  const job = jobs.find(({ id }) => id === (shift ?? bonus).jobId);
+  const date = shift?.periodDate ?? bonus.date;
+  const money = (minor, what) => minor > 0 && `${formatMoney(minor, job.currency)} ${what}`;
+  const facts = shift
+    ? [
+        shiftTimesText(shift, job),
+        shift.breakMinutes > 0 && `${shift.breakMinutes} min break`,
+        shift.rateMinor !== null && formatRate(shift.rateMinor, job.currency),
+        money(shift.tipsMinor + shift.cashTipsMinor, "tips"),
+        money(shift.tipOutMinor, "tip-out"),
+        money(shift.bonusMinor, "bonus"),
+      ]
+    : [money(bonus.amountMinor, "bonus")];
+  return {
+    title: `${formatWeekday(date)} ${formatDate(date)}`,
+    value: shift && formatHours((shift.end - shift.start) / 1000 - shift.breakMinutes * 60),
+    detail: [...facts, jobs.length > 1 && job.name, (shift ?? bonus).note].filter(Boolean).join(" · "),
+  };
+}

@@ -31,6 +31,8 @@ export const GROSS_HEADING = "Estimated gross";
 
 export const KIND_NAMES = { work: "Shift", leave: "Paid leave", standby: "On call", bonus: "Bonus" };
 
+export const RUNNING = "On the clock";
+
 export const YES = "Yes";
 
 /** Text that a spreadsheet would run as a formula gets an apostrophe before it. */

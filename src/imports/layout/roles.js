@@ -146,3 +146,9 @@ export function keepBest(guesses) {
 
 /** The indexes of the columns that have a role. */
 export const columnsWith = (roles, role) => roles.flatMap((own, index) => (own === role ? [index] : []));
+
+/** The roles with one changed by the user. A role that only one column can have leaves the column that had it. */
+export function withRole(roles, index, role) {
+  const isShared = [...SHARED_ROLES, "break", "overtimeHours", "tipOut", "bonus"].includes(role);
+  return roles.map((own, at) => (at === index ? role : own === role && !isShared ? null : own));
+}

@@ -12,7 +12,7 @@ export const VOCABULARY = {
     wyjście odchod konec vége çıkış bitiş конец окончани* уход кінець *終了* *退勤* *終業* *结束* *下班* *퇴근* *종료*`,
   date: `date dates *date *datum fecha data dato päivämäärä pvm tarih дата *日付* *日期* *年月日* 勤務日 *날짜* 일자`,
   day: `day weekday tag wochentag dag jour día dia giorno päivä dzień den nap gün день 日 曜日`,
-  time: `time times timestamp datetime *zeit *zeiten *tijd *tijden heure horaire* hora horario* ora orario *tid
+  time: `time times timestamp datetime *zeit *zeiten *tijd *tijden tiempo heure horaire* hora horario* ora orario *tid
     aika czas čas время *時刻* shift schicht dienst turno when`,
   hours: `hour* hrs hr h duration length worked *stunden std *dauer arbeitszeit ist istzeit *uren duur gewerkt
     werktijd heures durée horas duración duração ore durata *timmar timer arbetstid arbejdstid arbeidstid

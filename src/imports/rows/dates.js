@@ -21,17 +21,28 @@ function dayFrom(year, month, day) {
   return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.getTime() / DAY_MS : null;
 }
 
-const yearOfDay = (day) => new Date(day * DAY_MS).getUTCFullYear();
+export const yearOfDay = (day) => new Date(day * DAY_MS).getUTCFullYear();
 
 /** Turns a file's dates into days, row by row. A date with no year, or no month, takes it from those above. */
 export class FileCalendar {
-  constructor(order, today, year = null) {
-    Object.assign(this, { order, year, near: null, lastInMonth: 0, month: null, lacksYear: false });
+  constructor(order, today, firstYear = null) {
+    Object.assign(this, {
+      order,
+      firstYear,
+      year: firstYear,
+      near: null,
+      lastInMonth: 0,
+      month: null,
+      lacksYear: false,
+    });
     this.latest = dayOf(today) + DAYS_AHEAD;
   }
 
   passTitle(date) {
-    const { year, month, day } = partsOf(date, this.order);
+    const { year: written, month, day } = partsOf(date, this.order);
+    // The user's word on the first year moves every title with it.
+    this.yearsOff ??= (this.firstYear ?? written) - written;
+    const year = written + this.yearsOff;
     this.near = month ? dayFrom(year, month, day ?? 15) : null;
     Object.assign(this, { year, month, lastInMonth: day ?? 0 });
   }

@@ -14,8 +14,10 @@ import { RowProblem, unreadable } from "./problem";
 // A currency sign that the file's encoding lost, or a code that is not the job's own spelling.
 const STRAY_SIGN = /\uFFFD|^(?:US|CA|AU|NZ)D ?(?=\d)| ?(?:euros?|dollars?)$/gi;
 
-function amountIn(cell, what, parse, currency) {
+function amountIn(cell, what, parse, { currency }, isOwn) {
   if (isBlank(cell)) return 0;
+  // The app writes no thousands, so its 18,255 has three decimals.
+  if (isOwn && /^-?\d+[.,]\d{3}$/.test(cell)) return amountIn(`${cell}0`, what, parse, { currency });
   const text = withoutExponent(cell).replace(STRAY_SIGN, "");
   // What a sum of cells leaves behind, as in 74.49999999.
   const rounded = text.replace(/\d+[.,]\d{6,}/, (digits) => Number(digits.replace(",", ".")).toFixed(2));
@@ -24,9 +26,9 @@ function amountIn(cell, what, parse, currency) {
   return value ?? 0;
 }
 
-function amountsIn({ cells, job }, { at }) {
+function amountsIn({ cells, job }, { at, isOwn }) {
   const sum = (role, what = role) =>
-    at[role].reduce((total, index) => total + amountIn(cells[index], what, parseAmount, job.currency), 0);
+    at[role].reduce((total, index) => total + amountIn(cells[index], what, parseAmount, job, isOwn), 0);
   const [cash, tipOut, all] = [sum("cashTips", "tips"), sum("tipOut"), sum("allTips", "tips")];
   const parts = sum("tips");
   // A total may have the tip-out already taken off.
@@ -40,7 +42,7 @@ function amountsIn({ cells, job }, { at }) {
 }
 
 function rateIn({ cells, job }, periodDate, { at, isOwn }) {
-  const rate = amountIn(cells[at.rate[0]], "rate", parseRate, job.currency);
+  const rate = amountIn(cells[at.rate[0]], "rate", parseRate, job, isOwn);
   return rate > 0 && (isOwn || rate !== rateOn(job, periodDate)) ? rate : null;
 }
 

@@ -1,6 +1,6 @@
 // The first pass over a file's rows: which of them could be shifts, and whose.
 
-import { KIND_NAMES, fromText } from "../../words/shiftCells";
+import { KIND_NAMES, RUNNING, fromText } from "../../words/shiftCells";
 import { fold, isBlank } from "../cells/text";
 import { hasAny, wordsOf } from "../layout/topics";
 import { RowProblem } from "./problem";
@@ -75,6 +75,7 @@ export function rowSorter({ headingRow, titles }, file) {
     const hasFigure = (index) => /\d|noon|midnight/.test(fold(cells[index] ?? ""));
     if (isOwn) {
       const kind = OWN_KINDS.get(cells[at.kind[0]]);
+      if (cells[at.kind[0]] === RUNNING) throw new RowProblem("running");
       hasEnded = !kind && (hasEnded || read.topics(first).has("total"));
       if (!kind) throw new RowProblem(hasEnded ? "summary" : "notShift");
       return { line, cells, kind, jobName: fromText(cells[at.job[0]] ?? stated.job ?? "") };

@@ -47,7 +47,7 @@ export async function saveReviewed(review, { remove = [], questions = [], ...cha
   const { shift: _, ...clockRow } = clock ?? {};
   const undo = await changeShifts({
     ...change,
-    put: { shifts: put },
+    put: { ...change.put, shifts: put },
     remove: {
       shifts: [...remove, ...replaced],
       clock: put.some(({ id }) => id === clock?.shiftId) ? [clockRow] : [],
