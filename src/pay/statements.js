@@ -10,7 +10,7 @@ import { periodsBetween } from "./periods";
 import { isPlanned } from "./planned";
 import { datesNeededFor } from "./rules/reach";
 import { kindOf } from "./rules/ruleTypes";
-import { sameTotals, sumTotals } from "./totals";
+import { sameTotals } from "./totals";
 
 export const isClosed = (saved) => Boolean(saved?.terms);
 
@@ -95,9 +95,6 @@ export function statusOf(statement, today) {
   return statement.stubs.length > 0 ? "stubbed" : "ended";
 }
 
-export const NO_OVERTIME_REMARK =
-  "No overtime rule applies to this period, so every hour is estimated as regular time.";
-
 export function hasOvertimeRule({ rules, start, end }) {
   const applies = (rule) => rule.enabled && (rule.from ?? end) <= end && (rule.to ?? start) >= start;
   return rules.some((rule) => kindOf(rule) === "overtime" && applies(rule));
@@ -116,13 +113,4 @@ export function changedShifts(before, after) {
       }))
       .filter((change) => change.after && !sameTotals(change.before, change.after)),
   );
-}
-
-export { isPlanned };
-
-/** What is still to come in a statement: its future shifts, and bonuses dated after today. */
-export function plannedTotals({ shifts, bonuses }, now, today) {
-  const totals = sumTotals(shifts.filter(({ shift }) => isPlanned(shift, now)));
-  const bonus = bonuses.reduce((sum, { date, amountMinor }) => (date > today ? sum + amountMinor : sum), 0);
-  return { ...totals, bonus: totals.bonus + bonus, grossEstimate: totals.grossEstimate + bonus };
 }

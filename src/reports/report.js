@@ -1,82 +1,60 @@
-import { NO_OVERTIME_REMARK, hasOvertimeRule, isPlanned, plannedTotals, statusOf } from "../pay/statements";
-import { PAY_GROUPS, emptyTotals } from "../pay/totals";
 import { compareWithStubs } from "../paystub/check/comparison";
-import { describeComparison } from "../words/comparisonWords";
-import { formatMoney } from "../utils/money";
 import { localDate } from "../utils/zones";
+import { describeComparison } from "../words/comparisonWords";
+import { BY_DATE_WORKED, CURRENCIES_APART, cutRemark, stubCountRemark } from "../words/reportWords";
+import { linesOf, sharesByShift, sumOf } from "./figures";
+import { isWholePeriod, partsOf, sumsByCurrency, sumsByJob } from "./parts";
 
-export const STATUS_WORDS = {
-  open: "Open",
-  ended: "Ended",
-  stubbed: "Paystub added",
-  closed: "Closed",
-  match: "Match",
-  mismatch: "Mismatch",
-  missing: "Missing",
-};
+function comparisonOf({ statement, job, isCut }) {
+  const comparison = isCut ? null : compareWithStubs(statement);
+  if (!comparison) return null;
+  const { verdict, notes, method } = describeComparison(comparison, job.currency);
+  const counted = comparison.stubCount > 1 ? [stubCountRemark(comparison.stubCount)] : [];
+  return { lines: comparison.lines, remarks: [verdict, ...counted, ...notes], method };
+}
 
-const shiftEntry = (totals, now) => ({
-  kind: totals.shift.leave ? "Paid leave" : "Shift",
-  date: totals.shift.periodDate,
-  isPlanned: isPlanned(totals.shift, now),
-  // The break that was deducted, which an automatic break can make longer than the recorded one.
-  worked: totals.shift.leave ? null : { ...totals.shift, breakMinutes: totals.detail.breakMinutes },
-  tags: totals.shift.tags ?? [],
-  note: totals.shift.note,
-  totals,
-});
-
-const bonusEntry = ({ date, amountMinor, note }, today) => ({
-  kind: "Bonus",
-  date,
-  isPlanned: date > today,
-  worked: null,
-  tags: [],
-  note,
-  totals: { ...emptyTotals(), bonus: amountMinor, grossEstimate: amountMinor },
-});
-
-function remarksOn(statement, now, today) {
-  const planned = plannedTotals(statement, now, today).grossEstimate;
-  const hasRoundedPunches = statement.shifts.some(({ detail }) => detail.punchRounding);
-  return [
-    !hasOvertimeRule(statement) && NO_OVERTIME_REMARK,
-    planned > 0 &&
-      `The estimate includes ${formatMoney(planned, statement.job.currency)} that is planned and not yet earned.`,
-    hasRoundedPunches && "Times are as recorded. Hours are counted from the rounded punches.",
-    statement.settings.rounding === "hundredth" && "Each shift's hours are rounded to the nearest 0.01 h.",
-  ].filter(Boolean);
+function withDetail(part, sections) {
+  const lines = linesOf(part.statement);
+  const shares = sharesByShift(lines, part.job.currency);
+  const entries = part.entries.map((entry) => {
+    const own = shares.get(entry.shift?.id) ?? [];
+    return { ...entry, shares: own, rounding: sumOf(own, "rounding") };
+  });
+  // A line is rounded over its whole period, so a part of the period has no sums of its own.
+  return {
+    ...part,
+    entries,
+    lines: part.isCut ? [] : lines,
+    comparison: sections.includes("comparison") ? comparisonOf(part) : null,
+  };
 }
 
 /**
- * What both formats say about an explained statement at the instant `now`. `sections` lists those
- * wanted of "summary", "shifts" and "comparison". Its `entries` add up to the statement.
+ * What both formats say about `jobs` over a `range` of dates, from the explained `statements` that touch
+ * it. `sections` lists those wanted of "summary", "sums", "shifts" and "comparison". `query` is a query
+ * for payroll to print with them.
  */
-export function buildReport(statement, sections, now) {
-  const { job } = statement;
-  const today = localDate(now, job.timezone);
-  const comparison = compareWithStubs(statement);
-  const entries = [
-    ...statement.shifts.map((totals) => shiftEntry(totals, now)),
-    ...statement.bonuses.map((bonus) => bonusEntry(bonus, today)),
-  ];
+export function buildReport({ jobs, range, statements, sections, query = null, now }) {
+  const parts = partsOf(statements, range, now).map((part) => withDetail(part, sections));
+  const currencies = sumsByCurrency(parts);
+  const isOnePeriod = isWholePeriod(statements, parts);
+  const name = jobs.length === 1 ? jobs[0].name : "All jobs";
   return {
-    statement,
-    job,
-    today,
-    title: `${job.name} ${statement.start} to ${statement.end}`,
-    status: STATUS_WORDS[statusOf(statement, today)],
-    sections: sections.filter((section) => section !== "comparison" || comparison),
-    groups: PAY_GROUPS.filter(({ key }) => key !== "leave" || statement.leaveSeconds > 0),
-    entries: entries.sort((a, b) => Date.parse(a.date) - Date.parse(b.date)),
-    remarks: remarksOn(statement, now, today),
-    comparison: comparison && {
-      lines: comparison.lines,
-      remarks: [
-        comparison.stubCount > 1 && `${comparison.stubCount} paystubs are added up.`,
-        ...describeComparison(comparison, job.currency).notes,
-        describeComparison(comparison, job.currency).method,
-      ].filter(Boolean),
-    },
+    name,
+    range,
+    title: `${name} ${range.start} to ${range.end}`,
+    today: localDate(now, jobs[0].timezone),
+    isOnePeriod,
+    // One period's summary is its sums.
+    has: (section) => sections.includes(isOnePeriod && section === "sums" ? "summary" : section),
+    parts,
+    currencies,
+    jobs: sumsByJob(parts),
+    query,
+    remarks: [
+      ...parts.filter(({ isCut }) => isCut).map(cutRemark),
+      ...(currencies.length > 1 ? [CURRENCIES_APART] : []),
+      ...(isOnePeriod ? [] : [BY_DATE_WORKED]),
+    ],
   };
 }

@@ -40,11 +40,11 @@ export const sameFigure = (a, b) => compare(a.value, b.value) === 0;
  * The shortest figures for `inputs` from which `work` gives the figure `result`, rounded half up.
  * When the exact answer is just half way, only figures rounded up can reach it.
  */
-export function figuresFor(inputs, work, result) {
+export function figuresFor(inputs, work, result, leastDigits = LEAST_ROUNDED_DIGITS) {
   const exact = inputs.map(exactFigure);
   let figures;
   for (const rounding of Object.keys(ROUNDINGS)) {
-    for (let digits = LEAST_ROUNDED_DIGITS; digits <= MOST_DIGITS; digits += 1) {
+    for (let digits = leastDigits; digits <= MOST_DIGITS; digits += 1) {
       figures = inputs.map(
         (value, index) => exact[index] ?? figureAt(value, Math.min(digits, mostDigitsFor(value)), rounding),
       );

@@ -118,12 +118,16 @@ export function describeLine(line, currency) {
   };
 }
 
+// As many decimals as a report gives any other hours.
+const REPORT_DIGITS = 4;
+
 /** The same sum as a spreadsheet's numbers, with time in decimal hours. A percentage's quantity is the pay that it is of. */
 export function plainLine(line, currency) {
   const [quantity, rate] = figuresFor(
     [exactQuantity(line), fromText(line.exactRate)],
     times,
     wholeFigure(line.pay),
+    REPORT_DIGITS,
   );
   const minorDigits = currencyDigits(currency);
   const isShare = line.kind === "percent";

@@ -3,6 +3,11 @@ import { paidSeconds } from "../pay/totals";
 import { formatExactHours } from "../utils/hours";
 import { listInWords, plural } from "../utils/numbers";
 
+export const PERIOD_STATUS_NAMES = { open: "Open", ended: "Ended", stubbed: "Stubbed", closed: "Closed" };
+
+export const NO_OVERTIME_REMARK =
+  "No overtime rule applies to this period, so every hour is estimated as regular time.";
+
 /** "4 shifts and 1 day of leave · 40.00 h" */
 export function entriesSummary(statement) {
   const { work, leave } = countEntries(statement);

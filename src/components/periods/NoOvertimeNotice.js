@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { NO_OVERTIME_REMARK, hasOvertimeRule, isClosed } from "../../pay/statements";
+import { hasOvertimeRule, isClosed } from "../../pay/statements";
+import { NO_OVERTIME_REMARK } from "../../words/periodSummary";
 import Notice from "../ui/Notice";
 
 /** Without an overtime rule, a long week would look complete when it is not. */

@@ -1,12 +1,13 @@
+import { PERIOD_STATUS_NAMES } from "../../words/periodSummary";
 import Pill from "../ui/Pill";
 
 const LOOKS = {
-  open: { label: "Open", icon: "play-circle", tone: "success" },
-  ended: { label: "Ended", icon: "flag", tone: "warning" },
-  stubbed: { label: "Stubbed", icon: "document-text", tone: "info" },
-  closed: { label: "Closed", icon: "lock-closed", tone: "neutral" },
+  open: { icon: "play-circle", tone: "success" },
+  ended: { icon: "flag", tone: "warning" },
+  stubbed: { icon: "document-text", tone: "info" },
+  closed: { icon: "lock-closed", tone: "neutral" },
 };
 
 export default function PeriodStatus({ status }) {
-  return <Pill {...LOOKS[status]} />;
+  return <Pill label={PERIOD_STATUS_NAMES[status]} {...LOOKS[status]} />;
 }

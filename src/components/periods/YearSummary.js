@@ -1,6 +1,7 @@
 import { space } from "../../constants/tokens";
+import { workedOf } from "../../pay/planned";
 import { paidSeconds, sumTotals } from "../../pay/totals";
-import { formatDateAs, formatRange } from "../../utils/dates";
+import { formatMonthDay, formatRange } from "../../utils/dates";
 import { formatHours } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
 import { plural } from "../../utils/numbers";
@@ -10,6 +11,7 @@ import Panel from "../ui/Panel";
 import Txt from "../ui/Txt";
 import BarChart from "./BarChart";
 import GrossSplit from "./GrossSplit";
+import PlannedSplit from "./PlannedSplit";
 import { groupsWithPay } from "../ui/groupLooks";
 
 const toColumn = (statement) => ({
@@ -17,8 +19,16 @@ const toColumn = (statement) => ({
   parts: groupsWithPay(statement).map(({ pay, tone }) => ({ color: tone, amount: statement[pay] })),
 });
 
+const asOne = (statements) => ({
+  job: statements.at(-1).job,
+  shifts: statements.flatMap(({ shifts }) => shifts),
+  bonuses: statements.flatMap(({ bonuses }) => bonuses),
+  unplanned: { shifts: statements.flatMap((statement) => workedOf(statement).shifts) },
+});
+
 /** The year's total over a bar for each of its periods. */
-export default function YearSummary({ year, statements, currency }) {
+export default function YearSummary({ year, statements, today }) {
+  const { currency } = statements.at(-1).job;
   const total = sumTotals(statements);
   const highest = statements.reduce((a, b) => (b.grossEstimate > a.grossEstimate ? b : a));
   const peak = `Highest: ${formatMoney(highest.grossEstimate, currency)}, ${formatRange(highest)}`;
@@ -29,6 +39,7 @@ export default function YearSummary({ year, statements, currency }) {
           {`${plural(statements.length, "period")} ending in ${year} · ${formatHours(paidSeconds(total))}`}
         </Txt>
         <GrossSplit totals={total} currency={currency} />
+        <PlannedSplit statement={asOne(statements)} today={today} />
       </HeroPanel>
       <Panel title="Gross by period" style={{ gap: space.sm }}>
         <Txt variant="small">{peak}</Txt>
@@ -37,8 +48,8 @@ export default function YearSummary({ year, statements, currency }) {
           description={`Gross of each period, as listed below. ${peak}`}
         />
         <Inline aria-hidden spread>
-          <Txt variant="caption">{formatDateAs(statements[0].start, "MMM D")}</Txt>
-          <Txt variant="caption">{formatDateAs(statements.at(-1).end, "MMM D")}</Txt>
+          <Txt variant="caption">{formatMonthDay(statements[0].start)}</Txt>
+          <Txt variant="caption">{formatMonthDay(statements.at(-1).end)}</Txt>
         </Inline>
       </Panel>
     </>

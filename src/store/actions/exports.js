@@ -1,17 +1,30 @@
-import { csvReport } from "../../reports/csvReport";
-import { printedReport } from "../../reports/printedReport";
+import { csvReport } from "../../reports/csv/csvReport";
+import { printedReport } from "../../reports/print/printedReport";
 import { buildReport } from "../../reports/report";
-import { loadStatement } from "../queries/ledgers";
+import { jobById } from "../appStore";
+import { whileBusy } from "../busy";
+import { loadPayrollQuery } from "../queries/explanations";
+import { loadStatements } from "../queries/reports";
 import { deliverFile } from "./files";
 
-const SHARERS = {
-  csv: (fileName, report) => deliverFile({ fileName, mimeType: "text/csv", text: csvReport(report) }),
-  pdf: (fileName, report) =>
-    deliverFile({ fileName, mimeType: "application/pdf", html: printedReport(report) }),
+const CONTENTS = {
+  csv: (report) => ({ mimeType: "text/csv", text: csvReport(report) }),
+  pdf: (report) => ({ mimeType: "application/pdf", html: printedReport(report) }),
 };
 
-/** Shares the period around a date as "csv" or "pdf". */
-export async function exportReport(jobId, date, { format, sections }) {
-  const report = buildReport(await loadStatement(jobId, date), sections, Date.now());
-  await SHARERS[format](`${report.title}.${format}`, report);
+/** A report as `deliverFile` takes it. */
+export async function describeReport({ jobIds, range, format, sections }) {
+  const report = buildReport({
+    jobs: jobIds.map(jobById),
+    range,
+    statements: await loadStatements(jobIds, range, { explain: true }),
+    sections,
+    query: sections.includes("query") ? await loadPayrollQuery(jobIds[0], range.start) : null,
+    now: Date.now(),
+  });
+  return { fileName: `${report.title}.${format}`, ...CONTENTS[format](report) };
 }
+
+/** Hands over a report of the jobs over a `range` of dates, as "csv" or "pdf". Resolves as `deliverFile` does. */
+export const exportReport = async (request) =>
+  deliverFile(await whileBusy("Making the report…", () => describeReport(request)));
