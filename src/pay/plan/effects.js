@@ -39,16 +39,21 @@ const stubFigures = (statement) =>
     statement.stubs.map((stub) => [stub.id, STUB_FIGURES.split(" ").map((field) => stub[field] ?? null)]),
   );
 
+const isRelabelled = ({ before, after }) => before.job.currency !== after.job.currency;
+
 export const changesStubs = ({ before, after }) =>
-  Boolean(before && after) && !dequal(stubFigures(before), stubFigures(after));
+  Boolean(before && after) &&
+  !isRelabelled({ before, after }) &&
+  !dequal(stubFigures(before), stubFigures(after));
 
 function isAffected(effect, span) {
   const { before, after, start, end } = effect;
-  if (!before || !after) return !span || (start <= span.end && end >= span.start);
-  const isRelabelled = before.job.currency !== after.job.currency;
-  return (
-    effect.holds || changesStubs(effect) || (isRelabelled ? changesGross(effect) : !sameTotals(before, after))
-  );
+  // A schedule also draws empty periods before the job began and far ahead, which are not worth naming.
+  if (!before || !after)
+    return !span || (start <= span.end && end >= span.start) || (before ?? after).stubs.length > 0;
+
+  if (isRelabelled(effect)) return changesGross(effect);
+  return effect.holds || changesStubs(effect) || !sameTotals(before, after);
 }
 
 function effectsOn(ledger, next, ids) {

@@ -20,7 +20,7 @@ import { loadYear } from "../queries/periodLists";
 import { loadPlan } from "../queries/plans";
 import { loadShiftList } from "../queries/shiftLists";
 import { InputError } from "../records";
-import { setPaySetting } from "../actions/settings";
+import { changeSettings } from "../actions/settings";
 import { saveShift } from "../actions/shifts";
 
 const TODAY = "2026-06-17";
@@ -64,7 +64,7 @@ test.each([1, 2, 3])(
     await openStore();
     answerEach(({ choices }) => choices[0].key);
     const dice = createDice(seed);
-    await setPaySetting({ rounding: seed % 2 ? "hundredth" : "none", weekStart: seed });
+    await changeSettings({ rounding: seed % 2 ? "hundredth" : "none", weekStart: seed });
     const filled = [];
     for (const payFrequency of FREQUENCIES) filled.push(await fillJob(dice, payFrequency));
 

@@ -52,7 +52,7 @@ async function loadStored({ ids = {}, everyRowOf = [], periodIds = [] }) {
 async function loadSpan(job) {
   const storedEdge = async (descending) => {
     const query = { where: { jobId: job.id }, orderBy: "start", descending, limit: 1 };
-    return (await repository().list("periods", query))[0]?.start;
+    return (await repository().list("periods", query))[0]?.[descending ? "end" : "start"];
   };
   const edges = [
     loadEdgeDate(job.id),
@@ -133,10 +133,12 @@ export const withDates = (change, dates) => ({
   from: Object.fromEntries(Object.entries(dates).map(([term, { from }]) => [term, from])),
 });
 
-/** For each dated term of a change, `{ from, isAsked }`: its first day, and whether any pay depends on that. */
+/** For each dated term of a change, `{ from, isAsked }`: its first day, and whether that is a choice. */
 export async function loadDates(change) {
   const terms = currentTerms();
-  let offers = firstDaysOf(change, terms);
+  let offers = mapOffers(firstDaysOf(change, terms), ({ isAsked }, term) => ({
+    isAsked: isAsked || change.from?.[term] !== undefined,
+  }));
   for (const isRecent of [true, false]) {
     const { ledgers } = await loadNeeds(probeNeeds(change, unasked(offers), isRecent));
     offers = askedIn(offers, terms, ledgers);
