@@ -102,7 +102,7 @@ test.describe("in UTC", () => {
     await app.byId("group overtime").click();
     await expect(app.text("24.00 h × $33.4545 = $802.91")).toBeVisible();
     await expect(
-      app.text("($1,936.00 for the hours + $80.00 differentials) ÷ 88.00 h = $22.9091"),
+      app.text("($1,936.00 for the hours + $80.00 differentials) ÷ 88.00 h = $22.90909"),
     ).toBeVisible();
   });
 

@@ -18,7 +18,9 @@ function describeRun({ start, end, count, kind, tags, quantities = {} }, rule, i
   return [
     what,
     ...tags.map((tag) => `${rule.type === "roleRate" ? "worked as" : "tagged"} “${tag}”`),
-    ...Object.entries(quantities).map(([unit, quantity]) => `with ${formatNumber(quantity)} × ${unit}`),
+    ...Object.entries(quantities).map(
+      ([unit, quantity]) => `with a quantity of ${formatNumber(quantity)} (${unit})`,
+    ),
     ...({ mealDiff: ["with no break"], wageFloor: ["with no tips"] }[rule.type] ?? []),
   ].join(", ");
 }

@@ -28,7 +28,7 @@ const OVERTIME_HOURS = {
       !rule.acrossWeeks && "within a week",
     ),
   rollingOT: (rule) => `${hoursPast(rule)} within 24 hours of starting work`,
-  tierOT: (rule) => `Overtime hours after a day's first ${formatNumber(rule.thresholdHours)}`,
+  tierOT: (rule) => `Overtime hours past the first ${formatNumber(rule.thresholdHours)} in a day`,
 };
 
 /** Overtime goes by the work day, which is the day a shift starts unless the job cuts its days at a clock time. */
@@ -100,7 +100,9 @@ function differential(rule, terms) {
   const amount = amountPerShift(rule, terms);
   const hourly = `${perHour(extraOf(rule, rate))} on top of ${perHour(rate)}`;
   const shift = covered ?? WHOLE_SHIFTS[rule.type]?.(rule) ?? `A shift with time ${which}`;
-  const byTheHour = covered ? `${covered} pays ${hourly} throughout` : `Hours ${which} pay ${hourly}`;
+  const byTheHour = covered
+    ? `${covered} pays ${hourly} throughout`
+    : `Hours ${rule.tag ? "" : "worked "}${which} pay ${hourly}`;
   return clauses(
     amount ? `${shift} pays ${amount}` : byTheHour,
     rule.minHours > 0 && `if the shift has at least ${formatNumber(rule.minHours)} h of such time`,
@@ -114,7 +116,7 @@ function differential(rule, terms) {
 }
 
 const roundsTo = (mode, minutes) =>
-  `${mode === "up" || mode === "down" ? `${mode} to` : "to the nearest"} ${minutes} minutes`;
+  `${mode === "up" || mode === "down" ? `${mode} in steps of` : "to the nearest"} ${minutes} minutes`;
 
 function standbyAmount(rule, { job, rate, perHour }) {
   if (rule.perShiftMinor != null) return `${formatMoney(rule.perShiftMinor, job.currency)} each time`;

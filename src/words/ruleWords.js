@@ -20,10 +20,9 @@ function limitOf(rule) {
 const limited = (name) => (rule) => [name(rule), limitOf(rule), rule.tag].filter(Boolean).join(", ");
 
 const NAMES = {
-  dailyOT: (rule) =>
-    rule.thresholdHours
-      ? limited(() => `Over ${hoursOf(rule)} a day`)(rule)
-      : limited(() => "Whole shifts as overtime")(rule),
+  dailyOT: limited((rule) =>
+    rule.thresholdHours ? `Over ${hoursOf(rule)} a day` : "Overtime from the start",
+  ),
   weeklyOT: limited((rule) => `Over ${hoursOf(rule)} a week`),
   periodOT: limited(
     (rule) => `Over ${hoursOf(rule)} ${rule.cycleDays ? `in ${rule.cycleDays} days` : "a period"}`,

@@ -31,7 +31,7 @@ test.each([
   [sundays, "All hours on a shift that starts on Sun pay $40.00/h instead of $20.00/h."],
   [
     { type: "dateDiff", yearly: [{ month: 11, weekday: 4, nth: 4 }], multiplier: 1.5 },
-    "Hours on the fourth Thursday of November each year pay $10.00/h on top of $20.00/h.",
+    "Hours worked on the fourth Thursday of November each year pay $10.00/h on top of $20.00/h.",
   ],
   [
     { type: "splitDiff", perShiftMinor: 1300, lessPayAboveMinor: 1300, oncePerDay: true },
@@ -47,7 +47,7 @@ test.each([
   ],
   [
     { type: "punchRounding", minutes: 15, startMode: "up", endMode: "down" },
-    "Start times round up to 15 minutes and end times down to 15 minutes.",
+    "Start times round up in steps of 15 minutes and end times down in steps of 15 minutes.",
   ],
   [{ type: "standbyPay", shareOfRate: 0.125 }, "Time on call pays $2.50/h, which is 12.5% of $20.00/h."],
   [{ type: "unitPay", unit: "mile", perUnitMinor: 65.5 }, "Each mile pays $0.655."],
