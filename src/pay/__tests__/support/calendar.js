@@ -23,12 +23,47 @@ export function wallClock(minute, timezone) {
   return { day: Math.floor(local / DAY_MINUTES), clock: local % DAY_MINUTES };
 }
 
+function isYearlyDay({ month, day: dayOfMonth, weekday, nth }, day) {
+  const date = moment.utc(day * DAY_MS);
+  if (date.month() + 1 !== month) return false;
+  if (dayOfMonth != null) return date.date() === dayOfMonth;
+  const first = day - date.date() + 1;
+  const sameWeekday = Array.from({ length: date.daysInMonth() }, (_, index) => first + index).filter(
+    (other) => weekdayOf(other) === weekday,
+  );
+  return sameWeekday.at(nth > 0 ? nth - 1 : nth) === day;
+}
+
+/** Remembers a function's answers, so that asking it of every minute stays quick. */
+export function remembered(answer) {
+  const answers = new Map();
+  return (key) => {
+    if (!answers.has(key)) answers.set(key, answer(key));
+    return answers.get(key);
+  };
+}
+
+/** A test of whether a day is one of a rule's. A rule that lists none has them all. */
+export function daysOf({ weekdays, dates, yearly }) {
+  if (!weekdays?.length && !dates?.length && !yearly?.length) return () => true;
+  return remembered((day) =>
+    Boolean(
+      weekdays?.includes(weekdayOf(day)) ||
+      dates?.includes(dateOf(day)) ||
+      yearly?.some((entry) => isYearlyDay(entry, day)),
+    ),
+  );
+}
+
+export const weekOf = (workDay, weekStart) => workDay - ((weekdayOf(workDay) - weekStart + 7) % 7);
+
 function opensPeriod(job, day) {
   const daysFromAnchor = day - dayOf(job.anchorDate);
   const date = moment.utc(day * DAY_MS);
   return {
     weekly: daysFromAnchor % 7 === 0,
     biweekly: daysFromAnchor % 14 === 0,
+    fourWeekly: daysFromAnchor % 28 === 0,
     semimonthly: date.date() === 1 || date.date() === 16,
     monthly: date.date() === Math.min(Number(job.anchorDate.slice(8)), date.daysInMonth()),
   }[job.payFrequency];

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { dateOf, dayOf, referencePeriod } from "./calendar";
+import { dateOf, dayOf, referencePeriod, remembered } from "./calendar";
 import { randomRules } from "./randomRules";
 import { randomShifts } from "./randomShifts";
 import {
@@ -17,14 +17,14 @@ import {
 } from "./randomValues";
 
 // Rupiah rates take time × rate × multiplier past what a float holds exactly.
-const SCALES = { USD: 1, KWD: 10, IDR: 100_000 };
+const SCALES = { USD: 1, JPY: 1, KWD: 10, IDR: 10_000 };
 
 const randomJob = (focus, currency, scale) =>
   fc.record({
     currency: fc.constant(currency),
     timezone: fc.constant(focus.timezone),
     baseRateMinor: hourlyRate(scale),
-    payFrequency: oneOf("weekly", "biweekly", "semimonthly", "monthly"),
+    payFrequency: oneOf("weekly", "biweekly", "fourWeekly", "semimonthly", "monthly"),
     anchorDate: weighted([1, dateNear(focus, 2)], [1, dateNear(focus, 800)]),
     rateChanges: sometimes(
       30,
@@ -37,6 +37,8 @@ const randomJob = (focus, currency, scale) =>
     dayStartsAt: sometimes(50, timeNear(focus)),
     overtimeBase: sometimes(80, oneOf("base", "withDifferentials", "weekAverage", "periodAverage")),
     overtimeMinRateMinor: sometimes(25, hourlyRate(scale)),
+    overtimeRankedOnOwnRate: sometimes(15, fc.boolean()),
+    leaveCounts: sometimes(40, oneOf(true, true, false)),
   });
 
 function periodsAround(job, day) {
@@ -65,8 +67,8 @@ const inputAround = (focus, currency, scale) =>
     .map((input) => ({ ...input, periods: periodsAround(input.job, focus.day) }));
 
 /** A whole input for `estimatePeriods`. */
-export const randomInput = weighted(
+export const randomInput = oneOf(
   ...FOCUSES.flatMap((focus) =>
-    Object.entries(SCALES).map(([currency, scale]) => [1, inputAround(focus, currency, scale)]),
+    Object.entries(SCALES).map(([currency, scale]) => remembered(() => inputAround(focus, currency, scale))),
   ),
-);
+).chain((make) => make());

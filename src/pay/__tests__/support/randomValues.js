@@ -17,6 +17,8 @@ export const sometimes = (percent, value) =>
 
 export const TAGS = ["Charge", "Call-back", "CHARGE"];
 
+export const UNITS = ["mile", "piece"];
+
 function clockChangesIn2026(timezone) {
   const changes = moment.tz.zone(timezone).untils.filter((at) => new Date(at).getUTCFullYear() === 2026);
   return changes.map((at) => [timezone, at]);
@@ -53,4 +55,8 @@ export const timeNear = (focus) =>
 export const amount = (scale, round, max) =>
   weighted([3, oneOf(...round).map((minor) => minor * scale)], [2, between(1, max * scale)]);
 
-export const hourlyRate = (scale) => amount(scale, [2000, 2000, 1010, 213], 9000);
+/** An amount for each hour or unit, which can have two more decimals. */
+export const rateOf = (scale, round, max) =>
+  weighted([4, amount(scale, round, max)], [1, between(1, max * 100).map((n) => (n * scale + 1) / 100)]);
+
+export const hourlyRate = (scale) => rateOf(scale, [2000, 2000, 1010, 213], 9000);

@@ -1,9 +1,8 @@
-import { exceeds, fraction, minus, over, plus, times, total, ZERO } from "./fractions";
+import { dayOf, weekOf } from "./calendar";
+import { atLeast, exceeds, fraction, fromDecimal, minus, over, plus, times, total, ZERO } from "./fractions";
 import { byExtra, extraOf } from "./referenceExtras";
-import { weekOf } from "./referenceOvertime";
-import { countTicks, hasTag, ticksIn, TICKS_PER_HOUR } from "./referencePaidTime";
-
-const hoursIn = (ticks) => fraction(ticks, TICKS_PER_HOUR);
+import { exactPay, standbyEarnings, unitWages } from "./referenceOtherPay";
+import { hoursIn } from "./referencePaidTime";
 
 const sameRules = (a, b) => a.length === b.length && a.every((rule, index) => rule === b[index]);
 
@@ -25,65 +24,69 @@ export function tallyTicks({ minutes }, weekStart) {
   return tallies;
 }
 
-const stacking = (tally) => tally.differentials.filter((rule) => !rule.exclusive);
-const withStacking = (tally, rate) => total([rate, ...stacking(tally).map((rule) => extraOf(rule, rate))]);
+const entersAverage = (rule) =>
+  !["exclusive", "outsideAverage", "notOnOvertime", "perShiftHours", "lessPayAboveMinor"].some(
+    (option) => rule[option],
+  );
+
+const withStacking = (tally, rate) =>
+  total([rate, ...tally.differentials.filter(entersAverage).map((rule) => extraOf(rule, rate))]);
 
 /** The average rate of the time for which `within(laidOut, week)` holds. */
-function averageRate(worked, weekStart, within) {
+function averageRate({ worked, standby, weekStart }, within) {
   let [pay, hours] = [ZERO, ZERO];
   for (const laidOut of worked) {
-    const { shift, minutes, opening, perShiftPay, rate, tallies } = laidOut;
+    const { shift, perShift, rate, tallies } = laidOut;
     for (const tally of tallies.filter(({ week }) => within(laidOut, week))) {
-      pay = plus(pay, times(hoursIn(tally.ticks), withStacking(tally, fraction(rate))));
+      pay = plus(pay, times(hoursIn(tally.ticks), withStacking(tally, rate)));
       hours = plus(hours, hoursIn(tally.ticks));
     }
-    if (within(laidOut, weekOf((minutes[0] ?? opening).workDay, weekStart))) {
-      const bonus = shift.bonusDiscretionary ? 0 : (shift.bonusMinor ?? 0);
-      pay = plus(pay, fraction(perShiftPay + bonus));
+    if (within(laidOut, weekOf(laidOut.firstWorkDay, weekStart))) {
+      const amounts = perShift.filter(entersAverage).map((rule) => rule.perShiftMinor);
+      if (!shift.bonusDiscretionary) amounts.push(shift.bonusMinor ?? 0);
+      pay = total([pay, unitWages(laidOut), ...amounts.map((amount) => fraction(amount))]);
     }
   }
-  return over(pay, hours);
+  const onCall = standby.filter((laidOut) => within(laidOut, weekOf(dayOf(laidOut.date), weekStart)));
+  return over(total([pay, ...onCall.flatMap(standbyEarnings).map(exactPay)]), hours);
 }
 
-function overtimeExtra(tally, laidOut, { job, worked, weekStart }) {
-  const rate = fraction(laidOut.rate);
+function overtimeExtra(tally, laidOut, context) {
+  const { job } = context;
   const basis = {
-    base: () => rate,
-    withDifferentials: () => withStacking(tally, rate),
-    weekAverage: () => averageRate(worked, weekStart, (other, week) => week === tally.week),
-    periodAverage: () => averageRate(worked, weekStart, (other) => other.period === laidOut.period),
+    base: () => laidOut.rate,
+    withDifferentials: () => withStacking(tally, laidOut.rate),
+    weekAverage: () => averageRate(context, (other, week) => week === tally.week),
+    periodAverage: () => averageRate(context, (other) => other.period.start === laidOut.period.start),
   }[job.overtimeBase ?? "base"]();
-  const floor = fraction(job.overtimeMinRateMinor ?? 0);
-  return extraOf(tally.overtimeRule, exceeds(floor, basis) ? floor : basis);
+  return extraOf(tally.overtimeRule, atLeast(basis, fromDecimal(job.overtimeMinRateMinor ?? 0)));
 }
 
-function topUps({ shift, rules, minutes, rate }) {
-  const [rule] = rules
-    .filter(({ type, tag }) => type === "minimumPay" && (tag == null || hasTag(shift, tag)))
-    .sort((a, b) => b.thresholdHours - a.thresholdHours);
-  const ticks = rule ? ticksIn(rule.thresholdHours) - countTicks(minutes) : 0;
-  return ticks > 0 ? [{ group: "diffPay", rule, rate: fraction(rate), ticks }] : [];
-}
-
-/** Everything that a shift earns by the hour, as `{ group, rule, rate, ticks }`. */
+/** Everything that a worked shift earns for its hours, as `{ group, rule, rate, ticks }`. */
 export function hourlyEarnings(laidOut, context) {
-  const rate = fraction(laidOut.rate);
-  if (laidOut.shift.leave) return [{ group: "leavePay", rate, ticks: countTicks(laidOut.minutes) }];
-
-  const earnings = topUps(laidOut);
-  for (const tally of laidOut.tallies) {
-    const { ticks, overtimeRule, differentials } = tally;
+  const { rate, shift } = laidOut;
+  return laidOut.tallies.flatMap((tally) => {
+    const { ticks, overtimeRule } = tally;
     const extra = overtimeRule ? overtimeExtra(tally, laidOut, context) : ZERO;
-    const group = overtimeRule ? "otPay" : "regularPay";
-    earnings.push({ group, rule: overtimeRule, rate: plus(rate, extra), ticks });
+    const earnings = [
+      overtimeRule && shift.bankOvertime
+        ? { group: "banked", rate: ZERO, ticks }
+        : {
+            group: overtimeRule ? "otPay" : "regularPay",
+            rule: overtimeRule,
+            rate: plus(rate, extra),
+            ticks,
+          },
+    ];
 
-    for (const rule of stacking(tally)) {
+    const differentials = tally.differentials.filter((rule) => !(overtimeRule && rule.notOnOvertime));
+    for (const rule of differentials.filter(({ exclusive }) => !exclusive)) {
       earnings.push({ group: "diffPay", rule, rate: extraOf(rule, rate), ticks });
     }
     const winner = byExtra(differentials, rate).find((rule) => rule.exclusive);
     if (winner && exceeds(extraOf(winner, rate), extra)) {
       earnings.push({ group: "diffPay", rule: winner, rate: minus(extraOf(winner, rate), extra), ticks });
     }
-  }
-  return earnings;
+    return earnings;
+  });
 }

@@ -1,5 +1,5 @@
 import { DAY_MINUTES, minuteOf, wallClock } from "./calendar";
-import { exceeds, fraction } from "./fractions";
+import { exceeds } from "./fractions";
 import { extraOf } from "./referenceExtras";
 
 const anyLine = (test) => (run) => run.lines.some((line) => test(line, run));
@@ -10,7 +10,7 @@ const anyMinute = (test) =>
 const exclusives = (minute) => minute.differentials.filter((rule) => rule.exclusive);
 
 function hasTie(rules, rate) {
-  const [first, ...others] = rules.map((rule) => extraOf(rule, fraction(rate)));
+  const [first, ...others] = rules.map((rule) => extraOf(rule, rate));
   return others.some((extra) => !exceeds(extra, first) && !exceeds(first, extra));
 }
 
@@ -20,11 +20,17 @@ function utcOffset(instant, { timezone }) {
 }
 
 const PAYING_TYPES =
-  "dailyOT weeklyOT periodOT consecutiveDayOT timeDiff dayDiff dateDiff tagDiff minimumPay".split(" ");
+  `dailyOT weeklyOT periodOT consecutiveDayOT rollingOT tierOT timeDiff dayDiff dateDiff tagDiff
+  restDiff splitDiff spreadDiff mealDiff minimumPay standbyPay unitPay wageFloor percentPay`.split(/\s+/);
+
+const PAYING_OPTIONS =
+  `marginMinutes anyOrder acrossWeeks cycleDays yearly tag overnightOnly perShiftHours oncePerDay
+  lessPayAboveMinor notOnOvertime outsideAverage perDay shareOfRate perHourMinor`.split(/\s+/);
 
 /** The hard corners that random inputs must reach for a comparison to prove much. */
 export const SITUATIONS = [
   ...PAYING_TYPES.map((type) => [`pay from ${type}`, anyLine(({ rule }) => rule?.type === type)]),
+  ...PAYING_OPTIONS.map((option) => [`pay with ${option}`, anyLine(({ rule }) => rule?.[option])]),
   ...["majority", "start"].map((kind) => [
     `${kind} coverage`,
     anyLine(({ rule }) => rule?.coverage === kind),
@@ -35,7 +41,22 @@ export const SITUATIONS = [
   ]),
   ["a sixth or seventh day in a row", anyLine(({ rule }) => rule?.dayNumber >= 6)],
   ["leave", anyLine(({ group }) => group === "leavePay")],
-  ["per-shift pay", anyShift(({ perShiftPay }) => perShiftPay > 0)],
+  ["per-shift pay", anyShift(({ perShift }) => perShift?.length > 0)],
+  ["banked overtime", anyLine(({ group }) => group === "banked")],
+  ["flat standby pay", anyLine(({ rule, amount }) => rule?.type === "standbyPay" && amount)],
+  [
+    "standby with a worked shift in it",
+    anyMinute((minute, { shift }, before) => shift.kind === "standby" && minute.at > before?.at + 1),
+  ],
+  ["a stint of several shifts", anyShift(({ stint, start }) => stint && stint.start < start)],
+  [
+    "several timed breaks",
+    anyShift(({ shift, breakMinutes }) => shift.breaks?.length > 1 && breakMinutes > shift.breaks[0].minutes),
+  ],
+  [
+    "a second run of 24 hours within a shift",
+    anyMinute((minute, _, before) => before && minute.run !== before.run),
+  ],
   ["a shift that rounds to nothing", anyShift(({ minutes }) => minutes.length === 0)],
   [
     "a shift over a clock change",
@@ -45,7 +66,7 @@ export const SITUATIONS = [
   ["a threshold inside a minute", anyMinute(({ overtime }) => overtime && overtime[0] !== overtime.at(-1))],
   [
     "tied overtime rules",
-    anyShift(({ minutes, rate }) => hasTie(minutes.at(-1)?.covering?.map(({ rule }) => rule) ?? [], rate)),
+    anyShift(({ minutes, rankedOn }) => hasTie(minutes.at(-1)?.covering ?? [], rankedOn)),
   ],
   [
     "tied exclusive differentials",
