@@ -66,7 +66,9 @@ export const SITUATIONS = [
   ["a threshold inside a minute", anyMinute(({ overtime }) => overtime && overtime[0] !== overtime.at(-1))],
   [
     "tied overtime rules",
-    anyShift(({ minutes, rankedOn }) => hasTie(minutes.at(-1)?.covering ?? [], rankedOn)),
+    anyShift(({ minutes, rankedOn }) =>
+      hasTie(minutes.at(-1)?.covering?.map(({ rule }) => rule) ?? [], rankedOn),
+    ),
   ],
   [
     "tied exclusive differentials",
