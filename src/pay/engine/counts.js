@@ -7,7 +7,8 @@ import { cutSpans } from "./spans";
 /** The counts that overtime rules watch, over a range of work days. A work holds its period's and cycles'. */
 export class Counts {
   constructor(firstDay, lastDay, weekStart) {
-    this.firstDay = firstDay - modulo(weekdayOfDay(firstDay) - weekStart, 7);
+    // Held as an integer, so that the sums on it are too.
+    this.firstDay = (firstDay - modulo(weekdayOfDay(firstDay) - weekStart, 7)) | 0;
     const days = lastDay - this.firstDay + 1;
     this.wholeDaySeconds = new Int32Array(days);
     this.daySeconds = new Int32Array(days);

@@ -16,8 +16,12 @@ import { TermsFinder, weekStartOf } from "./terms";
 // How far a work day can be from a shift's dates, through its zone, its length or the hour that days start.
 const SPARE_DAYS = 4;
 
-const byStart = (a, b) =>
-  a.start - b.start || isWorked(a) - isWorked(b) || a.end - b.end || (a.id < b.id ? -1 : 1);
+const POSTED_BATCH = 64;
+
+function byStart(a, b) {
+  if (a.start !== b.start) return a.start < b.start ? -1 : 1;
+  return isWorked(a) - isWorked(b) || a.end - b.end || (a.id < b.id ? -1 : 1);
+}
 
 /** What the steps share. A part that none of the job's rules needs is left null, and so costs nothing. */
 function openContext({ job, rules: allRules, settings, periods, explain = false }, ordered) {
@@ -26,7 +30,8 @@ function openContext({ job, rules: allRules, settings, periods, explain = false 
   const hundredths = settings.rounding === "hundredth";
   const periodIndex = new PeriodIndex(job, rules, periods, { hundredths, explain });
   const hasRuns = rules.some(({ type }) => type === "rollingOT");
-  const lastEnd = ordered.reduce((latest, { end }) => (end > latest ? end : latest), -Infinity);
+  const lastEnd =
+    ordered.reduce((last, shift) => (shift.end > last.end ? shift : last), ordered[0])?.end ?? -Infinity;
   const context = {
     explain,
     hundredths,
@@ -63,44 +68,45 @@ function postPercentages({ periodIndex, rules, prices }) {
     book.postPercentages(percentages.filter(({ rule }) => isInForce(rule, book.period.end)));
 }
 
-/** Runs every shift through both passes. `works` are kept only for an explanation. */
-export function calculate(input) {
-  const ordered = (input.shifts ?? []).filter((shift) => shift.end != null).sort(byStart);
-  const context = openContext(input, ordered);
-  const { periodIndex, counts } = context;
-  if (context.leaveCounts) {
-    for (const shift of ordered) if (shift.kind === "leave") counts.countLeave(prepareLeave(shift, context));
-  }
-
+/** Prepares and posts the shifts in order. Returns their works, which are kept only for an explanation. */
+function runBothPasses(ordered, context) {
   // Averages, floors and whole days depend on later shifts of the same week or period, so a shift
   // waits for those before it is paid. Letting it go then keeps a long history's memory flat.
-  const waitDays = Math.max(periodIndex.longestDays, 7) + SPARE_DAYS;
-  const waiting = [];
+  const waitDays = Math.max(context.periodIndex.longestDays, 7) + SPARE_DAYS;
   const works = [];
-  const postFirst = () => {
-    const work = waiting.shift();
-    postWork(work, context);
-    context.dates?.delete(work.day);
-    if (work.floorWeek !== null) context.floorWeeks.delete(work.floorWeek.firstDay);
-  };
-  let workedUntil = -Infinity;
-  ordered.forEach((shift, index) => {
+  let posted = 0;
+  let lastToEnd = null;
+  for (let index = 0; index < ordered.length; index += 1) {
+    const shift = ordered[index];
     let work;
     if (shift.kind === "leave") work = prepareLeave(shift, context);
     else if (shift.kind === "standby")
-      work = prepareStandbyEntry(shift, { ordered, index, workedUntil }, context);
+      work = prepareStandbyEntry(shift, { ordered, index, lastToEnd }, context);
     else {
       work = prepareWorked(shift, context);
-      if (shift.end > workedUntil) workedUntil = shift.end;
+      if (lastToEnd === null || shift.end > lastToEnd.end) lastToEnd = shift;
     }
-    while (waiting.length > 0 && waiting[0].day + waitDays < work.day) postFirst();
-    waiting.push(work);
-    if (context.explain) works.push(work);
-  });
-  while (waiting.length > 0) postFirst();
+    works.push(work);
+    while (works[posted].day + waitDays < work.day) postWork(works[posted++], context);
+    if (posted > POSTED_BATCH && !context.explain) {
+      works.splice(0, posted);
+      posted = 0;
+    }
+  }
+  while (posted < works.length) postWork(works[posted++], context);
+  return works;
+}
 
+export function calculate(input) {
+  const ordered = (input.shifts ?? []).filter((shift) => shift.end != null).sort(byStart);
+  const context = openContext(input, ordered);
+  if (context.leaveCounts) {
+    for (const shift of ordered)
+      if (shift.kind === "leave") context.counts.countLeave(prepareLeave(shift, context));
+  }
+  const works = runBothPasses(ordered, context);
   postPercentages(context);
-  for (const bonus of input.bonuses ?? []) periodIndex.bookOn(dayOf(bonus.date))?.postBonus(bonus);
+  for (const bonus of input.bonuses ?? []) context.periodIndex.bookOn(dayOf(bonus.date))?.postBonus(bonus);
   return { works, context };
 }
 
@@ -113,6 +119,6 @@ export function estimatePeriods(input) {
   if (input.periods.length === 0) return [];
   const { works, context } = calculate(input);
   return context.periodIndex.books.map((book) =>
-    book.close(context.explain ? describeCounts(book, works, context) : null),
+    context.explain ? { ...book.close(), ...describeCounts(book, works, context) } : book.close(),
   );
 }

@@ -3,10 +3,19 @@ import { emptyTotals, tipsOf } from "../totals";
 import { fraction, roundHalfUp, times } from "./fraction";
 import { payForUnits } from "./units";
 
-function credit(totals, { payField, secondsField }, seconds, pay) {
-  if (secondsField !== null) totals[secondsField] += seconds;
-  if (payField !== null) totals[payField] += pay;
+function credit(totals, { group, payField, secondsField }, seconds, pay) {
   totals.grossEstimate += pay;
+  // Nearly every posting is to these two groups, and a field is found far sooner by its name.
+  if (group === "regular") {
+    totals.regularSeconds += seconds;
+    totals.regularPay += pay;
+  } else if (group === "overtime") {
+    totals.otSeconds += seconds;
+    totals.otPay += pay;
+  } else {
+    if (secondsField !== null) totals[secondsField] += seconds;
+    if (payField !== null) totals[payField] += pay;
+  }
 }
 
 function creditEntered(totals, shift) {
@@ -141,24 +150,21 @@ export class PeriodBook {
     return line;
   }
 
-  /** Ends the book. `explanation` is what an explained estimate has besides. */
-  close(explanation) {
-    const { sum, lines } = this;
+  /** Ends the book, and returns the period's estimate. */
+  close() {
+    const { sum: estimate, lines } = this;
     for (let index = 0; index < lines.length; index += 1)
-      credit(sum, this.prices[index], lines[index].seconds, lines[index].pay);
-    return Object.assign(sum, {
-      start: this.period.start,
-      end: this.period.end,
-      regularHours: sum.regularSeconds / HOUR_SECONDS,
-      otHours: sum.otSeconds / HOUR_SECONDS,
-      leaveHours: sum.leaveSeconds / HOUR_SECONDS,
-      standbyHours: sum.standbySeconds / HOUR_SECONDS,
-      bankedHours: sum.bankedSeconds / HOUR_SECONDS,
-      lines,
-      shifts: this.shifts,
-      bonuses: this.bonuses,
-      weeks: explanation?.weeks ?? null,
-      longCounts: explanation?.longCounts ?? null,
-    });
+      credit(estimate, this.prices[index], lines[index].seconds, lines[index].pay);
+    estimate.start = this.period.start;
+    estimate.end = this.period.end;
+    estimate.regularHours = estimate.regularSeconds / HOUR_SECONDS;
+    estimate.otHours = estimate.otSeconds / HOUR_SECONDS;
+    estimate.leaveHours = estimate.leaveSeconds / HOUR_SECONDS;
+    estimate.standbyHours = estimate.standbySeconds / HOUR_SECONDS;
+    estimate.bankedHours = estimate.bankedSeconds / HOUR_SECONDS;
+    estimate.lines = lines;
+    estimate.shifts = this.shifts;
+    estimate.bonuses = this.bonuses;
+    return estimate;
   }
 }

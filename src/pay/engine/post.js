@@ -64,6 +64,8 @@ function postWorked(work, totals, context) {
   const { book, units } = work;
   walkPaidTime(work, totals, context);
   if (work.terms.minimums.length > 0) findTopUp(work);
+  context.dates?.delete(work.day);
+  if (work.floorWeek !== null) context.floorWeeks.delete(work.floorWeek.firstDay);
   if (totals === null) return;
 
   const perShift = work.perShift === NONE ? NONE : postPerShift(work, totals, context);

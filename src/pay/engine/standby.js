@@ -22,13 +22,13 @@ export const prepareStandby = (rules, rate, prices) =>
     .sort((a, b) => compare(b.price.exactRate, a.price.exactRate));
 
 /**
- * Lays out the entry at `index` of the `ordered` shifts, less the worked ones. `workedUntil` is the
- * latest recorded end, as an instant, of the worked shifts that start before it.
+ * Lays out the entry at `index` of the `ordered` shifts, less the worked ones. `lastToEnd` is the
+ * one that ends last of the worked shifts that start before it.
  */
-export function measureStandby(work, { ordered, index, workedUntil }, context) {
+export function measureStandby(work, { ordered, index, lastToEnd }, context) {
   work.breakMinutes = 0;
   work.spans = [];
-  let from = Math.max(work.start, minuteOf(workedUntil));
+  let from = Math.max(work.start, minuteOf(lastToEnd?.end ?? -Infinity));
   for (let next = index + 1; next < ordered.length && minuteOf(ordered[next].start) < work.end; next += 1) {
     if (!isWorked(ordered[next])) continue;
     addSpans(work, from, minuteOf(ordered[next].start), MIDNIGHT, context);
