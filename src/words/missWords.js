@@ -15,15 +15,15 @@ export function lengthInWords(seconds) {
 }
 
 const REASONS = {
-  minHours: ({ rule }, length) => `${length} of the shift match it, and it needs ${hoursTerm(rule.minHours)}`,
-  majority: (_, length) => `${length} of the shift match it, which is no more than half`,
+  minHours: ({ rule }, length) => `it matches ${length} of the shift, and needs ${hoursTerm(rule.minHours)}`,
+  majority: (_, length) => `it matches ${length} of the shift, which is no more than half`,
   start: () => "the shift does not start within it",
   oncePerDay: () => "an earlier shift of this date has earned it",
   outbid: ({ by }) => `“${ruleName(by)}” pays at least as much`,
   margin: ({ rule }, length) =>
     `the day is ${length} over ${hoursTerm(rule.thresholdHours)}, and it needs more than ${rule.marginMinutes} min`,
   rested: ({ rule }, length) =>
-    `there were ${length} of rest, and it needs less than ${hoursTerm(rule.thresholdHours)}`,
+    `the shift came after ${length} of rest, and it needs less than ${hoursTerm(rule.thresholdHours)}`,
   sameDate: (_, length) => `the ${length} of rest came between two shifts of one date`,
   shortGap: (_, length) => `the gap before this shift was ${length}, and it needs more than 1 h`,
   longGap: (_, length) => `the gap before this shift was ${length}, and it needs less than 10 h`,

@@ -26,7 +26,7 @@ export function timeWriter({ start, end }, timezone) {
     [
       end - start >= DAY_MS && formatWeekday(localDate(instant, timezone)),
       formatTime(instant, timezone),
-      spansClockChange && zoneAbbreviation(instant, timezone),
+      spansClockChange && zoneAbbreviation(instant, timezone).replace(/^[+-]/, "UTC$&"),
     ]
       .filter(Boolean)
       .join(" ");

@@ -83,7 +83,7 @@ test.each([
   [
     { type: "restDiff", thresholdHours: 11 },
     ["06-01 12:00-20:00", "06-02 07:10-12:00"],
-    "there were 11 h 10 min of rest, and it needs less than 11 h",
+    "the shift came after 11 h 10 min of rest, and it needs less than 11 h",
   ],
   [
     { type: "restDiff", thresholdHours: 11, overnightOnly: true },
@@ -113,7 +113,7 @@ test.each([
   [
     { type: "timeDiff", windowStart: "05:00", windowEnd: "09:00", minHours: 3 },
     ["06-01 08:00-16:00"],
-    "1 h of the shift match it, and it needs 3 h",
+    "it matches 1 h of the shift, and needs 3 h",
   ],
 ])("a rule that nearly applied says why it did not: %#", (rule, times, reason) => {
   const input = { rules: [{ ...rule, name: "Extra", multiplier: 1.5 }], shifts: shiftsAt(...times) };
