@@ -25,8 +25,8 @@ test("acceptance 5: the clock and its break survive a relaunch, and make one shi
 
   await app.relaunchAt("2026-06-05T17:30:00-04:00");
   await app.tap("Clock Out");
-  await expect(app.field("Break began at")).toHaveValue("12:00");
-  await expect(app.byId("shift estimate")).toHaveText("$160.008.00 h paid");
+  await expect(app.field("Break 1 began at")).toHaveValue("12:00");
+  await expect(app.byId("shift estimate")).toHaveText("No change8.00 h paid · $160.00");
   await app.saveShift();
   await app.openTab("Shifts");
   await expect(app.byId("shift row")).toHaveCount(1);
@@ -44,6 +44,45 @@ test("a forgotten run is not counted until it has its real times", async ({ app 
   await app.saveShift();
   await app.expectGross("$120.00");
   await expect(app.button("Clock In")).toBeVisible();
+});
+
+test("the start can be corrected, and Clock Out undone", async ({ app, page }) => {
+  await app.relaunchAt("2026-06-05T12:00:10-04:00");
+  await app.tap("Correct the start");
+  await app.fill({ "Start time": "13:00" });
+  await app.tap("Save start");
+  await expect(app.text("That time has not come yet.")).toBeVisible();
+  await app.fill({ "Start time": "08:00" });
+  await app.tap("Save start");
+  await app.expectGross("$80.00");
+
+  await app.tap("Clock Out");
+  await app.expectScreen("Edit shift");
+  await app.tap("Undo Clock Out");
+  await expect(page.getByRole("timer")).toHaveText(/^4:00:/);
+  await app.tap("Clock Out");
+  await app.saveShift();
+  await app.tap("Undo Clock Out");
+  await expect(page.getByRole("timer")).toHaveText(/^4:00:/);
+});
+
+test("a run of seconds is discarded, and can be brought back", async ({ app }) => {
+  await app.tap("Clock Out");
+  await expect(app.text("Discarded a run of under a minute")).toBeVisible();
+  await expect(app.button("Clock In")).toBeVisible();
+  await app.tap(/^Undo/);
+  await expect(app.button("Clock Out")).toBeVisible();
+});
+
+test("a run over 16 hours is not counted until it is confirmed", async ({ app }) => {
+  await app.relaunchAt("2026-06-06T08:30:10-04:00");
+  await expect(app.text(/over 16 hours, so it is left out/)).toBeVisible();
+  await app.expectGross("$0.00");
+  await app.tap("Clock Out");
+  await expect(app.dialog).toContainText("Fri, Jun 5, 9:00am–8:30am next day lasts 23.50 h.");
+  await app.answer("Yes, count it");
+  await app.saveShift();
+  await app.expectGross("$470.00");
 });
 
 test("archiving the job clocks out first, and the job can be brought back", async ({ app }) => {

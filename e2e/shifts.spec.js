@@ -13,6 +13,7 @@ test("a usual day takes two taps from Home, and a double tap saves once", async 
   await app.button("Save shift").evaluate((button) => [button.click(), button.click()]);
   await app.expectScreen("Home");
   await app.expectGross("$320.00");
+  await expect(app.text(/plan/i)).toHaveCount(0);
 });
 
 test("bad input is explained beside its field, and going back asks first", async ({ app }) => {
@@ -65,19 +66,32 @@ test("a swipe deletes, and undo restores the shift whole", async ({ app }) => {
   await app.openTab("Shifts");
   await app.swipe(app.byId("shift row"));
   await expect(app.text("No shifts yet")).toBeVisible();
-  await app.tap("Undo");
+  await expect(app.text("Deleted Fri, Jun 5, 9:00am–5:00pm")).toBeVisible();
+  await app.tap(/^Undo/);
   await expect(app.byId("shift row")).toContainText("$172.00");
   await app.byId("shift row").click();
   await expect(app.field("Note")).toHaveValue("Stock count");
 });
 
-test("the editor says when a shift pushes a later one into overtime", async ({ app }) => {
+test("the footer says what saving adds to the period, with the overtime that it pushes on", async ({
+  app,
+}) => {
   for (const day of ["02", "03", "04"]) await app.addShift(`2026-06-${day}T06:00`, `2026-06-${day}T18:00`);
   await expect(app.text("4.00 h before overtime this week")).toBeVisible();
   await app.beginShift("2026-06-01T09:00", "2026-06-01T17:00");
   await expect(
     app.text("This pushes 4.00 h of Thu, Jun 4 into overtime (+$40.00 on that shift)."),
   ).toBeVisible();
+  await expect(app.byId("shift estimate")).toHaveText("+$200.00to the period · 8.00 h paid");
+  await app.saveShift();
+
+  await app.openTab("Shifts");
+  await app.byId("shift row").last().click();
+  await expect(app.byId("shift estimate")).toHaveText("No change8.00 h paid · $160.00");
+  await expect(app.text(/This pushes/)).toHaveCount(0);
+  await app.fill({ "End time": "16:00" });
+  await expect(app.byId("shift estimate")).toContainText("−$30.00");
+  await expect(app.text(/This takes 1.00 h of Thu, Jun 4 out of overtime/)).toBeVisible();
 });
 
 test("leave shares a day with work, a bonus needs no shift, and planned work stands apart", async ({
@@ -96,6 +110,42 @@ test("leave shares a day with work, a bonus needs no shift, and planned work sta
   await app.tap("Save bonus");
   await expect(app.byId("group leave")).toContainText(/\$150\.00.*7\.50 h/);
   await expect(app.byId("period total")).toContainText("Earned so far$280.00Planned$40.00");
+});
+
+test("two swipes have an undo each", async ({ app, page }) => {
+  for (const day of ["03", "04"]) await app.addShift(`2026-06-${day}T09:00`, `2026-06-${day}T17:00`);
+  await app.openTab("Shifts");
+  for (const left of [1, 0]) {
+    await app.swipe(app.byId("shift row").first());
+    await expect(app.byId("shift row")).toHaveCount(left);
+  }
+  await expect(app.text(/^Deleted (Wed, Jun 3|Thu, Jun 4)/)).toHaveCount(2);
+  for (const restored of [1, 2]) {
+    await page.getByRole("button", { name: /^Undo/ }).first().click();
+    await expect(app.byId("shift row")).toHaveCount(restored);
+  }
+});
+
+test("a bonus dated in another period says where it went", async ({ app }) => {
+  await app.openPeriod();
+  await app.tap("Add bonus");
+  await app.fill({ Amount: "50", Date: "2026-05-20" });
+  await expect(app.text("Saving takes the period May 17 – 23, 2026 from $0.00 to $50.00.")).toBeVisible();
+  await app.tap("Save bonus");
+  await expect(app.text("Bonus saved to the period May 17 – 23, 2026")).toBeVisible();
+});
+
+test("timed breaks come off the hours in which they were taken", async ({ app }) => {
+  await app.editJob();
+  await app.addRule("Nights", { "Extra per hour": "2" });
+  await app.saveJob();
+  await app.beginShift("2026-06-03T16:00", "2026-06-04T01:00", { "Unpaid break": "30" });
+  await app.tap("Add a timed break");
+  await app.fill({ "Break 1 began at": "18:00" });
+  await app.tap("Add a timed break");
+  await app.fill({ "Break 2 began at": "23:00", "Break 2 length": "30" });
+  await app.saveShift();
+  await app.expectGross("$163.00");
 });
 
 test("Home moves to the new period when the date turns", async ({ app, page }) => {

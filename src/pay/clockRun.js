@@ -23,6 +23,18 @@ export function startedRun(shift, now, timezone) {
   };
 }
 
+/** The clock with another start, and moved onto `plan` if there is one. */
+export function withStart(clock, start, timezone, plan) {
+  const { breakMinutes, breaks } = clock.shift;
+  const run = startedRun(plan ?? clock.shift, start, timezone);
+  return {
+    ...clock,
+    shiftId: run.shiftId,
+    plan: run.plan ?? clock.plan,
+    shift: { ...run.shift, breakMinutes, breaks },
+  };
+}
+
 /** The plan that the clock took over, as it was; null if there was none. */
 export const planOf = ({ shift, plan }, timezone) =>
   plan && { ...shift, ...plan, periodDate: localDate(plan.start, timezone), status: "planned" };

@@ -13,3 +13,5 @@ export const longRunReason = ({ start, end }) => `It lasts ${formatExactHours((e
 export const LONG_RUN_REMARK = `This run is over ${LONG_SHIFT_HOURS} hours, so it is left out of the estimate until you clock out and confirm or correct it.`;
 
 export const SHORT_RUN_MESSAGE = "Discarded a run of under a minute";
+
+export const DISCARDED_MESSAGE = "Discarded the run";

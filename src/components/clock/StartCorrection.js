@@ -1,13 +1,15 @@
 import { space } from "../../constants/tokens";
-import { correctStart } from "../../store/actions/clock";
+import { correctStart, discardRun } from "../../store/actions/clock";
 import { InputError } from "../../store/records";
 import { wallClock } from "../../utils/zones";
+import { DISCARDED_MESSAGE } from "../../words/clockWords";
 import MomentFields from "../forms/MomentFields";
 import { readMoment } from "../forms/momentValues";
 import { useForm } from "../forms/useForm";
 import ActionButton from "../ui/ActionButton";
 import Columns from "../ui/Columns";
 import Stack from "../ui/Stack";
+import { offerUndo } from "../ui/toasts";
 import { useAction } from "../ui/useAction";
 
 function readStart(values) {
@@ -26,7 +28,7 @@ async function saveStart(form, onDone) {
   }
 }
 
-/** Moves the `start` of the running clock. */
+/** Moves the `start` of the running clock, or discards a run that should never have begun. */
 export default function StartCorrection({ start, timezone, onDone }) {
   const run = useAction();
   const form = useForm(() => {
@@ -40,6 +42,13 @@ export default function StartCorrection({ start, timezone, onDone }) {
         <ActionButton title="Cancel" variant="outline" compact onPress={onDone} />
         <ActionButton title="Save start" compact onPress={() => run(() => saveStart(form, onDone))} />
       </Columns>
+      <ActionButton
+        title="Discard run"
+        icon="trash-outline"
+        variant="dangerOutline"
+        compact
+        onPress={() => run(async () => offerUndo(DISCARDED_MESSAGE, await discardRun()))}
+      />
     </Stack>
   );
 }

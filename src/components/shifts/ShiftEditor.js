@@ -7,6 +7,7 @@ import { discardRun, resumeRun, undoClockOut } from "../../store/actions/clock";
 import { deleteFromSeries, saveEditedShift } from "../../store/actions/series";
 import { useAppStore } from "../../store/appStore";
 import { useLastClockOut } from "../../store/lastClockOut";
+import { DISCARDED_MESSAGE } from "../../words/clockWords";
 import { jobTimeText } from "../../words/shiftRows";
 import { changedMessage, deletedMessage } from "../../words/rotaWords";
 import FormField from "../forms/FormField";
@@ -78,7 +79,7 @@ export default function ShiftEditor({
     const deleted = await deleteFromSeries(shift);
     return deleted && offerUndo(deletedMessage(deleted.shifts, { timezone }), deleted.undo);
   };
-  const discard = async () => offerUndo("Discarded the run", await discardRun());
+  const discard = async () => offerUndo(DISCARDED_MESSAGE, await discardRun());
 
   const footer = (
     <Inline>

@@ -1,9 +1,9 @@
 // The Repeat screen's values, and the rota that they describe.
 
-import { LONGEST_ROTA_DAYS, cycleDates, weekdayDates } from "../../pay/shifts/rota";
+import { cycleDates, isOverAYear, weekdayDates } from "../../pay/shifts/rota";
 import { SHIFT } from "../../records/shift";
 import { hasErrors } from "../../records/validation";
-import { DAY_MINUTES, addDays, daysBetween, minuteOfClock, modulo, weekdayOf } from "../../utils/calendar";
+import { DAY_MINUTES, addDays, minuteOfClock, modulo, weekdayOf } from "../../utils/calendar";
 import { parseMinutes } from "../../utils/hours";
 import { parseDecimal } from "../../utils/numbers";
 import { dateError } from "../forms/momentValues";
@@ -43,7 +43,7 @@ function rangeErrors({ firstDate, lastDate }) {
   if (dateError(firstDate) || dateError(lastDate))
     return { firstDate: dateError(firstDate), lastDate: dateError(lastDate) };
   if (lastDate < firstDate) return { lastDate: "The last day can't be before the first." };
-  return { lastDate: daysBetween(firstDate, lastDate) >= LONGEST_ROTA_DAYS && TOO_LONG };
+  return { lastDate: isOverAYear({ start: firstDate, end: lastDate }) && TOO_LONG };
 }
 
 function readRun(text) {
@@ -74,7 +74,7 @@ const PATTERNS = {
       dates:
         dates.length === 0
           ? "Tap at least one day."
-          : daysBetween(dates[0], dates.at(-1)) >= LONGEST_ROTA_DAYS && TOO_LONG,
+          : isOverAYear({ start: dates[0], end: dates.at(-1) }) && TOO_LONG,
     },
     dates: () => dates,
   }),

@@ -5,8 +5,8 @@ import { dequal } from "dequal";
 import { addDays, dateOf, dayOf, daysBetween, weekdayOf } from "../../utils/calendar";
 import { firstInstantOf, instantAt, localDate, wallClock } from "../../utils/zones";
 
-/** A year, leap or not. */
-export const LONGEST_ROTA_DAYS = 366;
+/** Whether the dates reach into the first one's anniversary. */
+export const isOverAYear = ({ start, end }) => end >= `${Number(start.slice(0, 4)) + 1}${start.slice(4)}`;
 
 const datesFrom = ({ start, end }) =>
   Array.from({ length: daysBetween(start, end) + 1 }, (_, index) => dateOf(dayOf(start) + index));

@@ -1,9 +1,17 @@
+import { newId } from "../../device/ids";
 import { cancel } from "../../device/reminders";
-import { finishedShift, isUnderAMinute, planOf, startedRun, withBreakEnded } from "../../pay/clockRun";
+import {
+  finishedShift,
+  isUnderAMinute,
+  planOf,
+  startedRun,
+  withBreakEnded,
+  withStart,
+} from "../../pay/clockRun";
 import { planToTakeOver } from "../../pay/planned";
 import { firstClash } from "../../pay/shifts/clashes";
+import { SHIFT } from "../../records/shift";
 import { dropSeconds } from "../../utils/calendar";
-import { localDate } from "../../utils/zones";
 import { jobTimeText } from "../../words/shiftRows";
 import { appState, jobById } from "../appStore";
 import { useLastClockOut } from "../lastClockOut";
@@ -63,16 +71,23 @@ async function startError(clock, start, job) {
   return clash && errorsOfSkip(clash).start;
 }
 
-/** Moves the start of the running clock. */
+/** Moves the start of the running clock, which takes over a plan as if it had been started then. */
 export async function correctStart(start) {
   const { clock } = appState();
   const job = jobById(clock.shift.jobId);
   const error = await startError(clock, start, job);
   if (error) throw new InputError({ start: error });
-  const shift = { ...clock.shift, start, periodDate: localDate(start, job.timezone) };
-  const undo = await changeShifts({ put: { shifts: [shift] }, shown: true });
-  if (undo) await syncReminder();
-  return undo;
+
+  const plan = clock.plan ? null : planToTakeOver(await loadPlansAround(job.id, start), start);
+  const undo = await changeShifts({
+    put: rowsOf(withStart(clock, start, job.timezone, plan)),
+    remove: { shifts: plan ? [clock.shift] : [] },
+    shown: true,
+  });
+  if (!undo) return false;
+  await cancel(clock.shiftId);
+  await syncReminder();
+  return true;
 }
 
 /** Takes the run off the clock uncounted. A plan that it took over comes back, if its time is still free. */
@@ -89,6 +104,18 @@ async function dropRun(clock) {
   return undo && withReminder(undo);
 }
 
+/** The run as a shift. One that ends before its plan starts was other work, and gives that plan back. */
+function shiftsOfRun(clock, now) {
+  const shift = finishedShift(clock, now);
+  const plan = planOf(clock, jobById(shift.jobId).timezone);
+  if (!plan || shift.end > plan.start) return [shift];
+  const { id, jobId, source, periodDate, start, end, breakMinutes, breaks } = shift;
+  return [
+    SHIFT.blank({ id, jobId, source, periodDate, start, end, breakMinutes, breaks }),
+    { ...plan, id: newId() },
+  ];
+}
+
 /**
  * Stops the clock, and resolves to `{ outcome, shift }`. The outcome is "saved"; "discarded", with an
  * `undo`, for a run under a minute; or "stopped" for one that broke a limit or whose question was turned down:
@@ -97,14 +124,14 @@ async function dropRun(clock) {
 export async function clockOut() {
   const { clock } = appState();
   const now = clock.stoppedAt ?? Date.now();
-  const shift = finishedShift(clock, now);
+  const [shift, ...missedPlan] = shiftsOfRun(clock, now);
   if (isUnderAMinute(clock, now)) {
     const undo = await dropRun(clock);
     if (undo) return { outcome: "discarded", shift, undo };
   }
 
-  const review = await reviewShifts([shift]);
-  const undo = review.skipped.length === 0 && (await saveReviewed(review, { shown: true }));
+  const review = await reviewShifts([shift, ...missedPlan]);
+  const undo = review.skipped[0]?.index !== 0 && (await saveReviewed(review, { shown: true }));
   if (!undo) await putClock({ ...clock, stoppedAt: now });
   await cancel(shift.id);
   if (!undo) return { outcome: "stopped", shift };
