@@ -6,6 +6,7 @@ import { isSet } from "../records/validation";
 import { DAY_MINUTES, FIRST_DATE, LAST_DATE, dayOf, minuteOfClock, modulo } from "../utils/calendar";
 import { compare, extraOf, fraction } from "./engine/fraction";
 import { firstListedDay, listsDaysOf, sharedDays } from "./ruleDays";
+import { dayFilter } from "./rules/listedDays";
 import { RULE_TYPES, SPAN_NAMES, kindOf, sameTag } from "./rules/ruleTypes";
 
 // Shifts at most this far apart are one stretch of work, with no rest between them.
@@ -117,6 +118,11 @@ function doubling(rule, other) {
   return Object.values(days).some(isSet) ? { reason: "sharedDays", other, days } : null;
 }
 
+/** On call by the hour and a sleep-in for a flat amount are usually two things, which only a tag tells apart. */
+const competeUntagged = (a, b) =>
+  [a, b].every((rule) => rule.type === "standbyPay" && !rule.tag && dayFilter(rule) === null) &&
+  (a.perShiftMinor == null) !== (b.perShiftMinor == null);
+
 /** Hours that a shorter-span rule pays leave the longer span's count, so a weaker one can cost money. */
 function lowering(a, b, { extraGap }) {
   if (!isOvertime(a) || !isOvertime(b)) return null;
@@ -168,6 +174,7 @@ export function ruleDoubts(rule, rules, job, rateMinor) {
   const amongOthers = others.map((other) => {
     if (isTwin(rule, other)) return { reason: adds(rule) ? "paidTwice" : "same", other };
     if (spansDatesOf(other, rule) && overrides(other, rule, terms)) return { reason: "covered", other };
+    if (competeUntagged(rule, other)) return { reason: "sharedEntries", other };
     return doubling(rule, other) ?? lowering(rule, other, terms);
   });
   return [ownDoubt(rule, others, job, terms), ...amongOthers].filter(Boolean);

@@ -20,6 +20,8 @@ const WARNINGS = {
   sharedHours: ({ other, window }) =>
     `Both this and ${named(other)} are paid between ${formatClock(window.windowStart)} and ${formatClock(window.windowEnd)}.`,
   sharedDays: ({ other, days }) => `Both this and ${named(other)} are paid ${onDays(days)}.`,
+  sharedEntries: ({ other }) =>
+    `Time on call is paid by this or by ${named(other)}, whichever is more. To keep them apart, give each a tag under More options.`,
   lowersPay: ({ shorter, longer, span }) =>
     `${named(shorter)} pays less than ${named(longer)}, and its hours leave the ${span}'s count. That can lower the estimate.`,
 };

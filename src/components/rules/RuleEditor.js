@@ -11,6 +11,7 @@ import Txt from "../ui/Txt";
 import RuleFields from "./RuleFields";
 import { readRuleValues, toRuleValues } from "./ruleForm";
 import RulePage from "./RulePage";
+import RulePlan from "./RulePlan";
 import RuleStatus from "./RuleStatus";
 
 /**
@@ -39,33 +40,27 @@ export default function RuleEditor({ terms, opened, title, period }) {
   };
 
   return (
-    <RulePage
-      form={form}
-      job={job}
-      today={today}
-      saved={saved}
-      seen={seen}
-      period={period}
-      only={isOtherVersion}
-    >
-      {saved ? (
-        <RuleStatus form={form} rule={saved} isOtherVersion={isOtherVersion} />
-      ) : (
-        <Txt variant="small">Change these terms to match what your own job pays.</Txt>
-      )}
-      {opened.map((rule, place) => (
-        <RuleFields
-          key={rule.id}
-          form={form}
-          place={place}
-          rule={rule}
-          title={titleOf(rule)}
-          canEnd={!saved || (!isOtherVersion && versions.at(-1).id === rule.id)}
-          terms={terms}
-          today={today}
-        />
-      ))}
-      {isOnOwnRate ? <Txt variant="small">{AVERAGE_RATE_REMARK}</Txt> : null}
-    </RulePage>
+    <RulePlan form={form} jobId={job.id} today={today} period={period} only={isOtherVersion}>
+      <RulePage form={form} job={job} today={today} saved={saved} seen={seen} isOtherVersion={isOtherVersion}>
+        {saved ? (
+          <RuleStatus form={form} rule={saved} isOtherVersion={isOtherVersion} />
+        ) : (
+          <Txt variant="small">Change these terms to match what your own job pays.</Txt>
+        )}
+        {opened.map((rule, place) => (
+          <RuleFields
+            key={rule.id}
+            form={form}
+            place={place}
+            rule={rule}
+            title={titleOf(rule)}
+            canEnd={!saved || (!isOtherVersion && versions.at(-1).id === rule.id)}
+            terms={terms}
+            today={today}
+          />
+        ))}
+        {isOnOwnRate ? <Txt variant="small">{AVERAGE_RATE_REMARK}</Txt> : null}
+      </RulePage>
+    </RulePlan>
   );
 }

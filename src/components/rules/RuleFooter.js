@@ -2,9 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { space } from "../../constants/tokens";
+import { formatRange } from "../../utils/dates";
+import { formatMoney } from "../../utils/money";
 import { ruleName } from "../../words/ruleWords";
 import ActionButton from "../ui/ActionButton";
 import Inline from "../ui/Inline";
+import Txt from "../ui/Txt";
+import { useRuleOutcome } from "./RulePlan";
+
+/** Stays in view above the keyboard, which hides the preview. */
+function Amounts() {
+  const { effect } = useRuleOutcome();
+  const gross = ({ grossEstimate, job }) => formatMoney(grossEstimate, job.currency);
+  return effect ? (
+    <Txt variant="small" figures center>
+      {`${formatRange(effect)}: ${gross(effect.before)} → ${gross(effect.after)}`}
+    </Txt>
+  ) : null;
+}
 
 /** `onSave(leave)` saves the form's `count` rules, and then calls `leave` with them. */
 export default function RuleFooter({ isNew, count, onSave }) {
@@ -18,22 +33,25 @@ export default function RuleFooter({ isNew, count, onSave }) {
       { merge: true },
     );
   return (
-    <Inline style={styles.buttons}>
-      {isNew ? (
+    <>
+      <Amounts />
+      <Inline style={styles.buttons}>
+        {isNew ? (
+          <ActionButton
+            title="Save, add another"
+            variant="secondary"
+            style={styles.button}
+            onPress={() => onSave(addAnother)}
+          />
+        ) : null}
         <ActionButton
-          title="Save, add another"
-          variant="secondary"
+          title={count > 1 ? "Save rules" : "Save rule"}
+          icon="checkmark"
           style={styles.button}
-          onPress={() => onSave(addAnother)}
+          onPress={() => onSave(leave)}
         />
-      ) : null}
-      <ActionButton
-        title={count > 1 ? "Save rules" : "Save rule"}
-        icon="checkmark"
-        style={styles.button}
-        onPress={() => onSave(leave)}
-      />
-    </Inline>
+      </Inline>
+    </>
   );
 }
 

@@ -15,7 +15,7 @@ import RuleHistory from "./RuleHistory";
 import RuleWarnings from "./RuleWarnings";
 
 // Two rules often share some hours on purpose, so that is pointed out only while editing.
-const isLasting = ({ reason }) => reason !== "sharedHours" && reason !== "sharedDays";
+const isLasting = ({ reason }) => !["sharedHours", "sharedDays", "sharedEntries"].includes(reason);
 
 /** A rule as it stands today among the job's `others`. One that has ended has no `onSwitch`. */
 export default function RuleRow({ rule, versions, others, job, today, onOpen, onSwitch }) {

@@ -50,6 +50,7 @@ test.each([
   [[{ type: "restDiff", thresholdHours: 1, multiplier: 2 }], /an hour or less/],
   [[{ type: "dateDiff", dates: ["2026-01-01"], from: "2026-02-01", multiplier: 2 }], /none of its days/],
   [[{ ...christmas, from: "2026-02-01", to: "2026-11-30" }], /none of its days/],
+  [[onCall, { type: "standbyPay", perShiftMinor: 3000 }], /whichever is more/],
   [[tier], /add the overtime rule/],
   [[{ ...weekly, multiplier: 2 }, tier], /already pay as much/],
   [[floor], /already that high/],
@@ -79,8 +80,8 @@ test.each([
   [[weekly, nights, weekends, christmas]],
   [[christmas, { ...christmas, yearly: [{ month: 2, day: 29 }] }]],
   [[onCall, { ...onCall, perHourMinor: 500, weekdays: [0] }]],
-  [[onCall, { type: "standbyPay", perShiftMinor: 3000 }]],
-  [[{ type: "standbyPay", perShiftMinor: 3000 }, onCall]],
+
+  [[{ type: "standbyPay", perShiftMinor: 3000, tag: "Sleep-in" }, onCall]],
   [
     [
       { type: "percentPay", percent: 4 },
