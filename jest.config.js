@@ -5,7 +5,7 @@ const [untransformedPackages, ...otherPatterns] = preset.transformIgnorePatterns
 const project = (platform, options) => ({
   // As Metro does, with the React Compiler for the app's own code.
   transform: {
-    "/src/(components|screens|navigation)/.*\\.js$": [
+    "/src/(components|screens|navigation|store/queries)/.*\\.js$": [
       "babel-jest",
       { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } },
     ],

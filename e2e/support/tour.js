@@ -113,9 +113,12 @@ export async function tourScreens(app, name, look) {
   await app.tap("Add a rule");
   await look("rule-chooser");
   await app.tap("Holidays");
-  await app.tap("More options");
+  await app.tap(/^Other days/);
   await look("rule-calendar");
   await app.tap("Back");
+  await app.expectScreen("Add a rule");
+  await app.tap("Back");
+  await app.expectScreen("Edit job");
   await app.tap("Back");
 
   await app.tap("Settings");
