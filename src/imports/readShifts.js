@@ -1,62 +1,22 @@
-import { DAY_MINUTES, minuteOfClock } from "../utils/calendar";
-import { isCurrency } from "../utils/money";
-import { isZone } from "../utils/zones";
-import { FIELD_CELLS, HEADINGS } from "../words/shiftCells";
+import { minuteOfClock } from "../utils/calendar";
 import { cellReaders } from "./cells/readers";
-import { fold, shareOf } from "./cells/text";
-import { guessLayout, missingRole } from "./layout/layout";
-import { ownTitles } from "./layout/ownLayout";
-import { columnsWith } from "./layout/roles";
+import { fold } from "./cells/text";
+import { describeFile } from "./layout/file";
+import { missingRole } from "./layout/layout";
 import { tableOf } from "./layout/table";
 import { foldBreakRows, lengthenToHours, settleBreaks } from "./rows/breaks";
 import { FileClock, halfDaysOf } from "./rows/clock";
 import { FileCalendar, dateOrderOfFile, yearOfDay } from "./rows/dates";
-import { chooseLengths, roundingOf } from "./rows/hoursCheck";
-import { breakWays, hoursWays } from "./rows/lengthColumns";
-import { RowProblem, readEach } from "./rows/problem";
-import { pairPunches, punchOf } from "./rows/punches";
+import { entryReader } from "./rows/entries";
+import { lengthsOf, rolesInUse } from "./rows/lengthChoice";
+import { readEach } from "./rows/problem";
+import { pairPunches } from "./rows/punches";
 import { recordsOf } from "./rows/records";
-import { peopleIn, rowSorter } from "./rows/sorting";
-import { datesIn, dayReader, hasDecimalTimes, pairsIn, spanBetween, spansOf } from "./rows/times";
+import { peopleIn } from "./rows/sorting";
+import { continuesDay, spanReader } from "./rows/times";
 
-const ROLES = [
-  ...Object.keys({ ...HEADINGS, ...FIELD_CELLS }),
-  ..."times punch breakTime breakPay regularHours overtimeHours allTips person deleted".split(" "),
-];
-const LENGTH_ROLES = ["break", "hours", "regularHours", "overtimeHours"];
-const SAMPLE_ENTRIES = 120;
 // The first version's CSV gives paid leave its hours but no times.
 const LEAVE_START = "00:00";
-
-function describeFile(table, read, answers) {
-  const guessed = guessLayout(table, read);
-  const roles = answers.roles ?? guessed.roles;
-  const at = Object.fromEntries(ROLES.map((role) => [role, columnsWith(roles, role)]));
-  const isWeekdays = ({ values, hasWords }) =>
-    hasWords && shareOf(values, (cell) => read.weekday(cell) !== null) > 0.7;
-  return {
-    ...guessed,
-    ...(answers.roles && { roles, ranks: roles.map((role) => (role === "hours" ? 3 : 1)), isUnnamed: false }),
-    at,
-    read,
-    answers,
-    columns: table.columns,
-    stated: guessed.isOwn ? ownTitles(table.titles) : {},
-    decimalTimes: hasDecimalTimes(table, at),
-    weekdayColumn: table.columns.find(isWeekdays)?.index,
-  };
-}
-
-function placeOf({ cells, jobName }, { at, stated }, jobFor) {
-  const written = cells[at.currency[0]] ?? stated.currency;
-  const currency = isCurrency(written) ? written : undefined;
-  const job = jobFor(jobName, currency);
-  if (!job) throw new RowProblem("otherJob", { value: jobName });
-  if (currency && currency !== job.currency) throw new RowProblem("otherCurrency", { value: currency });
-  const zone = cells[at.zone[0]] ?? stated.zone ?? "";
-  // An abbreviation such as EST is a zone of its own, with no daylight saving.
-  return { job, timezone: /\/|^UTC$/.test(zone) && isZone(zone) ? zone : job.timezone };
-}
 
 /** Settles the order of dates and the half of the day for the whole file. Returns a question, or null. */
 function settleCalendar(entries, file, today, found) {
@@ -70,8 +30,12 @@ function settleCalendar(entries, file, today, found) {
   if (!found.dates.order) return { ask: "dateOrder" };
   file.calendar = new FileCalendar(found.dates.order, today, answers.year);
 
-  const pairs = entries.flatMap(({ pairs: own, line }) =>
-    own.map((pair, index) => ({ ...pair, line, isFirst: index === 0 })),
+  const pairs = entries.flatMap((entry) =>
+    entry.pairs.map((pair, index) => ({
+      ...pair,
+      line: entry.line,
+      isFirst: index === 0 && !continuesDay(entry),
+    })),
   );
   const { isTwelveHour, doubtful } = halfDaysOf(file.isOwn ? [] : pairs, read.usesHalfDays && !file.isOwn);
   file.clock = new FileClock(isTwelveHour, answers.earliestHour);
@@ -79,42 +43,6 @@ function settleCalendar(entries, file, today, found) {
     isTwelveHour && pairs.some(({ start, end }) => !start.time.hasHalf && !end?.time.hasHalf);
   if (lacksHalves) found.earliestHour = file.clock.earliest / 60;
   return doubtful && answers.earliestHour === undefined ? { ask: "earliestHour", line: doubtful.line } : null;
-}
-
-function spanReader(file) {
-  const dayOf = dayReader(file.calendar);
-  const start = minuteOfClock(file.answers.startTime ?? LEAVE_START);
-  return (entry) => {
-    const dated = { ...entry, day: dayOf(entry) };
-    if (entry.pairs.length > 0) return { ...dated, spans: spansOf(dated, file) };
-    const local = dated.day * DAY_MINUTES + start;
-    return { ...dated, spans: [spanBetween(local, local, {}, file.clock, entry.timezone)] };
-  };
-}
-
-function lengthsOf(entries, file, hasEnds) {
-  const step = Math.ceil(entries.length / SAMPLE_ENTRIES);
-  const sample = entries.filter((_, index) => index % step === 0);
-  const [breaks, hours] = [breakWays(sample, file), hoursWays(file)];
-  if (!hasEnds || file.isOwn) return { breaks: breaks[0], hours: hours[0] };
-  const chosen = chooseLengths(sample, breaks, hours);
-  const rounding = chosen.hours ? roundingOf(sample, chosen.hours) : 0;
-  return { ...chosen, rounding, trustsHours: file.answers.trust === "hours" };
-}
-
-/** The roles, less those of the columns of breaks and hours that were passed over. */
-function rolesInUse({ roles, answers }, { breaks, hours }) {
-  const used = [...(breaks?.columns ?? []), ...(hours?.columns ?? [])];
-  const inUse = (role, index) =>
-    used.includes(index) ? (role ?? "hours") : LENGTH_ROLES.includes(role) ? null : role;
-  return answers.roles ?? roles.map(inUse);
-}
-
-function* stage(steps, from, to) {
-  for (let step = steps.next(); ; step = steps.next()) {
-    if (step.done) return step.value;
-    yield from + step.value * (to - from);
-  }
 }
 
 /**
@@ -143,7 +71,7 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
   };
   const finish = (question) => ({ ...found, skipped: skipped.sort((a, b) => a.line - b.line), question });
 
-  const missing = table.body.length > 0 && missingRole(file.roles, table);
+  const missing = table.body.length > 0 && missingRole(file.roles, table, Boolean(answers.roles));
   if (missing) return finish({ ask: "columns", missing });
   found.people = peopleIn(table, file);
   if (found.people.length > 1) {
@@ -154,27 +82,18 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
   found.lacksStarts = table.body.length > 0 && at.start.length + at.times.length === 0;
   if (found.lacksStarts && !answers.startTime) return finish({ ask: "startTime" });
 
-  const sort = rowSorter(table, file);
   const jobNames = new Set();
-  const readRow = (row) => {
-    const entry = sort(row);
-    if (!entry) return null;
-    const pairs = pairsIn(row.cells, file);
-    const punch = at.punch.length > 0 ? punchOf(row.cells[at.punch[0]] ?? "", read) : undefined;
-    if (punch === null) throw new RowProblem("notShift");
-    // An out, or a break, belongs to the job of its shift.
-    const isPart = entry.breakLabel || (punch && punch !== "in");
-    if (!isPart) jobNames.add(entry.jobName);
-    const jobName = isPart && !jobNames.has(entry.jobName) ? ([...jobNames].at(-1) ?? "") : entry.jobName;
-    Object.assign(entry, { pairs, punch, jobName, isOwn: file.isOwn });
-    return Object.assign(entry, placeOf(entry, file, jobFor), { dates: datesIn(entry, file) });
-  };
-  const sorted = yield* stage(readEach(table.body, skipped, readRow), 0, 0.4);
+  const sorted = yield* readEach(table.body, skipped, entryReader(table, file, jobFor, jobNames), [0, 0.4]);
   found.jobNames = [...jobNames];
   const question = settleCalendar(sorted, file, today, found);
   if (question) return finish(question);
 
-  const timed = yield* stage(readEach(sorted, skipped, spanReader(file)), 0.4, 0.6);
+  const timed = yield* readEach(
+    sorted,
+    skipped,
+    spanReader(file, minuteOfClock(answers.startTime ?? LEAVE_START)),
+    [0.4, 0.6],
+  );
   const hasYear = ({ date }) => date?.year || date?.numbers?.length === 3;
   if (timed.length > 0 && !hasYear(timed[0].dates)) found.firstYear = yearOfDay(timed[0].day);
   if (file.calendar.lacksYear) return finish({ ask: "year" });
@@ -190,10 +109,11 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
       ? settleBreaks(entry, lengths, file.clock)
       : lengthenToHours(entry, lengths, dayEnds);
   };
-  found.records = (yield* stage(
-    readEach(entries, skipped, (entry) => recordsOf(settle(entry), file)),
-    0.6,
-    1,
+  found.records = (yield* readEach(
+    entries,
+    skipped,
+    (entry) => recordsOf(settle(entry), file),
+    [0.6, 1],
   )).flat();
 
   const doubted = found.records.filter(({ doubts }) => doubts.some(({ doubt }) => doubt === "hours"));

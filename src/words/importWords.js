@@ -81,7 +81,8 @@ const DOUBTS = {
 export const describeDoubt = (doubt) => DOUBTS[doubt.doubt](doubt);
 
 const MISSING = {
-  break: "A column says when breaks began, but none says how long they were. Say what each column holds.",
+  break:
+    "A column speaks of breaks, but none says how long they were. Check each column, or the shifts will have no break.",
   date: "No column of dates was found. Say what each column holds.",
   start: "No column of start times was found. Say what each column holds.",
   end: "Each column of start times needs one of end times, or of hours. Say what each column holds.",

@@ -32,7 +32,7 @@ export default function FileReading({ importing: { sheet, jobId, preview, setJob
         <JobFields reading={reading} jobs={jobs} jobId={jobId} onJobChange={setJobId} onAnswer={answer} />
       )}
       {ask === "columns" ? columns : ask && field(ask)}
-      {ask === "columns" && !reading.question.missing && (
+      {ask === "columns" && [undefined, "break"].includes(reading.question.missing) && (
         <ActionButton
           title="These are right"
           variant="secondary"
@@ -40,7 +40,7 @@ export default function FileReading({ importing: { sheet, jobId, preview, setJob
         />
       )}
       {ask !== "columns" && (guessed.length > 0 || columns) && (
-        <Fold title="Change how it is read">
+        <Fold title="Change how it is read" startsOpen={Boolean(reading.answers.roles)}>
           {guessed.map(field)}
           {columns}
         </Fold>

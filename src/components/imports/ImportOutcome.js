@@ -12,6 +12,25 @@ import Txt from "../ui/Txt";
 const FIRST_ROWS = 10;
 const ROWS_PER_TAP = 100;
 
+const ROUTINE_REASONS = [
+  "title",
+  "heading",
+  "total",
+  "summary",
+  "notShift",
+  "noTimes",
+  "exists",
+  "otherPerson",
+  "otherJob",
+];
+
+const isRoutine = ({ reason }) => ROUTINE_REASONS.includes(reason);
+
+const troubleFirst = (skipped) => [
+  ...skipped.filter((skip) => !isRoutine(skip)),
+  ...skipped.filter(isRoutine),
+];
+
 /** The start of a long list, and more on request. Only the rows shown are put into words. */
 function SomeRows({ items, rowOf }) {
   const [most, setMost] = useState(FIRST_ROWS);
@@ -67,7 +86,7 @@ export default function ImportOutcome({ preview: { outcome, review, jobs } }) {
             startsOpen={records.length === 0}
           >
             <SomeRows
-              items={outcome.skipped}
+              items={troubleFirst(outcome.skipped)}
               rowOf={(skip) => ({ title: `Line ${skip.line}`, detail: describeSkip(skip) })}
             />
           </Fold>

@@ -42,6 +42,13 @@ describe("a file that could be read in two ways is asked about, and then read as
       { roles: ["date", "start", "end", "break"] },
       ["03-14 09:00–17:00 b30"],
     ],
+    [
+      "columns",
+      "Date,In,Out,Lunch\n3/14/26,09:00,17:00,Yes",
+      { roles: ["date", "start", "end", null] },
+      ["03-14 09:00–17:00"],
+    ],
+    ["year", "March\nDay,In,Out\n14,09:00,17:00", { year: 2025 }, ["2025-03-14 09:00–17:00"]],
     ["columns", "In,Out,Code\n09:00,17:00,x260314", { roles: ["start", "end", "date"] }, []],
   ])("%s: %j", (ask, text, answers, shifts) => {
     const reading = readText(text);

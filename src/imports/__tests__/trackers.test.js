@@ -125,6 +125,23 @@ const LAYOUTS = {
      2026-03-04,09:00,17:30,8`,
     ["03-02 08:53–17:00", "03-03 09:05–17:00", "03-04 09:00–17:30 b30"],
   ],
+  "breaks described in words, and a holiday with no regular hours": [
+    `Employee ID,Date,First,Last,In Time,Out Time,Late in,Role,Wage,Breaks,Regular hours,OT hours,Holiday hours
+     4,2026-05-24,Kim,Lee,9:05am,5:05pm,0:05,Cook,20,Unpaid Break - 30 min (12:00pm - 12:30pm); Paid Break - 10 min,7.5,0,0
+     4,2026-05-25,Kim,Lee,9:00am,1:00pm,0:00,Cook,20,,0,0,4`,
+    ["05-24 09:05–17:05 b30", "05-25 09:00–13:00"],
+  ],
+  "a count of breaks beside their length": [
+    `Start,End,Breaks,Break duration
+     20260302T150000Z,20260302T230000Z,2,00:40:00`,
+    ["03-02 09:00–17:00 b40"],
+  ],
+  "a short entry's duration in minutes and seconds": [
+    `Date,From,To,Duration
+     2026-03-02,09:00,17:00,8:00 h
+     2026-03-03,09:00,09:23,23:10 min`,
+    ["03-02 09:00–17:00", "03-03 09:00–09:23"],
+  ],
   "a deleted entry": [
     `In Date,Out Date,Deleted
      3/2/26 9:00 AM,3/2/26 1:00 PM,true

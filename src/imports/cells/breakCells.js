@@ -13,7 +13,8 @@ export function saysPaid(text) {
 
 function readPart(part, names) {
   if (saysPaid(part)) return [];
-  const text = part.replace(PAY_WORDS, "").trim();
+  const text = part.replace(PAY_WORDS, "").replace(/^[-–: ]+|[-– ]+$/g, "");
+  if (isBlank(text)) return /^no/.test(part) ? [] : [null];
   const [, lengthText, remark] = text.match(/^(.*?) ?(?:\((.*)\))?$/);
   const length = readLength(lengthText);
   if (length) {

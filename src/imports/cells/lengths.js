@@ -48,6 +48,8 @@ const UNITS = {
 export const LENGTH_UNITS = Object.keys(UNITS);
 
 export function minutesOf(length, unit) {
+  // "18:25 min" has seconds, except in a column where "0:30 min" is half an hour.
+  if (length.saysMinutes && unit !== "minutes") return UNITS.minutesAndSeconds.clock(length.clock);
   if (length.clock) return (UNITS[unit].clock ?? hoursAndMinutes)(length.clock);
   return length.minutes ?? UNITS[unit].number(length.number);
 }
@@ -57,7 +59,9 @@ const hundredthsOf = (number) => Math.round((number % 1) * 100);
 /** The likeliest unit of a column of breaks, from its lengths and the topics of its heading. */
 export function likelyBreakUnit(lengths, topics) {
   const clocks = lengths.filter(({ clock }) => clock);
-  if (clocks.some(({ clock, saysMinutes }) => clock[0] >= (saysMinutes ? 2 : 10))) return "minutesAndSeconds";
+  const labelled = clocks.filter(({ saysMinutes }) => saysMinutes);
+  if (labelled.length > 0) return labelled.some(({ clock }) => clock[0] >= 2) ? "minutesOrHours" : "minutes";
+  if (clocks.some(({ clock }) => clock[0] >= 10)) return "minutesAndSeconds";
   const numbers = lengths.map(({ number }) => number).filter((number) => number > 0);
   if (topics.has("seconds") || (numbers.length > 0 && numbers.every((number) => number >= 300)))
     return "seconds";

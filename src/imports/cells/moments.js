@@ -66,7 +66,13 @@ function countedMoment(text) {
 }
 
 function dateWithMonthName(text, names) {
-  const month = (text.match(WORDS) ?? []).map(names.monthOf).filter(Boolean).at(-1);
+  // In "mar 3", Spanish means Tuesday.
+  const isWeekday = (word) => text.startsWith(word) && names.weekdayOf(word) !== null;
+  const month = (text.match(WORDS) ?? [])
+    .filter((word) => !isWeekday(word))
+    .map(names.monthOf)
+    .filter(Boolean)
+    .at(-1);
   const numbers = text.match(/\d+/g) ?? [];
   const year = numbers.find((number) => number.length === 4) ?? numbers[1];
   const days = numbers.filter((number) => number.length <= 2);
@@ -89,6 +95,7 @@ function tidied(cell) {
   const text = withoutExponent(fold(cell)).replace(/^'|[*!]+$/g, "");
   return (NAMED_TIMES[text.replace(/^12 ?/, "")] ?? text)
     .replace(HALF_BEFORE, (_, isMorning, time) => `${time} ${isMorning ? "am" : "pm"}`)
+    .replace(/^(\d{8})t(\d\d)(\d\d)(\d\d)/, "$1 $2:$3:$4")
     .replace(/(\d)t(?=\d\d:)/, "$1 ");
 }
 
@@ -150,7 +157,7 @@ export function readTitleDate(title, names) {
   const [year] = text.match(/(?:^|\D)(20\d\d)(?!\d)/)?.slice(1) ?? [];
   const inDigits = text.match(/\d{1,4}([./-])\d{1,2}\1\d{1,4}/)?.[0];
   if (inDigits) return dateIn(inDigits, names);
-  if (!year) return null;
+  if (!year) return names.monthOf(text) ? { year: null, month: names.monthOf(text), day: null } : null;
   const [, before, after] = text.match(/(?:^|\D)(\d\d?)[./]20\d\d|20\d\d ?[年./-] ?(\d\d?)(?!\d)/) ?? [];
   const month = (text.match(WORDS) ?? []).map(names.monthOf).find(Boolean) ?? Number(before ?? after);
   return { year: Number(year), month: month <= 12 ? month : null, day: null };

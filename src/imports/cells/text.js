@@ -5,7 +5,7 @@ export const fold = (text) =>
     .replace(/\s+/g, " ")
     .trim();
 
-const NOTHING = /^(?:[$€£]?\s*[-–—]*\s*[$€£]?|n\/?a|none|null|nil|no|x|""|--:--)$/i;
+const NOTHING = /^(?:[$€£]?\s*[-–—]*\s*[$€£]?|n\/?a|none|null|nil|no|nein|non|x|""|--:--)$/i;
 
 /** Whether a cell is empty, or holds a mark that people put in place of nothing. */
 export const isBlank = (cell) => !cell || NOTHING.test(cell);

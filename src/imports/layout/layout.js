@@ -4,6 +4,9 @@ import { ownRoles } from "./ownLayout";
 import { columnsWith, guessesFor, keepBest } from "./roles";
 import { hasAny } from "./topics";
 
+const saysBreakWasTaken = ({ topics, isEmpty }) =>
+  !isEmpty && topics.has("break") && !hasAny(topics, "paid", "money", "note", "aside", "planned");
+
 const has = (roles, role) => roles.includes(role);
 
 /** Drops a pair of times that repeats the first pair, as a second clock or a second format does. */
@@ -48,13 +51,30 @@ function placeUnnamedTimes(roles, { columns }) {
   return !has(roles, "punch");
 }
 
+function settleTips(roles, guesses, { columns }) {
+  // Beside cash tips alone, plain "Tips" are the rest. Beside card tips too, they are the sum.
+  const all = roles.indexOf("allTips");
+  const hasCardTips = guesses.some((guess) => guess?.role === "tips" && guess.rank > 0);
+  if (all >= 0 && !hasCardTips) {
+    for (const index of columnsWith(roles, "tips")) roles[index] = null;
+    if (guesses[all].rank === 1 || !has(roles, "cashTips")) roles[all] = "tips";
+  }
+  if (roles.some((role) => /tips/i.test(role))) return;
+  // In a log of shifts, columns that say only "Cash" and "Card" are tips.
+  const amounts = columns.filter(({ topics, hasAmounts }) => hasAmounts && topics.size === 1);
+  for (const { index, topics } of amounts.filter(({ heading }) => !heading.includes(" "))) {
+    if (hasAny(topics, "cash", "card")) roles[index] = topics.has("cash") ? "cashTips" : "tips";
+  }
+}
+
 /** Which of the columns that shifts need are missing: "date", "start", "end", "break" or null. */
-export function missingRole(roles, { columns }) {
+export function missingRole(roles, { columns }, isConfirmed) {
   const timed = columns.filter(({ index }) => ["start", "times"].includes(roles[index]));
   if (!has(roles, "date") && !timed.some(({ hasWholeDates, hasSpans }) => hasWholeDates || hasSpans))
     return "date";
   const hasHours = roles.some((role) => /hours/i.test(role));
-  if (columnsWith(roles, "breakTime").length === 1 && !has(roles, "break") && !hasHours) return "break";
+  const hasBreaks = has(roles, "break") || columnsWith(roles, "breakTime").length > 1;
+  if (!hasBreaks && !hasHours && !isConfirmed && columns.some(saysBreakWasTaken)) return "break";
   if (has(roles, "times")) return null;
   if (!has(roles, "start")) return hasHours && !has(roles, "end") ? null : "start";
   if (!has(roles, "end")) return hasHours || has(roles, "punch") ? null : "end";
@@ -76,12 +96,9 @@ export function guessLayout(table, read) {
     for (const index of [...columnsWith(roles, "times"), ...columnsWith(roles, "punch")]) roles[index] = null;
   }
   const isUnnamed = placeUnnamedTimes(roles, table);
-  // Beside cash tips alone, plain "Tips" are the rest. Beside card tips too, they are the sum.
-  const all = roles.indexOf("allTips");
-  const hasCardTips = guesses.some((guess) => guess?.role === "tips" && guess.rank > 0);
-  if (all >= 0 && !hasCardTips) {
-    for (const index of columnsWith(roles, "tips")) roles[index] = null;
-    if (guesses[all].rank === 1 || !has(roles, "cashTips")) roles[all] = "tips";
+  settleTips(roles, guesses, table);
+  if (!has(roles, "date") && has(roles, "endDate") && !table.columns[roles.indexOf("start")]?.hasWholeDates) {
+    roles[roles.indexOf("endDate")] = "date";
   }
   return { roles, ranks: guesses.map((guess) => guess?.rank ?? 0), isOwn: false, isUnnamed };
 }

@@ -31,12 +31,17 @@ function breakRole(column, read) {
   const isClock = hasAny(topics, "start", "end", "resume") && !(topics.has("start") && topics.has("end"));
   const isTimeOfDay = (cell) => /^(0?[6-9]|1\d|2[0-3]):\d\d$|\d ?[ap]m$/i.test(cell) && read.time(cell);
   if (isClock || shareOf(values, isTimeOfDay) > 0.5) return column.hasTimes ? guess("breakTime") : null;
+  // "Breaks" beside a column of their length is how many there were.
+  if (/breaks$/i.test(column.heading) && topics.size === 1 && values.every((cell) => /^[0-4]$/.test(cell))) {
+    return guess("break", 0.5);
+  }
   return guess("break", topics.has("unpaid") ? 3 : topics.has("total") ? 2 : 1);
 }
 
-function punchRank(topics) {
+function punchRank({ topics, hasClearTimes, hasSpans }) {
   if (topics.has("planned")) return 0;
-  if (topics.has("rounded")) return 1;
+  if (hasAny(topics, "rounded", "aside")) return 1;
+  if (!hasClearTimes && !hasSpans) return 1.5;
   return topics.has("actual") ? 3 : 2;
 }
 
@@ -46,16 +51,17 @@ function edgeRole(column) {
   if (/period|week|creat|modif|approv|travel/.test(fold(column.heading))) return null;
   const edge = topics.has("end") ? "end" : "start";
   const isDate = column.hasWholeDates || (column.hasDates && hasAny(topics, "date", "day"));
-  if (column.hasTimes && (column.hasClearTimes || !isDate)) return guess(edge, punchRank(topics));
+  if (column.hasTimes && (column.hasClearTimes || !isDate)) return guess(edge, punchRank(column));
   return isDate ? guess(edge === "end" ? "endDate" : "date", topics.has("planned") ? 1 : 4) : null;
 }
 
-function hoursRole({ topics }) {
-  if (hasAny(topics, "money", "hourly", "rate", "planned", "aside", "id")) return null;
+function hoursRole({ topics, heading }) {
+  if (hasAny(topics, "hourly", "rate", "planned", "aside")) return null;
+  if (hasAny(topics, "money", "id") && !/(hours|hrs)$/i.test(heading)) return null;
   if (topics.has("overtime")) return guess("overtimeHours");
   if (topics.has("unpaid")) return guess("break", 0);
   if (topics.has("regular")) return guess("regularHours");
-  if (topics.has("daily")) return guess("hours", 1);
+  if (hasAny(topics, "daily", "rounded")) return guess("hours", 1);
   if (hasAny(topics, "paid", "without")) return guess("hours", 4);
   return guess("hours", topics.has("hours") ? 3 : 2);
 }
@@ -67,6 +73,7 @@ function textRole(column, read) {
   if (topics.has("note")) return guess("note");
   if (topics.has("tags")) return guess("tags");
   if (hasAny(topics, "start", "end") && !column.hasWords) return null;
+  if (/^(first|last)$/i.test(heading)) return guess("person", 3);
   if (topics.has("person")) {
     if (hasAny(topics, "kind", "job", "role", "aside")) return null;
     return guess("person", topics.has("id") || !column.hasWords ? 1 : topics.has("name") ? 3 : 2);
@@ -94,7 +101,7 @@ function roleOf(column, read) {
   if (topics.has("break") && !topics.has("without")) return breakRole(column, read);
   const isLabel = hasAny(topics, "note", "id") && !topics.has("date");
   if (column.hasSpans && !isLabel && !(column.hasDates && hasAny(topics, "date", "day", "aside"))) {
-    return guess("times", punchRank(topics));
+    return guess("times", punchRank(column));
   }
   const edge = hasAny(topics, "start", "end") && !isLabel && edgeRole(column);
   if (edge) return edge;

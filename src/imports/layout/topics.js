@@ -23,7 +23,7 @@ export const wordsOf = (label) =>
 
 /** The set of VOCABULARY's topics that a heading or a label touches. */
 export function topicsOf(label) {
-  if (label.length > LONGEST_LABEL) return new Set();
+  if (label.length > LONGEST_LABEL || /^[\d\s.,:/-]*$/.test(label)) return new Set();
   const words = ` ${wordsOf(label).replace(LINKS, " ")} `;
   const topics = new Set(PATTERNS.filter(([, pattern]) => pattern.test(words)).map(([topic]) => topic));
   if (/\/ ?(h|hr|hour|std)\b/i.test(label)) topics.add("hourly");

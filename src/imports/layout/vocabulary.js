@@ -7,7 +7,7 @@ export const VOCABULARY = {
     inizio entrata ingresso dalle från fra ind inn börja* alku* alkaa aloitus* od początek rozpocz* wejście
     příchod začátek kezd* giriş başla* начало приход початок *開始* *出勤* *始業* *开始* *上班* *출근* *시작*`,
   end: `out end ends ended ending endtime enddate *ende finish* stop* to until till clockout* clockedout checkout
-    timeout punchout signout logout off left depart* bis gehen geht tot eind* fin à sortie débauche salida* hasta
+    timeout punchout signout logout off left departure départ bis gehen geht tot eind* fin à sortie débauche salida* hasta
     final término saída* fim até fine uscita alle slut* til ut ud loppu* päätt* lopetus* do koniec zakończ*
     wyjście odchod konec vége çıkış bitiş конец окончани* уход кінець *終了* *退勤* *終業* *结束* *下班* *퇴근* *종료*`,
   date: `date dates *date *datum fecha data dato päivämäärä pvm tarih дата *日付* *日期* *年月日* 勤務日 *날짜* 일자`,
@@ -35,7 +35,7 @@ export const VOCABULARY = {
   // Figures about more than this row, or about a part of it.
   aside: `period week* wk month* year* ytd cumul* running balance saldo diff* variance vs night* sunday holiday
     pto sick vacation leave billable rel created modified updated edited approv* submitted exported pay_date
-    payday late early travel* drive driving penalt* premium* missed waive* count number_of woche kw monat
+    payday late early travel* drive driving penalt* premium* missed waive* count wochenende woche kw monat
     semaine semana nacht* location gps address device photo source method`,
   daily: `daily day_total`,
   id: `id guid uuid code number no nr num ref`,
@@ -48,7 +48,7 @@ export const VOCABULARY = {
   rate: `rate wage *satz taux tarif* tariffa stawka ставка`,
   hourly: `hourly per_hour per_hr stundenlohn stundensatz uurloon uurtarief taux_horaire por_hora valor_hora
     precio_hora oraria timlön timeløn timelønn tuntipalkka 時給 时薪 시급`,
-  money: `pay wages cost* earn* amount salary gross sales revenue income price internal fixed lohn verdienst
+  money: `pay wages cost* earn* amount salary gross sales revenue income price allowance* voucher* internal fixed lohn verdienst
     betrag gehalt brutto loon bedrag salaire montant importe sueldo salario paga lön løn 給与 usd eur gbp`,
   bonus: `bonus* prämie prime bono`,
   job: `job jobs jobcode* employer workplace company arbeitgeber werkgever employeur emploi empresa trabajo

@@ -47,7 +47,11 @@ function ownBreaks(entry, way) {
 }
 
 /** Gives an entry its `breaks`, and its `fileMinutes` where the file's hours say otherwise. */
-export function settleBreaks(entry, { breaks: way, hours, isGross, rounding, trustsHours }, clock) {
+export function settleBreaks(
+  entry,
+  { breaks: way, hours, isGross, rounding, trustsHours, dayLengths },
+  clock,
+) {
   const stated = way ? ownBreaks(entry, way) : [];
   const breaks = stated.length > 0 ? stated : (entry.pauses ?? []);
   const read = hours?.read(entry) ?? null;
@@ -56,6 +60,9 @@ export function settleBreaks(entry, { breaks: way, hours, isGross, rounding, tru
   if (lengthOf(entry) === 0) throw new RowProblem("noLength");
   if (minutes === null || entry.isOwn) return { ...entry, breaks };
   if (minutes === 0) throw new RowProblem("noHours");
+  // Some sheets give a day's hours beside one of its shifts.
+  if (minutes > lengthOf(entry) + rounding && minutes <= dayLengths.get(entry.day) + rounding)
+    return { ...entry, breaks };
 
   const shortfall = shortfallOf(entry, minutes);
   const unexplained = shortfall - totalOf(breaks);

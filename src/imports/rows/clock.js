@@ -18,7 +18,10 @@ const isDoubtful = ({ start, end }) => {
  * start that could well be either.
  */
 export function halfDaysOf(pairs, isUsualHere) {
-  const moments = pairs.flatMap(({ start, end }) => (end ? [start, end] : [start]));
+  // A day off may be written 0:00 to 0:00.
+  const moments = pairs
+    .filter(({ start, end }) => start.time.minute !== end?.time.minute)
+    .flatMap(({ start, end }) => (end ? [start, end] : [start]));
   const isOnWholeDay = moments.some((moment) => !moment.time.hasHalf && !couldBeEither(moment));
   const isTwelveHour =
     !isOnWholeDay &&
@@ -45,6 +48,13 @@ export class FileClock {
   /** The first local minute from `local` on at which the clock reads this. */
   next(moment, local) {
     return local + modulo(moment.time.minute - local, this.stepOf(moment));
+  }
+
+  /** The local minute of an end that comes after `local`. On any clock, "9:00" to "5:00" is eight hours. */
+  endAfter({ start, end }, local) {
+    const isShortened =
+      couldBeEither(start) && couldBeEither(end) && !end.time.isPadded && end.time.minute < start.time.minute;
+    return isShortened ? local + modulo(end.time.minute - local, HALF_DAY) : this.next(end, local);
   }
 
   /** The local minute of a day's first start. In "4-10pm" the end tells which 4 it is. */

@@ -41,9 +41,11 @@ export class FileCalendar {
   passTitle(date) {
     const { year: written, month, day } = partsOf(date, this.order);
     // The user's word on the first year moves every title with it.
-    this.yearsOff ??= (this.firstYear ?? written) - written;
-    const year = written + this.yearsOff;
-    this.near = month ? dayFrom(year, month, day ?? 15) : null;
+    if (written) this.yearsOff ??= (this.firstYear ?? written) - written;
+    const year = written
+      ? written + this.yearsOff
+      : this.year && this.year + (month < this.month - 6 ? 1 : 0);
+    this.near = year && month ? dayFrom(year, month, day ?? 15) : null;
     Object.assign(this, { year, month, lastInMonth: day ?? 0 });
   }
 
@@ -67,7 +69,8 @@ export class FileCalendar {
   }
 
   dayInMonth(day) {
-    if (!this.month) return null;
+    this.lacksYear ||= Boolean(this.month) && !this.year;
+    if (!this.month || !this.year) return null;
     if (day < this.lastInMonth - 15) {
       this.year += Math.floor(this.month / 12);
       this.month = (this.month % 12) + 1;

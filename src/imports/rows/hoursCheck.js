@@ -13,6 +13,8 @@ const LONGEST_USUAL_BREAK = 240;
 const NAMED_RANK = 3;
 const PAID_RANK = 4;
 
+const offStep = (minutes, step) => minutes - step * Math.round(minutes / step);
+
 const isFigure = (value) => typeof value === "number";
 
 /** Each entry's minutes between its times that the hours leave out, where the hours can be read. */
@@ -22,7 +24,7 @@ const shortfalls = (entries, hours) =>
 function impliedFit(entries, hours) {
   const points = shortfalls(entries, hours).map((short) => {
     if (short < -ROUNDED || short > LONGEST_USUAL_BREAK) return 0;
-    return short > -EXACT && Math.abs(short - 5 * Math.round(short / 5)) < 1 ? 2 : 1;
+    return short > -EXACT && Math.abs(offStep(short, 5)) < 1 ? 2 : 1;
   });
   const share = points.filter(Boolean).length / entries.length;
   return { share, points: points.reduce((sum, point) => sum + point, 0) };
@@ -62,10 +64,17 @@ function withBreaks(entries, allBreaks, allHours) {
   return { breaks: allBreaks[0], hours, isGross: Boolean(hours) && hours.rank < PAID_RANK && isGross(hours) };
 }
 
+/** Whether a column whose heading says nothing follows the times too closely for chance. */
+function followsTimes(entries, hours) {
+  const shorts = shortfalls(entries, hours);
+  const isBreak = (short) => short > -EXACT && short <= 120 && Math.abs(offStep(short, 5)) < EXACT;
+  return shareOf(shorts, isBreak) >= 0.9 && new Set(entries.map(hours.read)).size > 1;
+}
+
 function withoutBreaks(entries, allHours) {
   const fits = allHours
     .map((hours) => ({ hours, ...impliedFit(entries, hours) }))
-    .filter(({ hours, share }) => share >= (hours.rank > 0 ? 0.6 : 0.9));
+    .filter(({ hours, share }) => share >= 0.6 && (hours.rank > 0 || followsTimes(entries, hours)));
   const named = bestOf(fits, ({ hours }) => hours.rank);
   // "Hours" may stop where overtime starts, and so leave a longer break than there was.
   const isRegularOnly = ({ hours }) =>
@@ -87,7 +96,9 @@ export function chooseLengths(entries, allBreaks, allHours) {
 export function roundingOf(entries, hours) {
   const shorts = shortfalls(entries, hours).filter((short) => Math.abs(short) <= ROUNDED);
   const isOnStep = (step) =>
-    entries.every((entry) => !isFigure(hours.read(entry)) || hours.read(entry) % step === 0);
+    entries.every(
+      (entry) => !isFigure(hours.read(entry)) || Math.abs(offStep(hours.read(entry), step)) < 0.01,
+    );
   const mostOver = Math.max(0, ...new Set(shorts.map((short) => Math.round(-short))));
   if (mostOver > 3) return mostOver >= 15 && isOnStep(30) ? ROUNDED : 14;
   return isOnStep(15) ? 7.5 : isOnStep(6) ? 3 : EXACT;

@@ -9,6 +9,9 @@ import { isBlank, shareOf } from "../cells/text";
 import { RowProblem, unreadable } from "./problem";
 import { isYes } from "./sorting";
 
+// Below a column of hours, and above a bare "Total".
+const REGULAR_RANK = 2.5;
+
 export const totalOf = (breaks) => breaks.reduce((sum, { minutes }) => sum + minutes, 0);
 
 const likeliestFirst = (likeliest) => [likeliest, ...LENGTH_UNITS.filter((unit) => unit !== likeliest)];
@@ -121,7 +124,9 @@ export function breakWays(entries, file) {
 function hoursColumns(indexes, rank, { columns, read }) {
   const lengths = columns[indexes[0]].values.map(read.length).filter(Boolean);
   return likeliestFirst(likelyHoursUnit(lengths, columns[indexes[0]].topics))
-    .filter((unit) => !["minutesOrHours", "minutesAndSeconds"].includes(unit))
+    .filter(
+      (unit, index) => index === 0 || (rank > 0 && !["minutesOrHours", "minutesAndSeconds"].includes(unit)),
+    )
     .map((unit) => ({
       columns: indexes,
       rank,
@@ -129,6 +134,8 @@ function hoursColumns(indexes, rank, { columns, read }) {
         const filled = indexes.map((index) => cells[index]).filter((cell) => !isBlank(cell));
         const unread = filled.find((cell) => !read.length(cell));
         if (unread) return unreadable("hours", unread);
+        // With no regular hours, the shift was paid as a holiday or under another heading.
+        if (rank === REGULAR_RANK && !filled.some((cell) => /[1-9]/.test(cell))) return null;
         return filled.length > 0
           ? filled.reduce((sum, cell) => sum + minutesOf(read.length(cell), unit), 0)
           : null;
@@ -145,7 +152,7 @@ export function hoursWays(file) {
     at.overtimeHours.length > 0 ? [[[index, ...at.overtimeHours], ranks[index]]] : [];
   const sets = [
     ...at.hours.flatMap((index) => [[[index], ranks[index]], ...withOvertime(index)]),
-    ...at.regularHours.map((index) => [[index, ...at.overtimeHours], 2.5]),
+    ...at.regularHours.map((index) => [[index, ...at.overtimeHours], REGULAR_RANK]),
     ...(answers.roles || file.isOwn ? [] : unnamed.map(({ index }) => [[index], 0])),
   ];
   return sets.sort((a, b) => b[1] - a[1]).flatMap(([indexes, rank]) => hoursColumns(indexes, rank, file));

@@ -1,6 +1,7 @@
 // The first pass over a file's rows: which of them could be shifts, and whose.
 
 import { KIND_NAMES, RUNNING, fromText } from "../../words/shiftCells";
+import { saysPaid } from "../cells/breakCells";
 import { fold, isBlank } from "../cells/text";
 import { hasAny, wordsOf } from "../layout/topics";
 import { RowProblem } from "./problem";
@@ -49,49 +50,47 @@ function labelProblem(cells, { at, read }) {
   return leave ? new RowProblem("leave", { value: leave }) : null;
 }
 
+/** The date, month or year that a title names. One that names only a month keeps the year of the one `above`. */
+function titleIn(cells, above, read) {
+  const title = read.titleDate(cells.filter(Boolean).join(" "));
+  return title && !title.numbers && !title.year && !above?.month ? { ...title, year: above?.year } : title;
+}
+
+function openingTitle(titles, read) {
+  // The day a file was made says less than the dates that it covers.
+  const isMadeOn = ({ cells }) => /export|print|generat|creat|run|prepar/i.test(cells.join());
+  const likeliestFirst = [...titles.filter((row) => !isMadeOn(row)), ...titles.filter(isMadeOn)];
+  const isWhole = (title) => title?.numbers || (title?.year && title.month);
+  return likeliestFirst.reduce(
+    (title, { cells }) => (isWhole(title) ? title : (titleIn(cells, title, read) ?? title)),
+    null,
+  );
+}
+
 /**
  * A reader of rows, in order. For one that could be a shift it gives `{ line, cells, kind, jobName, title }`,
- * where `title` is the date in any title just above it.
+ * where `title` is the date in the last title above it.
  */
 export function rowSorter({ headingRow, titles }, file) {
-  const { at, read, isOwn, stated } = file;
+  const { at, read } = file;
   const timeColumns = [...at.start, ...at.end, ...at.times];
   const filledColumns = timeColumns.length > 0 ? timeColumns : [...at.hours, ...at.regularHours];
   const wanted = file.person === undefined ? null : keyOf(file.person);
-  const titleDate = (cells) => read.titleDate(cells.filter(Boolean).join(" "));
-  // The day a file was made says less than the dates that it covers.
-  const dated = titles.filter(({ cells }) => titleDate(cells));
-  const covering =
-    dated.find(({ cells }) => !/export|print|generat|creat|run|prepar/i.test(cells.join())) ?? dated[0];
-  let title = covering ? titleDate(covering.cells) : null;
+  const isTotal = (cell = "") => read.topics(cell).has("total");
+  let title = openingTitle(titles, read);
   let person = null;
   let last = null;
-  let hasEnded = false;
 
   return ({ line, cells }) => {
     const previous = last;
     last = null;
-    const first = cells.find(Boolean);
-    const hasFigure = (index) => /\d|noon|midnight/.test(fold(cells[index] ?? ""));
-    if (isOwn) {
-      const kind = OWN_KINDS.get(cells[at.kind[0]]);
-      if (cells[at.kind[0]] === RUNNING) throw new RowProblem("running");
-      hasEnded = !kind && (hasEnded || read.topics(first).has("total"));
-      if (!kind) throw new RowProblem(hasEnded ? "summary" : "notShift");
-      return { line, cells, kind, jobName: fromText(cells[at.job[0]] ?? stated.job ?? "") };
-    }
     if (headingRow && filledColumns.every((index) => cells[index] === headingRow.cells[index])) {
       throw new RowProblem("heading");
     }
-    const isTimed = timeColumns.some((index) => read.time(cells[index]) || read.spans(cells[index]));
-    const isTotal = (cell = "") => read.topics(cell).has("total");
-    const isDated = read.date(cells[at.date[0]] ?? "") || read.time(cells[at.start[0]])?.date;
-    if (
-      isTotal(cells[at.date[0]]) ||
-      (isTimed ? !isDated && isTotal(first) : !isDated && cells.some(isTotal))
-    ) {
-      throw new RowProblem("total");
-    }
+    const hasFigure = (index) => /\d|noon|midnight/.test(fold(cells[index] ?? ""));
+    const isDated = read.date(cells[at.date[0]]) || read.time(cells[at.start[0]])?.date;
+    const labels = isDated ? [] : timeColumns.some(hasFigure) ? [cells.find(Boolean)] : cells;
+    if ([cells[at.date[0]], ...labels].some(isTotal)) throw new RowProblem("total");
     person = personOf(cells, at) || person;
     if (wanted !== null && person && keyOf(person) !== wanted)
       throw new RowProblem("otherPerson", { value: person });
@@ -102,21 +101,38 @@ export function rowSorter({ headingRow, titles }, file) {
         last = previous;
         return null;
       }
-      if (!isDated && cells.filter(Boolean).length <= 2) title = titleDate(cells) ?? title;
+      if (!isDated && cells.filter(Boolean).length <= 2) title = titleIn(cells, title, read) ?? title;
       const word = filledColumns.map((index) => cells[index]).find((cell) => !isBlank(cell));
       throw new RowProblem(isDated ? "noTimes" : "notShift", { value: word });
     }
     const problem = labelProblem(cells, file);
     if (problem) throw problem;
-    const labels = [...at.kind, ...at.job, ...at.punch].map((index) => cells[index] ?? "");
-    const breakLabel = labels.find((cell) => read.topics(cell).has("break"));
-    const isPaidBreak =
-      Boolean(breakLabel) &&
-      read.topics(breakLabel).has("paid") &&
-      !hasAny(read.topics(breakLabel), "unpaid");
-    const jobName = cells[at.job[0]] ?? "";
-    last = { line, cells, kind: "work", jobName, title, breakRows: [], breakLabel, isPaidBreak };
-    title = null;
+    const breakLabel = [...at.kind, ...at.job, ...at.punch]
+      .map((index) => cells[index])
+      .find((cell) => read.topics(cell).has("break"));
+    const isPaidBreak = Boolean(breakLabel) && saysPaid(breakLabel);
+    last = {
+      line,
+      cells,
+      kind: "work",
+      jobName: cells[at.job[0]] ?? "",
+      title,
+      breakRows: [],
+      breakLabel,
+      isPaidBreak,
+    };
     return last;
+  };
+}
+
+/** The same for the app's own CSV, whose rows say what they are. */
+export function ownRowSorter({ at, read, stated }) {
+  let hasEnded = false;
+  return ({ line, cells }) => {
+    const kind = OWN_KINDS.get(cells[at.kind[0]]);
+    if (cells[at.kind[0]] === RUNNING) throw new RowProblem("running");
+    hasEnded = !kind && (hasEnded || read.topics(cells.find(Boolean)).has("total"));
+    if (!kind) throw new RowProblem(hasEnded ? "summary" : "notShift");
+    return { line, cells, kind, jobName: fromText(cells[at.job[0]] ?? stated.job ?? "") };
   };
 }

@@ -7,6 +7,7 @@ import { RowProblem, unreadable } from "./problem";
 
 // A second pair of times that starts this soon after the first ends follows it past midnight.
 const LONGEST_GAP = 6 * 60;
+const LONGEST_NIGHT = 16 * 60;
 const DAYS = { first: dayOf(FIRST_DATE), last: dayOf(LAST_DATE) };
 const DECIMAL = /^(\d\d?)[.,](\d\d?)$/;
 
@@ -18,15 +19,14 @@ export function hasDecimalTimes({ columns }, at) {
   return parts.includes("5") && parts.every((part) => ["5", "25"].includes(part));
 }
 
-export function timeIn(cell, { read, decimalTimes }) {
+function timeIn(cell, { read, decimalTimes }) {
   const [, hours, part] = cell.match(DECIMAL) ?? [];
   const minutes = part && (decimalTimes ? Math.round(Number(`0.${part}`) * 60) : part.padEnd(2, "0"));
   const moment = read.time(part ? `${hours}:${String(minutes).padStart(2, "0")}` : cell);
   if (!moment) throw unreadable("time", cell);
-  // A spreadsheet puts a bare time on its own first day, in 1899.
-  return (moment.date?.year ?? moment.date?.numbers?.[2]) % 10_000 === 1899
-    ? { ...moment, date: null }
-    : moment;
+  // A spreadsheet puts a bare time on its own first day, in 1899 or so.
+  const year = moment.date?.year ?? moment.date?.numbers?.[2];
+  return year > 1800 && year <= 1970 ? { ...moment, date: null } : moment;
 }
 
 /** A row's times as `[{ start, end }]` of moments. In a file with no ends, `end` is null. */
@@ -62,25 +62,10 @@ export function datesIn({ cells, pairs }, { at, read, weekdayColumn }) {
   };
 }
 
-/** A reader of each entry's day, in order. A row with no date continues the day of the row above it. */
-export function dayReader(calendar) {
-  let above = null;
-  return ({ line, dates: { date, text, weekday }, title, pairs }) => {
-    if (title) calendar.passTitle(title);
-    const [, dayOfMonth] = (!date && fold(text).match(/^\D*(\d\d?)\D*$/)) || [];
-    const continues = isBlank(text) && weekday === null && pairs.length > 0 && above?.line === line - 1;
-    const day = date
-      ? calendar.dayOf(date, weekday)
-      : dayOfMonth
-        ? calendar.dayInMonth(Number(dayOfMonth))
-        : continues
-          ? above.day
-          : null;
-    if (day === null) throw isBlank(text) ? new RowProblem("noDate") : unreadable("date", text);
-    if (day < DAYS.first || day > DAYS.last) throw new RowProblem("farDate", { value: text });
-    above = { line, day };
-    return day;
-  };
+function writtenDay({ date, text, weekday }, calendar) {
+  if (date) return calendar.dayOf(date, weekday);
+  const [, dayOfMonth] = fold(text).match(/^\D*(\d\d?)\D*$/) ?? [];
+  return dayOfMonth ? calendar.dayInMonth(Number(dayOfMonth)) : null;
 }
 
 /** The span between two local minutes. Of a time that the clocks repeat, the first that fits is taken. */
@@ -96,36 +81,63 @@ export function spanBetween(localStart, localEnd, { start, end }, clock, timezon
   return { start: from, end: until, laterEnd: ends.at(-1), localStart, clockLength: localEnd - localStart };
 }
 
-/** The spans of an entry that has its `day`. Where a pair has no end, its span has no length yet. */
-export function spansOf({ pairs, day, dates, timezone }, { calendar, clock }) {
-  let previousEnd = null;
-  return pairs.map((pair, index) => {
+function localEndOf(pair, localStart, { pairs, day, dates }, { calendar, clock }) {
+  const { start, end } = pair;
+  const endDate = end.date ?? (pairs.length === 1 ? dates.endDate : null);
+  const endDay = endDate ? calendar.dayOf(endDate) : day + end.time.daysLater;
+  if (endDay === null || endDay < day) throw new RowProblem("endsFirst");
+  // Across the hour that repeats, an end can read earlier than its start.
+  const slack =
+    end.time.offset === null ? 0 : Math.max(0, (start.time.offset ?? -Infinity) - end.time.offset);
+  const localEnd = clock.endAfter(pair, Math.max(localStart - slack, endDay * DAY_MINUTES));
+  // Some clocks give a night's end the date of its start.
+  const isPastItsDate = end.date && localEnd >= (endDay + 1 + end.time.daysLater) * DAY_MINUTES;
+  if (isPastItsDate && localEnd - localStart > LONGEST_NIGHT) throw new RowProblem("endsFirst");
+  return localEnd;
+}
+
+/** Where a pair has no end, its span has no length yet. `after` is the local end of the day's span before. */
+function spansOf(entry, after, file) {
+  const { calendar, clock } = file;
+  let previousEnd = after;
+  return entry.pairs.map((pair, index) => {
     const { start, end } = pair;
     const ownDay = index > 0 && start.date ? calendar.dayOf(start.date) : null;
     const following = previousEnd === null || ownDay !== null ? null : clock.next(start, previousEnd);
     const follows =
       following !== null && (following - previousEnd <= LONGEST_GAP || clock.stepOf(start) < DAY_MINUTES);
-    const localStart = follows ? following : clock.startOn(ownDay ?? day, start, end);
-    if (!end) return spanBetween(localStart, localStart, { start, end: start }, clock, timezone);
-
-    const endDate = end.date ?? (pairs.length === 1 ? dates.endDate : null);
-    const endDay = endDate ? calendar.dayOf(endDate) : day + end.time.daysLater;
-    if (endDay === null || endDay < day) throw new RowProblem("endsFirst");
-    // Across the hour that repeats, an end can read earlier than its start.
-    const slack =
-      end.time.offset === null || start.time.offset === null
-        ? 0
-        : Math.max(0, start.time.offset - end.time.offset);
-    previousEnd = clock.next(end, Math.max(localStart - slack, endDay * DAY_MINUTES));
-    if (
-      end.date &&
-      previousEnd >= (endDay + 1 + end.time.daysLater) * DAY_MINUTES &&
-      previousEnd - localStart > 16 * 60
-    ) {
-      throw new RowProblem("endsFirst");
-    }
-    return spanBetween(localStart, previousEnd, pair, clock, timezone);
+    const localStart = follows ? following : clock.startOn(ownDay ?? entry.day, start, end);
+    previousEnd = end ? localEndOf(pair, localStart, entry, file) : localStart;
+    return spanBetween(localStart, previousEnd, { start, end: end ?? start }, clock, entry.timezone);
   });
+}
+
+/** A row with times and no date continues the day of the row above it. */
+export const continuesDay = ({ dates: { text, weekday }, pairs }) =>
+  isBlank(text) && weekday === null && pairs.length > 0;
+
+/** A reader of entries in order, which gives each its `day` and `spans`. One with no times starts at `startMinute`. */
+export function spanReader(file, startMinute) {
+  const { calendar, clock } = file;
+  let above = null;
+  let title = null;
+  return (entry) => {
+    const { line, dates, pairs, timezone } = entry;
+    if (entry.title && entry.title !== title) calendar.passTitle((title = entry.title));
+    const continued = continuesDay(entry) && above?.line === line - 1 ? above : null;
+    const day = continued?.day ?? writtenDay(dates, calendar);
+    if (day === null) throw isBlank(dates.text) ? new RowProblem("noDate") : unreadable("date", dates.text);
+    if (day < DAYS.first || day > DAYS.last) throw new RowProblem("farDate", { value: dates.text });
+    entry.day = day;
+    const last = continued?.spans.at(-1);
+    const local = day * DAY_MINUTES + startMinute;
+    entry.spans =
+      pairs.length > 0
+        ? spansOf(entry, last ? last.localStart + last.clockLength : null, file)
+        : [spanBetween(local, local, {}, clock, timezone)];
+    above = entry;
+    return entry;
+  };
 }
 
 export const lengthOf = ({ spans }) => spans.reduce((sum, { start, end }) => sum + end - start, 0);

@@ -53,6 +53,7 @@ export function tableBlocks(headings, rows, { labelCount = 1, wraps = true } = {
       ROW_PADDING +
       (wraps ? heightOf(cells[0], "body", LABEL_WIDTH) : LINE.body) +
       details.reduce((sum, detail) => sum + heightOf(detail, "small", PAGE_WIDTH - 12), 0),
+    staysWithNext: look === "group",
     staysWithLast: look === "total",
     markup: html`
       <tbody class="${look}">

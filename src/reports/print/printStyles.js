@@ -48,7 +48,7 @@ export const PRINT_STYLES = `
   .under td { padding: 0; position: relative; top: -2pt; }
   .part { border-top: 0; }
   .part td:first-child { padding-left: 12pt; }
-  .strong, .total { font-weight: 700; }
+  .group, .total { font-weight: 700; }
   .total { border-top: 1pt solid ${palette.navy}; }
   .match td:last-child { color: ${tones.success.ink}; }
   .mismatch td:last-child { color: ${tones.danger.ink}; font-weight: 700; }

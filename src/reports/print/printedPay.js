@@ -45,7 +45,7 @@ export function payTable({ totals, job: { currency }, earned, planned, hasPlans 
     ["Pay", lines ? "Sum" : "", "Hours", "Amount"],
     [
       ...PAY_GROUPS.filter(isShown).flatMap(({ key, label, seconds, pay }) => [
-        sum(label, totals[seconds], totals[pay], "strong"),
+        sum(label, totals[seconds], totals[pay], "group"),
         ...(lines ? partsOf(key) : []),
       ]),
       sum(GROSS_HEADING, paidSeconds(totals), totals.grossEstimate, "total"),
