@@ -148,6 +148,31 @@ test("timed breaks come off the hours in which they were taken", async ({ app })
   await app.expectGross("$163.00");
 });
 
+test("the editor asks for a role, a timed tag and miles only once a rule uses them", async ({ app }) => {
+  await app.beginShift("2026-06-03T09:00", "2026-06-03T17:00");
+  await app.tap(/^More options/);
+  await expect(app.text(/^(Role|Tags|On call|Quantity|Tip-out|Tag part)/)).toHaveCount(0);
+  await app.tap("Back");
+  await app.answer("Discard");
+
+  await app.editJob();
+  await app.addRule("A second role", { Role: "Driver", "Rate for this role": "25" });
+  await app.addRule("Charge or lead pay", { "Extra per hour": "2" });
+  await app.addRule("Mileage", { "Amount for each": "0.655" });
+  await app.saveJob();
+  await app.beginShift("2026-06-03T09:00", "2026-06-03T17:00", {
+    "Quantity (mile)": "12.5",
+    "Cash tips": "30",
+  });
+  await app.choose("Driver");
+  await app.tap(/^More options/);
+  await app.tap("Tag part of the shift");
+  await app.fill({ "Part from": "13:00", "Part until": "15:00", "Tip-out": "5" });
+  await expect(app.byId("shift estimate")).toContainText("+$237.19");
+  await app.saveShift();
+  await app.expectGross("$237.19");
+});
+
 test("Home moves to the new period when the date turns", async ({ app, page }) => {
   await app.addShift("2026-06-05T09:00", "2026-06-05T17:00");
   await app.relaunchAt("2026-06-06T23:58:30-04:00");

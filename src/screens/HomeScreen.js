@@ -22,7 +22,6 @@ export default function HomeScreen() {
 
   return (
     <Page isTab tag={APP_NAME} title="Home">
-      <DuePlans />
       {inUse ? (
         <JobEstimate job={inUse}>
           {jobs
@@ -30,6 +29,7 @@ export default function HomeScreen() {
             .map((job) => (
               <OtherJobEstimate key={job.id} job={job} />
             ))}
+          <DuePlans />
           <ClockPanel jobs={jobs} job={inUse} onChooseJob={(id) => setChoice({ id, usualId })} />
         </JobEstimate>
       ) : (

@@ -49,8 +49,8 @@ const SPAN_WORDS = {
 };
 
 /** For one of `timeBeforeOvertime`'s spans. */
-export function countdownText({ span, seconds, counted, threshold }) {
-  const count = `${formatHours(counted)} counted of ${formatHours(threshold)}`;
+export function countdownText({ span, seconds, counted }) {
+  const count = `${formatHours(counted)} counted`;
   return seconds > 0
     ? `${formatHours(seconds)} before overtime ${SPAN_WORDS[span]} (${count})`
     : `In overtime ${SPAN_WORDS[span]} (${count})`;

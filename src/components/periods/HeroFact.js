@@ -10,7 +10,7 @@ export default function HeroFact({ icon, children }) {
     <Inline style={styles.line}>
       <Icon name={icon} size={15} color="onDarkSoft" />
       <Txt variant="small" color="onDark" style={styles.words}>
-        {children}
+        {children.replace(/ h\b/g, "\u00a0h")}
       </Txt>
     </Inline>
   );

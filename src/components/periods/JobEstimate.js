@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
+import { useFailedReads } from "../../store/queries/useQuery";
 import { formatMoney } from "../../utils/money";
 import {
   CLOCK_IN_ENDED_PERIOD,
@@ -26,11 +27,12 @@ import { useHomeFigures } from "./useHomeFigures";
 
 const LONGEST_HERO_AMOUNT = 10;
 
-/** Home's lead: the gross and the next payday of the job in use. `children` follow its card. */
+/** Home's lead: the gross and the next payday of the job in use. `children` wait for its card, so as not to move under a thumb. */
 export default function JobEstimate({ job, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const figures = useHomeFigures(job);
+  const { error } = useFailedReads();
   const open = ({ start }) => navigation.navigate("PeriodDetail", { jobId: job.id, date: start });
 
   function card({ ledger, statement, payday, today }) {
@@ -66,7 +68,7 @@ export default function JobEstimate({ job, children }) {
             </Txt>
             {split && (
               <Txt variant="strong" color="onDark" figures>
-                {split}
+                {split.replace(/ (?=earned|planned)/g, "\u00a0")}
               </Txt>
             )}
           </View>
@@ -96,7 +98,7 @@ export default function JobEstimate({ job, children }) {
   return (
     <>
       {figures ? card(figures) : <Skeleton hero rows={0} />}
-      {children}
+      {(figures || error) && children}
       {figures && <NoOvertimeNotice statement={figures.statement} />}
     </>
   );

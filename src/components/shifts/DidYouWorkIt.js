@@ -40,7 +40,7 @@ export default function DidYouWorkIt({ shifts }) {
             {shifts.length > shownCount && (
               <ActionButton
                 compact
-                title="Show the others"
+                title="Show more"
                 variant="outline"
                 onPress={() => setShownCount(shownCount + SHOWN_PER_TAP)}
               />

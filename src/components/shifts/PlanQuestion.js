@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { space } from "../../constants/tokens";
 import { confirmPlans, deleteShift } from "../../store/actions/shifts";
 import { useAppStore, useJob } from "../../store/appStore";
 import { formatDay } from "../../utils/dates";
@@ -12,7 +13,7 @@ import { offerUndo } from "../ui/toasts";
 import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
 
-const GROWS = { flexGrow: 1 };
+const GROWS = { flexGrow: 1, paddingHorizontal: space.sm };
 
 /** One plan whose time has passed, with its three answers. */
 export default function PlanQuestion({ plan }) {

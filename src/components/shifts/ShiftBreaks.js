@@ -38,7 +38,7 @@ export default function ShiftBreaks({ form, needsTimes }) {
             <FormField form={form} name="breakMinutes" label="Unpaid break" error={null} {...MINUTES} />
           </Stack>
           <ActionButton
-            title="Add time"
+            title="Timed break"
             label="Add a timed break"
             variant="outline"
             compact
@@ -81,6 +81,6 @@ export default function ShiftBreaks({ form, needsTimes }) {
 
 const styles = StyleSheet.create({
   total: { alignItems: "flex-end" },
-  button: { minHeight: 50 },
+  button: { minHeight: 50, paddingHorizontal: space.sm },
   row: { paddingBottom: space.sm },
 });

@@ -7,7 +7,7 @@ const KEYS = {
   standby: { label: "On call", color: "differential", icon: "call" },
   bonus: { label: "Bonus", color: "bonus", icon: "gift" },
   period: { label: "Pay period starts", color: "outline", shape: "edge" },
-  payday: { label: "Payday", color: "success", icon: "cash" },
+  payday: { label: "Payday", color: "success", icon: "wallet" },
 };
 
 const jobMarker = (job) => ({ label: job.name, color: job.color, shape: "dot" });
@@ -23,7 +23,10 @@ export function calendarMarks(ledgers, month) {
     const add = (date, key, marker) => {
       if (!date.startsWith(month)) return;
       const own = (marks[date] ??= []);
-      if (!own.some(({ label }) => label === marker.label)) own.push(marker);
+      // A day has one edge, whichever jobs start a period on it.
+      const edge = marker.shape === "edge" && own.find(({ shape }) => shape === "edge");
+      if (edge) edge.label += ` and ${job.name}`;
+      else if (!own.some(({ label }) => label === marker.label)) own.push(marker);
       used.add(key);
     };
     const addKey = (date, key, label = KEYS[key].label) =>
