@@ -31,8 +31,9 @@ function settleCalendar(entries, file, today, found) {
   file.calendar = new FileCalendar(found.dates.order, today, answers.year);
 
   const pairs = entries.flatMap((entry) =>
-    entry.pairs.map((pair, index) => ({
-      ...pair,
+    entry.pairs.map(({ start, end }, index) => ({
+      start,
+      end,
       line: entry.line,
       isFirst: index === 0 && !continuesDay(entry),
     })),
@@ -104,7 +105,7 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
 
   const dayEnds = new Map();
   const settle = (entry) => {
-    if (entry.kind === "bonus") return entry;
+    if (entry.kind === "bonus") return null;
     return hasEnds && entry.pairs.length > 0
       ? settleBreaks(entry, lengths, file.clock)
       : lengthenToHours(entry, lengths, dayEnds);
@@ -112,7 +113,7 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
   found.records = (yield* readEach(
     entries,
     skipped,
-    (entry) => recordsOf(settle(entry), file),
+    (entry) => recordsOf(Object.assign(entry, settle(entry)), file),
     [0.6, 1],
   )).flat();
 

@@ -22,6 +22,8 @@ const NEXT_DAY = /\(?\+ ?1 ?(?:d|day)?\)?$|\(?next day\)?$/;
 
 const NUMERIC_DATE = /(?:^|\D)(\d{1,4})([./-]) ?(\d{1,2})(?:\2 ?(\d{4}|\d{1,2}))?(?!\d)/;
 const DATE_IN_CHARACTERS = new RegExp(fold("(?:(\\d{4}) ?(?:年|년))? ?(\\d{1,2}) ?(?:月|월) ?(\\d{1,2})"));
+// Most cells of a long file, which need no tidying.
+const DIGITS_ONLY_DATE = /^\d{1,4}([./-])\d\d?\1(\d\d|\d{4})$/;
 const WORDS = /[a-z\u0100-\u04ff]+/g;
 
 function timeOf([, hours, minutes = "0", half, utc, sign, offsetHours, offsetMinutes = 0], daysLater) {
@@ -66,6 +68,9 @@ function countedMoment(text) {
 }
 
 function dateWithMonthName(text, names) {
+  const numbers = text.match(/\d+/g) ?? [];
+  const day = numbers.find((number) => number.length <= 2);
+  if (!day || numbers.length > 2) return null;
   // In "mar 3", Spanish means Tuesday.
   const isWeekday = (word) => text.startsWith(word) && names.weekdayOf(word) !== null;
   const month = (text.match(WORDS) ?? [])
@@ -73,11 +78,8 @@ function dateWithMonthName(text, names) {
     .map(names.monthOf)
     .filter(Boolean)
     .at(-1);
-  const numbers = text.match(/\d+/g) ?? [];
   const year = numbers.find((number) => number.length === 4) ?? numbers[1];
-  const days = numbers.filter((number) => number.length <= 2);
-  if (!month || days.length === 0 || numbers.length > 2) return null;
-  return { year: year ? 2000 + (year % 100) : null, month, day: Number(days[0]) };
+  return month ? { year: year ? 2000 + (year % 100) : null, month, day: Number(day) } : null;
 }
 
 function dateIn(text, names) {
@@ -101,6 +103,7 @@ function tidied(cell) {
 
 /** A cell that should hold a date, as `{ date, time }`; null if it has no date. */
 export function readDate(cell, names) {
+  if (DIGITS_ONLY_DATE.test(cell)) return { date: dateIn(cell, names), time: null };
   if (cell.length > LONGEST_MOMENT) return null;
   const text = tidied(cell);
   const hasTime = /:|\d ?[ap]m\b|\d\d \d\d?[.h]\d\d$/.test(text);
@@ -148,7 +151,8 @@ export function readSpans(cell, names) {
 /** The weekday that a cell names, alone or beside its date; null if it names none. */
 export function readWeekday(cell, names) {
   const [word] = fold(cell).match(WORDS) ?? [];
-  return word && !names.monthOf(word) ? names.weekdayOf(word) : null;
+  const weekday = word ? names.weekdayOf(word) : null;
+  return weekday !== null && names.monthOf(word) ? null : weekday;
 }
 
 /** The date, month or year that a title names, as a date whose missing parts are null; otherwise null. */

@@ -46,7 +46,7 @@ function ownBreaks(entry, way) {
   return gap > 0 && Math.abs(gap - totalOf(breaks)) <= 1 ? [] : breaks;
 }
 
-/** Gives an entry its `breaks`, and its `fileMinutes` where the file's hours say otherwise. */
+/** An entry's `breaks`, and its `fileMinutes` where the file's hours say otherwise. */
 export function settleBreaks(
   entry,
   { breaks: way, hours, isGross, rounding, trustsHours, dayLengths },
@@ -58,21 +58,21 @@ export function settleBreaks(
   const minutes = way && !trustsHours && read instanceof RowProblem ? null : orThrow(read);
   if (minutes !== null) stretchToHours(entry, minutes + totalOf(breaks), clock);
   if (lengthOf(entry) === 0) throw new RowProblem("noLength");
-  if (minutes === null || entry.isOwn) return { ...entry, breaks };
+  if (minutes === null || entry.isOwn) return { breaks };
   if (minutes === 0) throw new RowProblem("noHours");
   // Some sheets give a day's hours beside one of its shifts.
   if (minutes > lengthOf(entry) + rounding && minutes <= dayLengths.get(entry.day) + rounding)
-    return { ...entry, breaks };
+    return { breaks };
 
   const shortfall = shortfallOf(entry, minutes);
   const unexplained = shortfall - totalOf(breaks);
   if ((!way || trustsHours) && unexplained > rounding) {
     if (shortfall > Math.min(LONGEST_IMPLIED_BREAK, Math.max(minutes, 120)))
       throw new RowProblem("hoursDiffer", { minutes });
-    return { ...entry, breaks: [{ start: null, minutes: shortfall }] };
+    return { breaks: [{ start: null, minutes: shortfall }] };
   }
   const isExplained = !disagrees(unexplained) || ((isGross || entry.pauses) && !disagrees(shortfall));
-  return { ...entry, breaks, fileMinutes: isExplained ? null : minutes };
+  return { breaks, fileMinutes: isExplained ? null : minutes };
 }
 
 /** In a file with no end times, a shift lasts its hours and its break. `ends` holds where each day has got to. */
@@ -83,5 +83,5 @@ export function lengthenToHours(entry, { breaks: way, hours }, ends) {
   const start = entry.pairs.length > 0 ? entry.spans[0].start : (ends.get(entry.day) ?? entry.spans[0].start);
   const end = start + minutes + Math.round(totalOf(breaks));
   ends.set(entry.day, end);
-  return { ...entry, spans: [{ start, end }], breaks };
+  return { spans: [{ start, end }], breaks };
 }

@@ -15,7 +15,7 @@ import { RowProblem, unreadable } from "./problem";
 const STRAY_SIGN = /\uFFFD|^(?:US|CA|AU|NZ)D ?(?=\d)| ?(?:euros?|dollars?)$/gi;
 
 function amountIn(cell, what, parse, { currency }, isOwn) {
-  if (isBlank(cell)) return 0;
+  if (cell === "0" || isBlank(cell)) return 0;
   // The app writes no thousands, so its 18,255 has three decimals.
   if (isOwn && /^-?\d+[.,]\d{3}$/.test(cell)) return amountIn(`${cell}0`, what, parse, { currency });
   const text = withoutExponent(cell).replace(STRAY_SIGN, "");
@@ -71,6 +71,7 @@ function ownFields({ cells, timezone }, shift, { at }) {
 
 /** Shares an entry's breaks among its spans. One with no time goes to the longest. */
 function breaksBySpan({ spans, breaks }) {
+  if (breaks.length === 0) return spans.map(() => breaks);
   const [longest] = bestOf(spans, ({ start, end }) => end - start);
   const holderOf = ({ start, minutes }) => {
     const holder =
@@ -82,14 +83,13 @@ function breaksBySpan({ spans, breaks }) {
 }
 
 function breakFields(breaks) {
+  if (breaks.some(({ start, minutes }) => start === null || minutes < 1))
+    return { breakMinutes: Math.round(totalOf(breaks)), breaks: [] };
   const timed = breaks.map(({ start, minutes }) => ({
     start: start * MINUTE_MS,
     minutes: Math.round(minutes),
   }));
-  const areTimed = breaks.every(({ start, minutes }) => start !== null && minutes >= 1);
-  return areTimed
-    ? { breakMinutes: totalOf(timed), breaks: timed.sort((a, b) => a.start - b.start) }
-    : { breakMinutes: Math.round(totalOf(breaks)), breaks: [] };
+  return { breakMinutes: totalOf(timed), breaks: timed.sort((a, b) => a.start - b.start) };
 }
 
 /** `[{ line, shift }]` or `[{ line, bonus }]`, as yet with no ids, each with its `doubts`. */
@@ -116,19 +116,12 @@ export function recordsOf(entry, file) {
     if (start === end) return [];
     const periodDate = localDate(start, job.timezone);
     const isFirst = spans.findIndex((span) => span.end > span.start) === index;
-    const shift = SHIFT.blank({
-      jobId: job.id,
-      kind,
-      source: "import",
-      periodDate,
-      start,
-      end,
-      ...breakFields(breaks),
-      rateMinor: rateIn(entry, periodDate, file),
-      tags,
-      note,
-      ...(isFirst && amounts),
-    });
+    const rateMinor = rateIn(entry, periodDate, file);
+    const shift = Object.assign(
+      SHIFT.blank({ jobId: job.id, kind, source: "import", periodDate, start, end, rateMinor, tags, note }),
+      breakFields(breaks),
+      isFirst && amounts,
+    );
     return [
       {
         line,

@@ -20,6 +20,8 @@ export function hasDecimalTimes({ columns }, at) {
 }
 
 function timeIn(cell, { read, decimalTimes }) {
+  const known = read.time(cell);
+  if (known && !known.date && !decimalTimes) return known;
   const [, hours, part] = cell.match(DECIMAL) ?? [];
   const minutes = part && (decimalTimes ? Math.round(Number(`0.${part}`) * 60) : part.padEnd(2, "0"));
   const moment = read.time(part ? `${hours}:${String(minutes).padStart(2, "0")}` : cell);

@@ -11,7 +11,7 @@ import { repository, trySetFlags } from "../records";
 import { reviewShifts, saveReviewed } from "./shifts";
 
 const LAYOUTS_KEPT = 20;
-const MS_BETWEEN_DRAWS = 100;
+const MS_BETWEEN_DRAWS = 250;
 // The rest of the progress bar is for checking the shifts against the stored ones.
 const READING_SHARE = 0.8;
 
