@@ -70,7 +70,7 @@ export default function RunningClock({ clock }) {
         </Inline>
       )}
       {hasRunLong && <Notice tone="warning">{LONG_RUN_REMARK}</Notice>}
-      <Columns minWidth={110}>
+      <Columns>
         <ActionButton
           title={isOnBreak ? "End break" : "Start break"}
           icon="cafe-outline"

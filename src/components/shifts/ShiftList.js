@@ -14,7 +14,7 @@ const renderRow = ({ item: { key, ...row } }) => <EntryRow {...row} />;
 export default function ShiftList({ jobIds, today, whenEmpty }) {
   const [from, setFrom] = useState(null);
   const [showsAll, setShowsAll] = useState(false);
-  const { data, isStale } = useQuery(loadShiftList, jobIds, today, showsAll, from);
+  const { data } = useQuery(loadShiftList, jobIds, today, showsAll, from);
   const header = data?.laterCount > 0 && (
     <ActionButton
       compact
@@ -31,7 +31,7 @@ export default function ShiftList({ jobIds, today, whenEmpty }) {
       renderItem={renderRow}
       ListHeaderComponent={header || null}
       ListEmptyComponent={data ? whenEmpty : <Skeleton />}
-      onEndReached={() => !isStale && data.nextFrom && setFrom(data.nextFrom)}
+      onEndReached={() => data?.nextFrom && setFrom(data.nextFrom)}
       onEndReachedThreshold={1}
       initialNumToRender={8}
       windowSize={5}

@@ -29,6 +29,13 @@ test("the list opens just past today, however much is planned", async () => {
   expect(listedDates(await loadShiftList([job.id], TODAY, true, null))).toHaveLength(32);
 });
 
+test("a short list reaches back past months with no work", async () => {
+  const job = await addJob();
+  await logShifts(job, ["2025-11-04", "2026-02-03", "2026-06-16"]);
+  const list = await loadShiftList([job.id], TODAY, false, null);
+  expect([listedDates(list), list.nextFrom]).toEqual([["06-16", "02-03", "11-04"], null]);
+});
+
 test("bonuses are listed by date among the shifts, and leave is no shift", async () => {
   const job = await addJob();
   await logShifts(job, ["2026-06-08", "2026-06-12"]);

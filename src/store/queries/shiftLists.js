@@ -8,6 +8,9 @@ import { loadEdgeDate, loadLedger } from "./ledgers";
 
 const FIRST_PAGE_DAYS = 14;
 
+/** A list that is too short to scroll could never ask for more. */
+const SCREENFUL_ROWS = 12;
+
 /** So few that today is still on a small screen. */
 const ENTRIES_AHEAD = 2;
 
@@ -57,6 +60,8 @@ export async function loadShiftList(jobIds, today, showsAll, from) {
 
   const before = await latestOf(byJob.map(([{ job, start }]) => ({ jobId: job.id, to: addDays(start, -1) })));
   const nextFrom = before && earlier(before, addDays(first, -daysBetween(first, earlier(latest, today))));
+  const rowCount = cards.reduce((count, { entries }) => count + 1 + entries.length, 0);
+  if (nextFrom && rowCount < SCREENFUL_ROWS) return loadShiftList(jobIds, today, showsAll, nextFrom);
   return { cards: cards.sort(newestFirst), laterCount, nextFrom };
 }
 
