@@ -1,7 +1,7 @@
 // Bundles the phone's PDF web view as a release build does, and drives it in Chromium from file://.
 const assert = require("node:assert/strict");
 const { execFileSync } = require("node:child_process");
-const { mkdtempSync, readdirSync, rmSync } = require("node:fs");
+const { mkdtempSync, readFileSync, readdirSync, rmSync } = require("node:fs");
 const { tmpdir } = require("node:os");
 const path = require("node:path");
 const { pathToFileURL } = require("node:url");
@@ -64,13 +64,21 @@ async function ask(browser, url, pdf, requests) {
   return answers.slice(pieces.length);
 }
 
+/** How light the middle of a rendered picture is, from 0 to 255. */
+async function lightnessOf(browser, dataUrl) {
+  const page = await browser.newPage();
+  return page.evaluate(async (url) => {
+    const image = await window.createImageBitmap(await (await fetch(url)).blob());
+    const context = new window.OffscreenCanvas(1, 1).getContext("2d");
+    context.drawImage(image, -image.width / 2, -image.height / 2);
+    return context.getImageData(0, 0, 1, 1).data[0];
+  }, dataUrl);
+}
+
 async function check() {
   const folder = mkdtempSync(path.join(tmpdir(), "phone-pdf-"));
-  // On Android, Expo's web view sets allowFileAccessFromFileURLs, which this flag stands for.
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ["--allow-file-access-from-files"],
-  });
+  // As on iOS, the page may not fetch the files beside it.
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const url = bundleWebView(folder);
     const pdf = await drawStub(browser, simpleStub(), "pdf");
@@ -82,7 +90,16 @@ async function check() {
     assert.deepEqual(await ask(browser, url, Buffer.from("not a PDF at all"), [{ type: "open" }]), [
       { errorCode: "damaged" },
     ]);
-    console.log("The phone's PDF web view opens, reads and renders a PDF from file://.");
+
+    const blackScan = readFileSync(path.join(__dirname, "../test/fixtures/jpeg2000-scan.pdf"));
+    const [, scanned, black] = await ask(browser, url, blackScan, requests);
+    assert.deepEqual(scanned.result, { words: [], drawn: "picture" });
+    assert.ok((await lightnessOf(browser, black.result)) < 10);
+
+    const clear = await (await browser.newPage()).screenshot({ omitBackground: true });
+    const [white] = await ask(browser, url, clear, [{ type: "whiten", mimeType: "image/png" }]);
+    assert.ok((await lightnessOf(browser, white.result)) > 245);
+    console.log("From file://, the phone's web view reads a PDF and a JPEG 2000 scan, and whitens a PNG.");
   } finally {
     await browser.close();
     rmSync(folder, { recursive: true });

@@ -45,7 +45,11 @@ export default function StubCropper({ scan }) {
         </>
       }
     >
-      <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <View
+        testID="crop room"
+        style={styles.room}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      >
         {width > 0 && (
           <View style={styles.frame}>
             <View style={size}>

@@ -48,11 +48,6 @@ export function keepOnlyLetters({ pixels, width }, letterSize) {
   }
 }
 
-/** Beside black figures, small grey labels would otherwise fall on the paper's side of the threshold. */
-export function darkenGreys({ pixels }) {
-  for (let i = 0; i < pixels.length; i++) pixels[i] = 255 * (pixels[i] / 255) ** 2.2;
-}
-
 /** The angle in radians at which the ink falls into the sharpest rows. */
 export function measureTilt({ pixels, width, height }) {
   const ink = [];

@@ -1,4 +1,4 @@
-import { darkenGreys, invertDarkBands, keepOnlyLetters, measureTilt } from "./greyFilters";
+import { invertDarkBands, keepOnlyLetters, measureTilt } from "./greyFilters";
 
 const LETTERS_ACROSS_A_PAGE = 85;
 const TALLEST_PAGE = 1.3;
@@ -42,10 +42,9 @@ const letterSizeAt = (width) => Math.round(width / LETTERS_ACROSS_A_PAGE);
 
 /**
  * Draws a picture level and at the size that tesseract reads best. `clean` also removes rules,
- * boxes and shading, which tesseract takes for letters or lets hide them. `invert` makes light lettering dark,
- * and `darken` grey lettering black.
+ * boxes and shading, which tesseract takes for letters or lets hide them. `invert` makes light lettering dark.
  */
-export async function drawForRecognition(uri, { width, clean, invert, darken }) {
+export async function drawForRecognition(uri, { width, clean, invert }) {
   const image = await createImageBitmap(await (await fetch(uri)).blob());
   const small = readGrey(draw(image, WIDTH_FOR_TILT, 0));
   keepOnlyLetters(small, letterSizeAt(WIDTH_FOR_TILT));
@@ -56,7 +55,6 @@ export async function drawForRecognition(uri, { width, clean, invert, darken }) 
     const grey = readGrey(canvas);
     if (invert) invertDarkBands(grey, letterSizeAt(width));
     keepOnlyLetters(grey, letterSizeAt(width));
-    if (darken) darkenGreys(grey);
     writeGrey(canvas, grey);
   }
   return canvas;

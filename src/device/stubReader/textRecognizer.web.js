@@ -8,7 +8,7 @@ const [OTSU, SAUVOLA] = ["0", "2"];
 // The passes differ as much as they can, so that they seldom make the same mistake.
 const PASSES = [
   { width: 2600, clean: true, invert: true, layout: SPARSE_TEXT, threshold: OTSU },
-  { width: 2100, clean: true, invert: true, darken: true, layout: ONE_BLOCK, threshold: OTSU },
+  { width: 2100, clean: true, invert: true, layout: ONE_BLOCK, threshold: OTSU },
   { width: 2400, clean: false, layout: SPARSE_TEXT, threshold: SAUVOLA },
   { width: 1800, clean: true, layout: SPARSE_TEXT, threshold: OTSU },
 ];

@@ -1,0 +1,3 @@
+import { testStubFlows } from "../test/phone/stubFlows";
+
+testStubFlows();
