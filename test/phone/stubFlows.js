@@ -152,6 +152,7 @@ export function testStubFlows() {
     await saveStub();
     await tap("Back");
     await tap(/^Paid Jun 19, 2026/);
+    await tap(/^Link to Jun 8/);
     await saveStub();
     await tap("Back");
     await tap("Choose another file");

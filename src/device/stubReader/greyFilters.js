@@ -21,13 +21,17 @@ function spread(source, step, reach, lightest) {
 const eraseDarkRuns = (pixels, step, reach) => spread(spread(pixels, step, reach, true), step, reach, false);
 const eraseLightRuns = (pixels, step, reach) => spread(spread(pixels, step, reach, false), step, reach, true);
 
+export function lightnessOfPaper({ pixels }) {
+  const sample = pixels.filter((_, i) => i % 997 === 0).sort();
+  return sample[Math.floor(sample.length * 0.9)];
+}
+
 /** Turns light text on a dark band, as in many table headings, into dark text on a light one. */
 export function invertDarkBands({ pixels, width }, letterSize) {
   const stroke = Math.round(letterSize / 6);
   const filled = eraseLightRuns(eraseLightRuns(pixels, 1, stroke), width, stroke);
   const bands = eraseDarkRuns(eraseDarkRuns(filled, width, Math.round(letterSize * 0.6)), 1, letterSize * 3);
-  const paper = pixels.filter((_, i) => i % 997 === 0).sort();
-  const white = paper[Math.floor(paper.length * 0.9)];
+  const white = lightnessOfPaper({ pixels });
   for (let i = 0; i < pixels.length; i++) {
     if (bands[i] > white * 0.8) continue;
     const ink = Math.min(1, Math.max(0, pixels[i] - bands[i]) / (white - bands[i]));

@@ -1,10 +1,10 @@
-import { invertDarkBands, keepOnlyLetters, measureTilt } from "./greyFilters";
+import { invertDarkBands, keepOnlyLetters, lightnessOfPaper, measureTilt } from "./greyFilters";
 
 const LETTERS_ACROSS_A_PAGE = 85;
 const TALLEST_PAGE = 1.3;
 const WIDTH_FOR_TILT = 900;
 
-function draw(image, targetWidth, tilt) {
+function draw(image, targetWidth, tilt, asNegative) {
   const scale = Math.min(targetWidth / image.width, (targetWidth * TALLEST_PAGE) / image.height);
   const [width, height] = [image.width * scale, image.height * scale];
   const canvas = document.createElement("canvas");
@@ -17,6 +17,10 @@ function draw(image, targetWidth, tilt) {
   context.translate(canvas.width / 2, canvas.height / 2);
   context.rotate(-tilt);
   context.drawImage(image, -width / 2, -height / 2, width, height);
+  if (asNegative) {
+    context.globalCompositeOperation = "difference";
+    context.fillRect(-width / 2, -height / 2, width, height);
+  }
   return canvas;
 }
 
@@ -46,10 +50,12 @@ const letterSizeAt = (width) => Math.round(width / LETTERS_ACROSS_A_PAGE);
  */
 export async function drawForRecognition(uri, { width, clean, invert }) {
   const image = await createImageBitmap(await (await fetch(uri)).blob());
-  const small = readGrey(draw(image, WIDTH_FOR_TILT, 0));
+  // A screenshot from a phone in its dark theme.
+  const asNegative = lightnessOfPaper(readGrey(draw(image, WIDTH_FOR_TILT, 0))) < 80;
+  const small = readGrey(draw(image, WIDTH_FOR_TILT, 0, asNegative));
   keepOnlyLetters(small, letterSizeAt(WIDTH_FOR_TILT));
   const tilt = measureTilt(small);
-  const canvas = draw(image, width, Math.abs(tilt) < 0.006 ? 0 : tilt);
+  const canvas = draw(image, width, Math.abs(tilt) < 0.006 ? 0 : tilt, asNegative);
   image.close();
   if (clean) {
     const grey = readGrey(canvas);

@@ -57,7 +57,7 @@ function voteOnLine(line, readings) {
 function combineLines(readings, gross) {
   const worth = ({ lines }) =>
     sumOf(lines.map(({ confidence }) => confidence - 0.5)) +
-    (sumOf(lines.map(({ amountMinor }) => amountMinor)) === gross?.value ? 2 : 0);
+    (sumOf(lines.map(({ amountMinor }) => amountMinor)) === gross?.value && !gross.isWorkedOut ? 2 : 0);
   const best = readings.reduce((a, b) => (worth(b) > worth(a) ? b : a));
   return best.lines.map((line) => voteOnLine(line, readings));
 }

@@ -2,7 +2,7 @@ const DAY_MS = 86_400_000;
 const PERIOD_DAYS = { weekly: [7], biweekly: [14], semimonthly: [13, 14, 15, 16], monthly: [28, 29, 30, 31] };
 const AMERICAN = /medicare|\bfica\b|social security|oasdi|401\(?k|\bssn\b|\bfitw?\b|fed(eral)? ?(with|w\/h)/i;
 const DAY_FIRST =
-  /[£€]|national insurance|\bni (no|number|code)|\bpaye\b|\bpayg\b|superann|\babn\b|kiwisaver|\bprsi\b|tax code/i;
+  /[£€₹]|provident fund|\bird (no|number)|national insurance|\bni (no|number|code)|\bpaye\b|\bpayg\b|superann|\babn\b|kiwisaver|\bprsi\b|tax code/i;
 
 export const toDayNumber = (isoDate) => Date.parse(`${isoDate}T00:00:00Z`) / DAY_MS;
 export const toIsoDate = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);

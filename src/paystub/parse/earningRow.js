@@ -105,7 +105,7 @@ function readByColumns(label, figures) {
   const implied = rate && amount ? amount / rate : 0;
   const isNeat =
     implied > 0 && isHoursValue(implied) && Math.abs(implied * 4 - Math.round(implied * 4)) < 0.01;
-  if (isNeat && implied !== 1 && !rateFigure.isExact && rateFigure.heading?.table.includes("hours")) {
+  if (isNeat && implied !== 1 && !rateFigure.isExact) {
     return { hours: Math.round(implied * 4) / 4, rate, amount, columns };
   }
   // A row of several hours may be one line of a table whose columns are the kinds of pay.

@@ -1,13 +1,17 @@
 // From the words of a file's pages to its stubs.
 import { combineParses, hasMainFields, isSettled } from "./combineReadings";
+import { CONFIDENCE } from "./confidence";
 import { mergeWords } from "./mergedWords";
 import { parseStubs } from "./parseStubs";
 import { isBlank } from "./reading";
 import { isSameStub } from "./severalStubs";
 
-// What a font without a character map decodes to: control codes, private use, and rare Latin letters.
+// What a font without a character map decodes to: control codes, private use, rare letters, lone symbols.
 const GARBLED = /[^\u0020-\u017f\u0218-\u021b\u0370-\ud7ff\ufb00-\ufb06\uff00-\uffef]|[\u007f-\u009f]/;
+const LONE_SYMBOL = /^[!"#%&'()*+,;<=>?@^]$/;
+const WORD = /^\W*(?=.*[aeiouyAEIOUY])([A-Z]?[a-z]{2,}|[A-Z]{2,})\W*$|^[\u0370-\u1fff\u3040-\ud7ff]{2}/;
 const FEW_WORDS = 60;
+const MOST_PAGES_OF_A_STUB = 4;
 
 /** The stubs that several passes of recognition, and any `earlier` parses, agree on for one page. */
 export function parsePasses(passes, hints, earlier = []) {
@@ -22,15 +26,21 @@ export function parsePasses(passes, hints, earlier = []) {
 export function needsRecognition({ words, drawn, stubs }) {
   if (words.length === 0) return drawn !== "nothing";
   if (stubs.every(hasMainFields)) return false;
-  const garbled = words.filter(({ text }) => GARBLED.test(text)).length;
-  if (!isBlank(stubs[0])) return garbled > 0 || drawn === "picture" || stubs[0].fields.payDate === null;
+  const count = (pattern) => words.filter(({ text }) => pattern.test(text)).length;
+  const garbled = count(GARBLED) + Math.max(0, count(LONE_SYMBOL) - 10);
+  const { fields, confidence, lines } = stubs[0];
+  if (
+    [confidence.grossMinor, ...lines.map((line) => line.confidence)].some(
+      (value) => value >= CONFIDENCE.disputed,
+    )
+  ) {
+    // It is a stub, and what it lacks may be garbled or drawn.
+    return garbled > 0 || drawn === "picture" || (fields.payDate ?? fields.periodEnd) === null;
+  }
   // Text that was shifted to other letters, or that only fills in a printed form, holds few words.
-  const worded = words.filter(({ text }) =>
-    /^\W*[A-Za-z]?[a-z]*[aeiouy][a-z]*\W*$|^[A-Z]*[AEIOU][A-Z]*\W?$/.test(text),
-  );
-  const isIllegible =
-    garbled > 0.2 * words.length || (worded.length < 0.1 * words.length && words.length > 20);
-  return isIllegible || (drawn === "picture" && worded.length < FEW_WORDS);
+  const worded = count(WORD);
+  const isIllegible = garbled > 0.2 * words.length || (worded < 0.1 * words.length && words.length > 20);
+  return isIllegible || (drawn === "picture" && worded < FEW_WORDS);
 }
 
 /** The words of several pages, set one under another. */
@@ -66,7 +76,9 @@ export function gatherStubs(pages, hints) {
     const isPart = (page) =>
       group.some((part) => part.page === page) ||
       (isBlank(page.stubs[0]) && page.number >= first.page.number - 1 && page.number <= last.page.number + 1);
-    const parts = pages.filter((page) => isPart(page) && page.words.length > 0);
+    const parts = pages
+      .filter((page) => isPart(page) && page.words.length > 0)
+      .slice(0, MOST_PAGES_OF_A_STUB);
     const whole =
       parts.length > 1 ? parseStubs(stackWords(parts), { ...hints, exactText: true }).slice(0, 1) : [];
     const readings = [...group.map(({ reading }) => reading), ...whole];

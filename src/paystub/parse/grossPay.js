@@ -73,6 +73,12 @@ function netPayCheck(page) {
     );
 }
 
+/** With no label found, the lines' sum stands in. It is likelier right if it is also printed somewhere. */
+function sumAsGross(page, { lines, sum }) {
+  const isPrinted = lines.length > 1 && page.rows.flat().some(({ value }) => isSameFigure(value, sum));
+  return { value: sum, confidence: isPrinted ? CONFIDENCE.doubtful : CONFIDENCE.guessed, isWorkedOut: true };
+}
+
 /** This period's gross as `{ value, confidence }`, or null. */
 function rateGross(page, table) {
   const leavesNetPay = netPayCheck(page);
@@ -87,7 +93,7 @@ function rateGross(page, table) {
   // Where two labels rank alike, the larger figure is the year's.
   const [best] = scored.sort((a, b) => b.score - a.score || a.value - b.value);
   if (!best || (best.score < 1.5 && table.sum)) {
-    return table.sum > 0 ? { value: table.sum, confidence: CONFIDENCE.guessed, isWorkedOut: true } : null;
+    return table.sum > 0 ? sumAsGross(page, table) : null;
   }
   if (best.score < 1) return null;
 

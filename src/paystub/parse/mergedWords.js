@@ -11,8 +11,9 @@ export function mergeWords(passes) {
   const rated = all.map((word) => {
     const alike = all.filter((other) => other.text === word.text && collide(other, word));
     const confidence = Math.max(...alike.map((other) => other.confidence ?? 1));
-    // A whole figure comes before the pieces that another pass broke it into.
-    const worth = confidence + 0.3 * alike.length + (/\d[.,]\d\d/.test(word.text) ? 0.2 : 0);
+    // A whole figure or date comes before the pieces that another pass broke it into.
+    const worth =
+      confidence + 0.3 * alike.length + (/\d[.,]\d\d|\d[/-]\d\d[/-]\d\d/.test(word.text) ? 0.2 : 0);
     return { word: { ...word, confidence }, worth, isSpeck: alike.length === 1 && confidence < 0.4 };
   });
   const kept = [];

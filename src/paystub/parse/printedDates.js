@@ -20,6 +20,12 @@ const FORMS = [
     `(\\d\\d?)${mark}(\\d\\d?)${mark}(${YEAR}|\\d\\d)`,
     (a, b, year) => [unordered(a, b, year)],
   ]),
+  // Recognition drops one separator, or takes a slash for a digit.
+  [
+    `${YEAR}(?:-([01]\\d)([0-3]\\d)|([01]\\d)-(\\d\\d))`,
+    (year, a, b, c, d) => [{ year, month: a ?? c, day: b ?? d }],
+  ],
+  [`(\\d\\d)(?:/(\\d\\d)[17]?|[17]?(\\d\\d)/)${YEAR}`, (a, b, c, year) => [unordered(a, b ?? c, year)]],
   ["(20[1-4]\\d)(0[1-9]|1[0-2])([0-3]\\d)(?![.,]\\d)", (year, month, day) => [{ year, month, day }]],
   [`${DAY}[-/]${MONTH}[-/](${YEAR}|\\d\\d)`, (day, month, year) => [named(month, day, year)]],
   [`${MONTH}[-/ ]?${DAY}(?:, ?|[-/ ]|\\. ?)${YEAR}`, (month, day, year) => [named(month, day, year)]],

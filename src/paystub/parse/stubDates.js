@@ -71,7 +71,7 @@ function rangeEndOf(page, start, isLabelled) {
     : null;
 }
 
-function findRange(page) {
+function findRange(page, payDate) {
   const labelled = labelledDates(page, PERIOD).flatMap(({ dates: [first] }) => {
     const before = page.rows[first.row][first.place - 1];
     const starts = before?.type === "date" && !rangeEndOf(page, first) ? [before] : [first];
@@ -84,7 +84,10 @@ function findRange(page) {
     ...range,
     end: rangeEndOf(page, range.start, range.isClear),
   }));
-  return { range: ranges.find(({ end }) => end), lone: labelled[0]?.start };
+  return {
+    range: ranges.find(({ start, end }) => end && start !== payDate && end !== payDate),
+    lone: labelled[0]?.start,
+  };
 }
 
 /** For each field, the date cell that its label points to, and whether that label is a clear one. */
@@ -98,7 +101,8 @@ function findDateCells(page) {
       label.row < cell.row && valuesBelow(page, cell, "date").some(({ text }) => text !== cell.text);
     return { cell, isClear: rank === 0 && !isColumn };
   };
-  const { range, lone } = findRange(page);
+  const payDate = byLabel("payDate", 0) ?? byLabel("payDate", 1);
+  const { range, lone } = findRange(page, payDate?.isClear && payDate.cell);
   const fromRange = (side) => range && { cell: range[side], isClear: range.isClear };
   const pick = (field, side) => {
     const [clear, ranged] = [byLabel(field, 0), fromRange(side)];
@@ -108,7 +112,7 @@ function findDateCells(page) {
     return byLabel(field, 1) ?? ranged;
   };
   const found = {
-    payDate: byLabel("payDate", 0) ?? byLabel("payDate", 1),
+    payDate,
     periodStart: pick("periodStart", "start"),
     periodEnd: pick("periodEnd", "end"),
   };

@@ -59,7 +59,8 @@ const NEXT_STUB = STUB.replace("01/05/2026 - 01/11", "01/12/2026 - 01/18").repla
 const WORDS = typedWords(STUB);
 const textPage = (text, drawn = "shapes") => ({ words: typedWords(text), drawn });
 const PROSE = textPage(
-  "Staff are paid every week, and overtime is paid for hours over forty.\n".repeat(12),
+  "Staff are paid every week, and overtime is paid for hours over forty.\n".repeat(12) +
+    "Regular hours 40 make a week, for which the gross pay is 800",
   "picture",
 );
 const SCAN = { words: [], drawn: "picture" };
@@ -134,13 +135,19 @@ test("a PDF without a text layer is recognised as a picture", async () => {
 
 test("twenty pages of sound text that is no stub are not recognised", async () => {
   answerWithPages(...Array(18).fill(PROSE), textPage("Page 19"), { words: [], drawn: "nothing" });
-  expect((await readStub(PDF)).confidence).toEqual({});
+  const { confidence, others } = await readStub(PDF);
+  expect(Math.max(0, ...Object.values(confidence))).toBeLessThan(0.8);
+  expect(others).toEqual([]);
   expect(recognizeText).not.toHaveBeenCalled();
 });
 
 test.each([
   ["garbled", textPage(STUB.replace(/\S/g, (letter) => String.fromCharCode(0xe000 + letter.charCodeAt(0))))],
   ["garbled in its dates", textPage(STUB.replace(/Pay period.*/, "\u0003\u0011 \u0014\u0015"))],
+  [
+    "lone symbols in place of its pay",
+    textPage(STUB.replace(/Earnings[^]*/, '! " # % & ( ) * + , '.repeat(5))),
+  ],
   ["only a scanner's stamp", textPage("Scanned with a phone", "picture")],
 ])("a page whose text is %s is recognised", async (_, page) => {
   answerWithPages(page);
