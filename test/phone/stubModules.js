@@ -28,6 +28,9 @@ jest.mock("../../src/device/stubReader/PdfWebView", () => jest.fn());
 
 const isAndroid = Platform.OS === "android";
 
+// The disk that expo-file-system ships for tests dates its files to 1970, and a launch sweeps old ones away.
+Object.defineProperty(File.prototype, "lastModified", { get: () => Date.now() });
+
 export const native = {
   permissions: require("expo-camera/build/ExpoCameraManager"),
   takePicture: jest.fn(),

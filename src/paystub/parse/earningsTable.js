@@ -2,15 +2,14 @@ import { isNamedPay, isPayKind } from "./earningKinds";
 import { settleFactorOrder } from "./factorOrder";
 import { isSameFigure, sumOf } from "./figures";
 import { gapBetween } from "./labels";
-import { labelCellsOf } from "./lineLabels";
-import { readEntries, toLine } from "./rowEntries";
+import { readEntries } from "./rowEntries";
 import { readScatteredLines } from "./scatteredLines";
+import { alignWith, frameOf } from "./tableFrame";
 
 const OTHER_SECTION =
   /deduct|\btax(es)?\b|withh|benefits|contribution|superann|balances?\b|accrual|summary|deposit/;
 
 const amountOf = (lines) => sumOf(lines.map((line) => line.amount ?? 0));
-const lastOf = (items) => items[items.length - 1];
 
 /** The line that most surely belongs to the earnings table. */
 function findAnchor(lines) {
@@ -25,47 +24,6 @@ function findAnchor(lines) {
     paid.find((line) => line.kind === "regular" && line.amount && line.columns.current.role === "current") ??
     paid.find((line) => line.kind === "regular" && (line.hours || line.amount))
   );
-}
-
-/** Where the anchor's label and figures lie, which shows the columns even if their headings were misread. */
-function frameOf(page, anchor, lines) {
-  const used = Object.values(anchor.columns).filter(Boolean);
-  const headingRow = used.find((figure) => figure.heading)?.heading.row ?? -1;
-  const left = Math.min(...used.map((figure) => figure.left));
-  const nearby = page.rows.slice(Math.max(0, anchor.row - 1), anchor.row + 2).flat();
-  // Where a label wraps, its figures may stand between two of its lines.
-  const label =
-    anchor.cells[0] ??
-    nearby.filter((cell) => cell.type === "text" && cell.right < left && cell.row > headingRow).pop();
-  const right = Math.max(...used.map((figure) => figure.right));
-  const isInside = (line) => line.left < right && lastOf(line.figures).right > left;
-  return { left, right, headingRow, column: label, lines: lines.filter(isInside) };
-}
-
-/** The line read again, by the label column and the figure columns of the table. */
-function alignWith(page, { columns }, frame, line) {
-  const overlaps = (column, figure) =>
-    column && [column, column.heading].some((box) => box && gapBetween(box, figure) < 0);
-  // In running text there are no columns, and a lone figure is an amount.
-  const isLoneAmount = (figure) =>
-    line.figures.length === 1 &&
-    frame.headingRow < 0 &&
-    figure.unit !== "hours" &&
-    figure.left < frame.right &&
-    columns.current;
-  const roleOf = (figure) =>
-    (isLoneAmount(figure) ? "current" : null) ??
-    Object.keys(columns).find((role) => columns[role] && gapBetween(columns[role], figure) < 0) ??
-    Object.keys(columns).find((role) => columns[role]?.role === role && overlaps(columns[role], figure)) ??
-    figure.role ??
-    (figure.left > frame.right ? "yearToDate" : null);
-  const isApart = line.cells[0] && frame.column && gapBetween(line.cells[0], frame.column) > 0;
-  if (isApart && !isPayKind(line.kind)) return line;
-  const cells = labelCellsOf(page, line.isProven ? line : { ...line, columns: {} }, frame);
-  const isInLabel = (figure) => cells.some(({ row, place }) => row === figure.row && place === figure.place);
-  const figures = line.figures.filter((figure) => !isInLabel(figure) || line.figures.length === 1);
-  const placed = figures.map((figure) => ({ ...figure, role: line.isProven ? figure.role : roleOf(figure) }));
-  return placed.length > 0 ? { ...toLine(cells, placed), y: line.y, row: line.row } : line;
 }
 
 /** Some total lines have no label, or only the table's name. */
@@ -84,7 +42,7 @@ function startsSection(page, frame, [from, to]) {
 }
 
 function walkFrom(page, anchor, frame, lines, linesAbove = []) {
-  const headingRow = (line) => (line.columns.current ?? lastOf(line.figures)).heading?.row;
+  const headingRow = (line) => (line.columns.current ?? line.figures.at(-1)).heading?.row;
   const taken = [];
   let last = anchor;
   for (const [index, line] of lines.entries()) {
@@ -116,7 +74,7 @@ function continuationOf(anchor, lines) {
   return lines.filter(
     (line) =>
       line.hours &&
-      line.left > lastOf(anchor.figures).right &&
+      line.left > anchor.figures.at(-1).right &&
       isPayKind(line.kind) &&
       line.kind !== "unknown" &&
       anchor.figures.every(({ role }) => role) &&

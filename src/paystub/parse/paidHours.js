@@ -1,50 +1,17 @@
-import { YEAR_TO_DATE } from "./columns";
-import { CONFIDENCE, finding, isLegible } from "./confidence";
+import { CONFIDENCE, finding } from "./confidence";
 import { isTimedKind } from "./earningKinds";
 import { MOST_HOURS } from "./earningRow";
-import { isSameFigure, roundHours, sumOf } from "./figures";
-import { findLabels, valuesBelow, valuesBeside } from "./labels";
-
-const REGULAR_LABEL = /\b(regular|reg\.?|ordinary|normal|basic|standard) (hours|hrs)( worked)?\b/;
-const OVERTIME_LABEL = /\b(overtime|o\/?t) (hours|hrs)( worked)?\b/;
-const TOTAL_LABEL =
-  /\btot(a?l)?\.? ?(paid |worked |work )?(hours|hrs)( worked| paid)?\b|^(hours|hrs) (worked|paid)\b/;
-const NOT_HOURS_PAID = /balance|accru|availab|leave|sick|vacation|\bpto\b|used|rate/;
+import { roundHours, sumOf } from "./figures";
+import {
+  OVERTIME_LABEL,
+  REGULAR_LABEL,
+  TOTAL_LABEL,
+  findLabelledHours,
+  findTotalRowHours,
+} from "./printedHours";
 
 const hoursOf = (lines) => roundHours(sumOf(lines.map((line) => line.hours)));
 const rateOf = (line) => (line.amount && line.hours ? line.amount / line.hours : line.rate);
-
-/** Whether more rows follow under a figure, other than the year's. */
-const isOverMore = (page, figure) =>
-  valuesBelow(page, figure, "figure").some(({ row }) => !YEAR_TO_DATE.test(page.rows[row][0].text));
-
-/** Hours printed with a label of their own, outside the earnings table. */
-function findLabelledHours(page, pattern, lines = []) {
-  const isInLine = ({ row, place }) =>
-    lines.some(({ figures }) => figures.some((one) => one.row === row && one.place === place));
-  const figures = findLabels(page, pattern)
-    .filter(({ phrase }) => !YEAR_TO_DATE.test(phrase) && !NOT_HOURS_PAID.test(phrase))
-    .flatMap((label) => {
-      const beside = valuesBeside(page, label, "figure");
-      const figure = beside[0] ?? valuesBelow(page, label, "figure")[0];
-      // Under a column heading is only the first row's hours.
-      const isColumn = !beside[0] && figure && (isInLine(figure) || isOverMore(page, figure));
-      return figure && !isColumn ? [figure] : [];
-    });
-  const figure = figures.find(
-    ({ value, unit, role }) => value >= 0 && value <= MOST_HOURS && unit !== "money" && role !== "yearToDate",
-  );
-  return figure
-    ? finding(roundHours(figure.value), page.exactText || (isLegible(figure) && figure.decimals > 0))
-    : null;
-}
-
-function findTotalRowHours({ closing, sum }) {
-  const [first, second] = closing?.figures ?? [];
-  const isHours = second && !first.unit && first.value > 0 && first.value <= MOST_HOURS;
-  if (!isHours || !(first.role === "hours" || (!first.role && isSameFigure(second.value, sum)))) return null;
-  return finding(roundHours(first.value), false);
-}
 
 /** Sorts the lines that have hours by whether those are new hours, or hours that a premium repeats. */
 function sortLines({ lines, anchor }) {
@@ -108,7 +75,9 @@ export function findPaidHours(page, table, gross) {
   const rateSum = (lines, kinds) => {
     if (lines.length === 0 || hoursOf(lines) < 0 || hoursOf(lines) > MOST_HOURS) return null;
     const isSure =
-      (page.exactText || (isComplete && !mayBeMisnamed)) && lines.every(isSound) && !lacksHours(kinds);
+      (page.exactText ? isComplete || !isGrossPrinted : isComplete && !mayBeMisnamed) &&
+      lines.every(isSound) &&
+      !lacksHours(kinds);
     if (!lines.every((line) => line.isProven)) return finding(hoursOf(lines), isSure);
     if (!isSure) return { value: hoursOf(lines), confidence: CONFIDENCE.disputed };
     return { value: hoursOf(lines), confidence: isComplete ? CONFIDENCE.proven : CONFIDENCE.labelled };

@@ -1,5 +1,5 @@
+import { dateLabelsOf } from "./dateLabels";
 import { partOfPage } from "./page";
-import { dateLabelsOf } from "./stubDates";
 
 const DATES = ["payDate", "periodStart", "periodEnd"];
 
