@@ -1,5 +1,9 @@
 // Receipts and bills also have rows that multiply out, so a page must say that it is about pay.
 
+import { sumOf } from "./figures";
+
+const WORDS_OF_A_SENTENCE = 8;
+
 const signs = (list) => list.split(/\s*;\s*/).map((source) => new RegExp(`\\b(${source})\\b`));
 
 const OF_PAYROLL =
@@ -15,8 +19,16 @@ const OF_TRADE =
   cashier|change due|tendered; visa|mastercard|amex|debit card|approved|auth; customer|thank you|thanks;
   price|items?|sku; charges; (previous|opening|closing|new) balance|minimum payment; quot(e|ation)|purchase|order (no|number|total)`);
 
+/** A handbook or a contract speaks of pay too, in sentences and with hardly an amount. */
+function isProse(cells) {
+  const lengths = cells.map(({ text }) => text.split(" ").length);
+  const inSentences = sumOf(lengths.filter((words) => words >= WORDS_OF_A_SENTENCE));
+  return inSentences > 0.7 * sumOf(lengths) && cells.filter(({ decimals }) => decimals > 1).length < 4;
+}
+
 /** "stub", "other", or "unclear" for a page with too little on it to tell. */
 export function kindOfDocument(page) {
+  if (isProse(page.rows.flat())) return "other";
   const text = page.rows.flatMap((cells) => cells.map((cell) => cell.text)).join(" ");
   const [payroll, trade] = [OF_PAYROLL, OF_TRADE].map((all) => all.filter((sign) => sign.test(text)).length);
   if (payroll >= 2 * trade + 2) return "stub";

@@ -56,7 +56,12 @@ function asProduct([first, second, total], multipliers) {
     return {
       ...{ hours, rate, amount, isStated, isProven: true },
       columns: { hours: hoursFirst ? first : second, rate: hoursFirst ? second : first, current: total },
-      isMended: a !== first.value || b !== second.value || amount !== total.value,
+      isMended:
+        [first, second, total].some((figure) => figure.isMended) ||
+        (!total.isExact && total.decimals === 0 && rate >= 1000) ||
+        a !== first.value ||
+        b !== second.value ||
+        amount !== total.value,
       isExact: Math.abs(a * b - amount / multipliers[0]) < 0.0051,
       pinsHours: missBy(amount) < 0.0051 * Math.max(1, Math.abs(rate)),
     };

@@ -26,10 +26,16 @@ function findAnchor(lines) {
   );
 }
 
-/** Some total lines have no label, or only the table's name. */
+/** Some total lines have no label, only the table's name, or one that was misread. */
 function isBareTotal(line, otherLines) {
-  const isBare = /^(earnings|payments|wages)?:?$/.test(line.label) && !line.isProven;
-  return isBare && otherLines.length > 0 && isSameFigure(line.amount, amountOf(otherLines));
+  const isBare =
+    !line.isProven &&
+    (/^(earnings|payments|wages)?:?$/.test(line.label) || (otherLines.length > 1 && line.kind === "unknown"));
+  return (
+    isBare &&
+    otherLines.length > 0 &&
+    isSameFigure(line.amount, amountOf(otherLines.filter(({ kind }) => isPayKind(kind))))
+  );
 }
 
 /** Whether the title of another section stands over the table's columns between two rows. */

@@ -13,6 +13,8 @@ const WORD = /^\W*(?=.*[aeiouyAEIOUY])([A-Z]?[a-z]{2,}|[A-Z]{2,})\W*$|^[\u0370-\
 const FEW_WORDS = 60;
 const MOST_PAGES_OF_A_STUB = 4;
 
+const isDated = ({ fields }) => (fields.payDate ?? fields.periodEnd) !== null;
+
 /** The stubs that several passes of recognition, and any `earlier` parses, agree on for one page. */
 export function parsePasses(passes, hints, earlier = []) {
   const pages = passes.length > 1 ? [...passes, mergeWords(passes)] : passes;
@@ -28,14 +30,14 @@ export function needsRecognition({ words, drawn, stubs }) {
   if (stubs.every(hasMainFields)) return false;
   const count = (pattern) => words.filter(({ text }) => pattern.test(text)).length;
   const garbled = count(GARBLED) + Math.max(0, count(LONE_SYMBOL) - 10);
-  const { fields, confidence, lines } = stubs[0];
+  const { confidence, lines } = stubs[0];
   if (
     [confidence.grossMinor, ...lines.map((line) => line.confidence)].some(
       (value) => value >= CONFIDENCE.disputed,
     )
   ) {
     // It is a stub, and what it lacks may be garbled or drawn.
-    return garbled > 0 || drawn === "picture" || (fields.payDate ?? fields.periodEnd) === null;
+    return garbled > 0 || drawn === "picture" || !isDated(stubs[0]);
   }
   // Text that was shifted to other letters, or that only fills in a printed form, holds few words.
   const worded = count(WORD);
@@ -61,16 +63,16 @@ export function gatherStubs(pages, hints) {
   const groups = [];
   for (const page of pages) {
     for (const reading of page.stubs.filter((stub) => !isBlank(stub))) {
-      const { payDate, periodEnd } = reading.fields;
-      const isDated = payDate !== null || periodEnd !== null;
-      const group = isDated
+      const group = isDated(reading)
         ? groups.find(([first]) => isSameStub(first.reading, reading))
         : groups[groups.length - 1];
       if (group) group.push({ reading, page });
       else groups.push([{ reading, page }]);
     }
   }
-  return groups.map((group) => {
+  const [opening, ...rest] = groups;
+  const isPreface = rest.length > 0 && !isDated(opening[0].reading) && opening[0].reading.lines.length === 0;
+  return (isPreface ? rest : groups).map((group) => {
     const [first, last] = [group[0], group[group.length - 1]];
     if (isSettled(first.reading) || first.page.stubs.length > 1) return first;
     const isPart = (page) =>

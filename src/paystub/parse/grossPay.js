@@ -84,7 +84,8 @@ function rateGross(page, table) {
   const leavesNetPay = netPayCheck(page);
   const scored = findCandidates(page, table).map(({ figure, strength }) => {
     const addedUp = possibleValues(figure).find((value) => table.sum && isSameFigure(value, table.sum));
-    const value = addedUp ?? figure.value;
+    const isNearLines = (value) => value < table.sum * 2 && value > table.sum / 2;
+    const value = addedUp ?? possibleValues(figure).slice(0, 2).find(isNearLines) ?? figure.value;
     const isFarFromLines = table.sum && (value > table.sum * 4 || value < table.sum / 2);
     const score =
       strength + (addedUp ? 2.75 : 0) + (leavesNetPay(value) ? 1.5 : 0) - (isFarFromLines ? 2 : 0);

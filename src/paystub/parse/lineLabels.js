@@ -64,5 +64,7 @@ export function printedLabel(cells, exactText) {
     );
     return cell.unit === "hours" && !/[a-z]/.test(cell.text) ? [...own, "hours"] : own;
   });
+  // A rule or a speck before the label comes back as a letter.
+  if (!exactText && words.length > 1 && /^\W*[a-z]\W*$/i.test(words[0])) words.shift();
   return words.join(" ").replace(/^[^\p{L}\d(]+|[\s:(@=.,*-]+$/gu, "");
 }

@@ -18,6 +18,13 @@ export function frameOf(page, anchor, lines) {
   return { left, right, headingRow, column: label, lines: lines.filter(isInside) };
 }
 
+/** The figure with its role, and with its column's two decimals if recognition lost its point. */
+function inColumn(figure, role, columns) {
+  const isLost =
+    !figure.isExact && figure.decimals === 0 && figure.value >= 100 && columns[role]?.decimals === 2;
+  return { ...figure, role, ...(isLost && { value: figure.value / 100, decimals: 2, isMended: true }) };
+}
+
 /** The line read again, by the label column and the figure columns of the table. */
 export function alignWith(page, { columns }, frame, line) {
   const overlaps = (column, figure) =>
@@ -40,6 +47,6 @@ export function alignWith(page, { columns }, frame, line) {
   const cells = labelCellsOf(page, line.isProven ? line : { ...line, columns: {} }, frame);
   const isInLabel = (figure) => cells.some(({ row, place }) => row === figure.row && place === figure.place);
   const figures = line.figures.filter((figure) => !isInLabel(figure) || line.figures.length === 1);
-  const placed = figures.map((figure) => ({ ...figure, role: line.isProven ? figure.role : roleOf(figure) }));
+  const placed = line.isProven ? figures : figures.map((figure) => inColumn(figure, roleOf(figure), columns));
   return placed.length > 0 ? { ...toLine(cells, placed), y: line.y, row: line.row } : line;
 }

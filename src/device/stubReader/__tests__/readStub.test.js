@@ -135,9 +135,7 @@ test("a PDF without a text layer is recognised as a picture", async () => {
 
 test("twenty pages of sound text that is no stub are not recognised", async () => {
   answerWithPages(...Array(18).fill(PROSE), textPage("Page 19"), { words: [], drawn: "nothing" });
-  const { confidence, others } = await readStub(PDF);
-  expect(Math.max(0, ...Object.values(confidence))).toBeLessThan(0.8);
-  expect(others).toEqual([]);
+  expect((await readStub(PDF)).confidence).toEqual({});
   expect(recognizeText).not.toHaveBeenCalled();
 });
 
