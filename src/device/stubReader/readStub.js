@@ -41,15 +41,15 @@ async function findUpright(scan, uri, turns) {
 }
 
 /** Recognises a picture with each of the engine's passes, until two readings leave no doubt or find no stub. */
-async function readPicture(scan, uri, turns, earlier = []) {
+async function readPicture(scan, uri, turns, layer) {
   const upright = await findUpright(scan, uri, turns);
   const passes = [upright.words];
-  let stubs = parsePasses(passes, scan.hints, earlier);
+  let stubs = parsePasses(passes, scan.hints, layer);
   while (passes.length < scan.recognizer.passCount && upright.terms > 1) {
     const isNoStub = passes.length > 1 && isBlank(stubs[0]) && upright.terms < TERMS_ON_A_LEGIBLE_STUB;
-    if (isNoStub || (passes.length + earlier.length > 1 && stubs.every(isSettled))) break;
+    if (isNoStub || ((layer || passes.length > 1) && stubs.every(isSettled))) break;
     passes.push(await recognize(scan, upright.uri, passes.length));
-    stubs = parsePasses(passes, scan.hints, earlier);
+    stubs = parsePasses(passes, scan.hints, layer);
   }
   return { ...upright, stubs };
 }
@@ -84,9 +84,9 @@ async function readPdf(scan, uri) {
   let turns = TURNS;
   for (const [index, page] of unsound.entries()) {
     session.beginPart(1 / (unsound.length - index));
-    const earlier = isBlank(page.stubs[0]) ? [] : [page.stubs];
-    const tried = earlier.length > 0 ? [0] : turns.slice(0, index < PAGES_TRIED_SIDEWAYS ? undefined : 1);
-    const picture = await readPicture(scan, await pictureOf(page), tried, earlier);
+    const layer = isBlank(page.stubs[0]) ? null : page.stubs;
+    const tried = layer ? [0] : turns.slice(0, index < PAGES_TRIED_SIDEWAYS ? undefined : 1);
+    const picture = await readPicture(scan, await pictureOf(page), tried, layer);
     Object.assign(page, { stubs: picture.stubs, uri: picture.uri });
     // The pages of a scan mostly lie the same way.
     if (picture.isLegible) turns = [...new Set([picture.turn, ...TURNS])];

@@ -1,6 +1,6 @@
 // From the words of a file's pages to its stubs.
 import { combineParses, hasMainFields, isSettled } from "./combineReadings";
-import { CONFIDENCE } from "./confidence";
+import { CONFIDENCE, SURE_CONFIDENCE } from "./confidence";
 import { mergeWords } from "./mergedWords";
 import { parseStubs } from "./parseStubs";
 import { isBlank } from "./reading";
@@ -15,10 +15,17 @@ const MOST_PAGES_OF_A_STUB = 4;
 
 const isDated = ({ fields }) => (fields.payDate ?? fields.periodEnd) !== null;
 
-/** The stubs that several passes of recognition, and any `earlier` parses, agree on for one page. */
-export function parsePasses(passes, hints, earlier = []) {
+/** The stubs that several passes of recognition agree on for one page, with any found in its text `layer`. */
+export function parsePasses(passes, hints, layer) {
   const pages = passes.length > 1 ? [...passes, mergeWords(passes)] : passes;
-  return combineParses([...earlier, ...pages.map((words) => parseStubs(words, hints))]);
+  const stubs = combineParses([...(layer ? [layer] : []), ...pages.map((words) => parseStubs(words, hints))]);
+  // Recognition cannot improve on lines that the text layer proves.
+  const isProven = (lines) =>
+    lines.some((line) => line.confidence === CONFIDENCE.proven) &&
+    lines.every((line) => line.confidence >= SURE_CONFIDENCE);
+  return stubs.map((stub, i) =>
+    layer?.length === stubs.length && isProven(layer[i].lines) ? { ...stub, lines: layer[i].lines } : stub,
+  );
 }
 
 /**
