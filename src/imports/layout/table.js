@@ -3,6 +3,7 @@ import { hasAny, wordsOf } from "./topics";
 
 const ROWS_SEARCHED = 60;
 const SAMPLE_ROWS = 300;
+const FIGURES_TRIED = 40;
 const MOST_COLUMNS = 400;
 const TABLE_TOPICS = ["start", "end", "date", "day", "time", "hours", "break", "tips", "kind"];
 const PLAIN_TOPICS = ["start", "end", "date", "time", "hours", "minutes", "cash", "card", "total"];
@@ -52,7 +53,8 @@ function withGroups(headings, above, read) {
 function describeColumn(heading, index, sample, read) {
   const values = sample.map(({ cells }) => cells[index]).filter((cell) => !isBlank(cell));
   const figures = values.filter((cell) => /\d/.test(fold(cell)));
-  const most = (test) => figures.length >= values.length / 5 && shareOf(figures, test) >= 0.6;
+  const tried = figures.filter((_, at) => at % Math.ceil(figures.length / FIGURES_TRIED) === 0);
+  const most = (test) => figures.length >= values.length / 5 && shareOf(tried, test) >= 0.6;
   const isPlainNumber = (cell) => /^\d+([.,]\d+)*$/.test(cell);
   return {
     index,
