@@ -51,12 +51,15 @@ const unitPay = ({ shares }) =>
     "pay",
   );
 
-// What is left of the paid hours, so that a row's hours add up although each is rounded.
-const regularHours = ({ totals }) =>
-  decimalCell(
-    totals.regularSeconds &&
-      hoursOf(paidSeconds(totals)) - hoursOf(totals.otSeconds) - hoursOf(totals.leaveSeconds),
-  );
+// A row's hours add up although each is rounded: the regular ones are what is left of the paid ones.
+const otherHours = ({ otSeconds, leaveSeconds }) => hoursOf(otSeconds) + hoursOf(leaveSeconds);
+
+const paidHours = (totals) => (totals.regularSeconds > 0 ? hoursOf(paidSeconds(totals)) : otherHours(totals));
+
+function roundedHours(heading, hoursIn) {
+  const cell = ({ totals }) => decimalCell(hoursIn(totals));
+  return { heading, cell, total: cell };
+}
 
 const rateCell = (minor, { currency }) => (minor == null ? "" : numberCell(plainRate(minor, currency)));
 
@@ -76,8 +79,8 @@ const FIGURES = [
     ...optional(ofShift("Break deducted (min)", (_, { totals }) => numberCell(totals.detail.breakMinutes))),
     isUsedBy: ({ shift, totals }) => shift && totals.detail.breakMinutes > shift.breakMinutes,
   },
-  hours(HEADINGS.hours, paidSeconds),
-  { ...hours("Regular hours", (totals) => totals.regularSeconds), cell: regularHours, total: regularHours },
+  roundedHours(HEADINGS.hours, paidHours),
+  roundedHours("Regular hours", (totals) => paidHours(totals) - otherHours(totals)),
   hours("Overtime hours", (totals) => totals.otSeconds),
   optional(hours("Leave hours", (totals) => totals.leaveSeconds)),
   ...TIME_APART.map(({ label, seconds }) => optional(hours(`${label} (hours)`, (totals) => totals[seconds]))),
