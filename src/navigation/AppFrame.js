@@ -7,13 +7,13 @@ import CrashGuard from "../components/ui/CrashGuard";
 import { KeyboardProvider } from "../components/ui/keyboard";
 import QuestionDialog from "../components/ui/QuestionDialog";
 import TapShield from "../components/ui/TapShield";
+import { themedStyles } from "../components/ui/themedStyles";
 import ToastHost from "../components/ui/ToastHost";
 import { showError } from "../components/ui/toasts";
 import { APP_WIDTH } from "../constants/tokens";
 import { useAppStore } from "../store/appStore";
 import { resume, tick, tidyUp } from "../store/session";
 import { MINUTE_MS } from "../utils/calendar";
-import { themedStyles } from "../components/ui/theme";
 
 // Long enough for the first screen to be up.
 const TIDY_AFTER_MS = 2000;

@@ -3,6 +3,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
+import { useTheme } from "../components/ui/themedStyles";
 import { APP_NAME } from "../constants/disclaimer";
 import AppSettingsScreen from "../screens/AppSettingsScreen";
 import BackPayScreen from "../screens/BackPayScreen";
@@ -22,7 +23,6 @@ import ShiftEditorScreen from "../screens/ShiftEditorScreen";
 import StubCaptureScreen from "../screens/StubCaptureScreen";
 import StubReviewScreen from "../screens/StubReviewScreen";
 import MainTabs from "./MainTabs";
-import { useTheme } from "../components/ui/theme";
 
 // On by default on a phone. In the browser it hides the tabs behind, so the Tab key cannot reach them.
 if (Platform.OS === "web") enableScreens();

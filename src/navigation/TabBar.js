@@ -2,9 +2,9 @@ import { View } from "react-native";
 
 import Icon from "../components/ui/Icon";
 import Tappable from "../components/ui/Tappable";
+import { themedStyles } from "../components/ui/themedStyles";
 import Txt from "../components/ui/Txt";
 import { corner, depth, space } from "../constants/tokens";
-import { themedStyles } from "../components/ui/theme";
 
 const ICONS = { Jobs: "briefcase", Home: "home", Shifts: "calendar" };
 

@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useLayoutEffect } from "react";
 import { useColorScheme } from "react-native";
 
-import { ThemeContext } from "../components/ui/theme";
+import { ThemeContext } from "../components/ui/themedStyles";
 import { THEMES } from "../constants/tokens";
 import { chooseAppearance, paintWindow } from "../device/appearance";
 import { useAppStore } from "../store/appStore";

@@ -6,10 +6,10 @@ import Page from "../components/ui/Page";
 import Txt from "../components/ui/Txt";
 import { useAction } from "../components/ui/useAction";
 import AboutPanels from "../components/settings/AboutPanels";
+import { themedStyles } from "../components/ui/themedStyles";
 import { APP_NAME } from "../constants/disclaimer";
 import { corner } from "../constants/tokens";
 import { acceptDisclaimer } from "../store/session";
-import { themedStyles } from "../components/ui/theme";
 
 export default function FirstRunScreen() {
   const styles = useStyles();

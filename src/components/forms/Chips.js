@@ -3,8 +3,8 @@ import { ScrollView, View } from "react-native";
 import { corner, space } from "../../constants/tokens";
 import Field from "./Field";
 import Tappable from "../ui/Tappable";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { themedStyles } from "../ui/theme";
 
 /**
  * A choice among `options` (`{ value, label, name }`, where `name` is what a screen reader says).

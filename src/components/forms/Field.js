@@ -5,8 +5,8 @@ import { useErrorScroll } from "../ui/errorScroll";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import Stack from "../ui/Stack";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { themedStyles } from "../ui/theme";
 
 /** A control under its label, with its error or else its hint beneath. */
 export default function Field({ label, hint, error, children }) {

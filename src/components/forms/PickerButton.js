@@ -4,8 +4,8 @@ import { space } from "../../constants/tokens";
 import { useControlStyles } from "./Field";
 import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { themedStyles } from "../ui/theme";
 
 /** A field's box that shows its value, and opens a picker. */
 export default function PickerButton({

@@ -7,8 +7,8 @@ import ActionButton from "../ui/ActionButton";
 import BottomSheet from "../ui/BottomSheet";
 import Field, { useControlStyles } from "./Field";
 import Icon from "../ui/Icon";
+import { themedStyles, useTheme } from "../ui/themedStyles";
 import PickerButton from "./PickerButton";
-import { themedStyles, useTheme } from "../ui/theme";
 
 /** One of `options`, which are `{ value, label }`. */
 export default function SelectField({ label, hint, error, options, value, onChange }) {

@@ -4,8 +4,8 @@ import { TextInput } from "react-native";
 import { space } from "../../constants/tokens";
 import Field, { useControlStyles } from "./Field";
 import Inline from "../ui/Inline";
+import { themedStyles, useTheme } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { themedStyles, useTheme } from "../ui/theme";
 
 /** `prefix` and `suffix` are units shown inside the box; `boxStyle` tints it. */
 export default function TextField({

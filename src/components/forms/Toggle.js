@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { corner, space } from "../../constants/tokens";
 import Stack from "../ui/Stack";
 import Tappable from "../ui/Tappable";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { themedStyles } from "../ui/theme";
 
 /** A switch whose whole row is its target. `bare` shows the switch alone. */
 export default function Toggle({ label, hint, bare = false, value, onChange }) {

@@ -7,9 +7,9 @@ import { formatClock, formatDate } from "../../utils/dates";
 import { uses24hourClock } from "../../utils/locale";
 import ActionButton from "../ui/ActionButton";
 import BottomSheet from "../ui/BottomSheet";
+import { useTheme } from "../ui/themedStyles";
 import { showError } from "../ui/toasts";
 import PickerButton from "./PickerButton";
-import { useTheme } from "../ui/theme";
 
 const phonesToday = () =>
   new Date(Date.now() - new Date().getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);

@@ -8,7 +8,7 @@ import { addDays } from "../../utils/calendar";
 import { formatDay } from "../../utils/dates";
 import { useFormState } from "../forms/useForm";
 import Stack from "../ui/Stack";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
 import { useJobPlan } from "./JobPlan";
 

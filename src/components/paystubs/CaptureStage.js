@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space } from "../../constants/tokens";
 import Stack from "../ui/Stack";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { themedStyles } from "../ui/theme";
 
 /** A picture that fills the screen, between an instruction and its `buttons`. */
 export default function CaptureStage({ instruction, buttons, children }) {

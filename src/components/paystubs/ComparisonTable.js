@@ -6,9 +6,9 @@ import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
 import Pill from "../ui/Pill";
 import Stack from "../ui/Stack";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
 import { statusLook } from "./comparisonLooks";
-import { themedStyles } from "../ui/theme";
 
 const COLUMNS = { tracked: "Tracked", stub: "Paystub", diff: "Difference" };
 

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { TOUCH_TARGET, corner } from "../../constants/tokens";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 
 const STEP = 0.05;
 const ADJUSTMENTS = [

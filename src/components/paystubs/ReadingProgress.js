@@ -4,8 +4,8 @@ import ActionButton from "../ui/ActionButton";
 import Inline from "../ui/Inline";
 import Panel from "../ui/Panel";
 import ProgressBar from "../ui/ProgressBar";
+import { useTheme } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { useTheme } from "../ui/theme";
 
 export default function ReadingProgress({ scan }) {
   const { palette } = useTheme();

@@ -4,10 +4,10 @@ import { Image, View } from "react-native";
 import { TOUCH_TARGET, space } from "../../constants/tokens";
 import ActionButton from "../ui/ActionButton";
 import Columns from "../ui/Columns";
+import { themedStyles } from "../ui/themedStyles";
 import CaptureStage from "./CaptureStage";
 import { WHOLE_PICTURE, moveEdges, toCrop } from "./cropArea";
 import CropHandle from "./CropHandle";
-import { themedStyles } from "../ui/theme";
 
 const CORNERS = ["top", "bottom"].flatMap((down) => ["left", "right"].map((across) => ({ down, across })));
 

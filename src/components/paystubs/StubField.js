@@ -9,7 +9,7 @@ import Inline from "../ui/Inline";
 import Notice from "../ui/Notice";
 import Pill from "../ui/Pill";
 import Stack from "../ui/Stack";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 import { doubtfulFields, typedTotal } from "./stubForm";
 
 const WORKED_OUT = "Not printed, so it is added up from the other figures.";

@@ -7,9 +7,9 @@ import { space } from "../../constants/tokens";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 import Stack from "../ui/Stack";
+import { themedStyles } from "../ui/themedStyles";
 import { useStubPicture } from "./useStubPicture";
 import { FITTED, MOST_ZOOM, moveView } from "./zoomView";
-import { themedStyles } from "../ui/theme";
 
 const ZOOM_STEP = 1.6;
 const SHARE_OF_SCREEN = { idle: 0.3, typing: 0.14 };

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
+import { colorIn, themedStyles, useTheme } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { colorIn, themedStyles, useTheme } from "../ui/theme";
 
 const HEIGHT = 88;
 

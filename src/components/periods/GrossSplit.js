@@ -6,7 +6,7 @@ import Dot from "../ui/Dot";
 import Inline from "../ui/Inline";
 import Txt from "../ui/Txt";
 import { groupsWithPay } from "../ui/groupLooks";
-import { themedStyles, useTheme } from "../ui/theme";
+import { themedStyles, useTheme } from "../ui/themedStyles";
 
 const LONGEST_HERO_AMOUNT = 10;
 

@@ -18,7 +18,7 @@ import Inline from "../ui/Inline";
 import Skeleton from "../ui/Skeleton";
 import Stack from "../ui/Stack";
 import Tappable from "../ui/Tappable";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
 import HeroFact from "./HeroFact";
 import NoOvertimeNotice from "./NoOvertimeNotice";

@@ -9,7 +9,7 @@ import FigureLine from "../ui/FigureLine";
 import Fold from "../ui/Fold";
 import { GROUPS, TIME_APART_ICONS } from "../ui/groupLooks";
 import Panel from "../ui/Panel";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
 import { linesOfGroup, timeByEntry } from "./groupLines";
 import PayLine from "./PayLine";

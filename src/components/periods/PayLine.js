@@ -4,7 +4,7 @@ import { corner, space } from "../../constants/tokens";
 import Fold from "../ui/Fold";
 import Txt from "../ui/Txt";
 import FigureLine from "../ui/FigureLine";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 
 /** One line of a pay group, which opens into the `parts` (`{ key, label, value }`) behind it. */
 export default function PayLine({ title, sum, workings = [], parts, footnote }) {

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { corner, space } from "../../constants/tokens";
 import { countNotes, countSentence } from "../../words/weekWords";
 import Stack from "../ui/Stack";
+import { colorIn, themedStyles, useTheme } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
-import { colorIn, themedStyles, useTheme } from "../ui/theme";
 
 /** A week's, period's or cycle's count against its overtime threshold. The words say all that the bar shows. */
 export default function ThresholdMeter({ count }) {

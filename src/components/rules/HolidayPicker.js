@@ -5,7 +5,7 @@ import { everyYear } from "../../words/ruleDays";
 import Chips from "../forms/Chips";
 import { useFormState } from "../forms/useForm";
 import Fold from "../ui/Fold";
-import HolidayCalendar from "./HolidayCalendar";
+import HolidayMonth from "./HolidayMonth";
 import { withYearly, withoutYearly } from "./holidayList";
 import { keyOf } from "./ruleForm";
 import { dayHint } from "./termLooks";
@@ -45,7 +45,7 @@ export default function HolidayPicker({ form, place, type, currency, today }) {
         title="Other days"
         detail="Pick any date, once or every year. Easter moves, so pick it each year."
       >
-        <HolidayCalendar days={days} today={today} onChange={setDays} />
+        <HolidayMonth days={days} today={today} onChange={setDays} />
       </Fold>
       {days.dates.length > 0 ? (
         <Chips

@@ -9,7 +9,7 @@ import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import Stack from "../ui/Stack";
 import Tappable from "../ui/Tappable";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
 import RuleHistory from "./RuleHistory";
 import RuleWarnings from "./RuleWarnings";

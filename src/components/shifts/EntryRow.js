@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
 import BonusRow from "../ui/BonusRow";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 import PeriodHeading from "./PeriodHeading";
 import SwipeShiftRow from "./SwipeShiftRow";
 

@@ -13,7 +13,7 @@ import { offerUndo } from "../ui/toasts";
 import Txt from "../ui/Txt";
 import { useAction } from "../ui/useAction";
 import ShiftMarks from "../ui/ShiftMarks";
-import { themedStyles } from "../ui/theme";
+import { themedStyles } from "../ui/themedStyles";
 
 const ACTION_WIDTH = 110;
 const SCREEN_READER_ACTIONS = [{ name: "delete", label: "Delete shift" }];

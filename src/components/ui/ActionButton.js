@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { corner, space } from "../../constants/tokens";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
+import { useTheme } from "./themedStyles";
 import Txt from "./Txt";
-import { useTheme } from "./theme";
 
 const VARIANTS = {
   primary: { ground: "blueFill", ink: "onDark" },

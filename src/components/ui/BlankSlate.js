@@ -4,8 +4,8 @@ import { corner, space } from "../../constants/tokens";
 import ActionButton from "./ActionButton";
 import Icon from "./Icon";
 import Panel from "./Panel";
+import { themedStyles } from "./themedStyles";
 import Txt from "./Txt";
-import { themedStyles } from "./theme";
 
 /** An empty or failed state, and the one thing to do next. `action` is an ActionButton's props. */
 export default function BlankSlate({ icon, title, message, action }) {

@@ -8,8 +8,8 @@ import IconButton from "./IconButton";
 import Inline from "./Inline";
 import { KeyboardAvoidingView } from "./keyboard";
 import TapShield from "./TapShield";
+import { themedStyles } from "./themedStyles";
 import Txt from "./Txt";
-import { themedStyles } from "./theme";
 
 /** Open for as long as it is rendered. It lies over questions and toasts, so close it before either. */
 export default function BottomSheet({ title, onClose, children }) {

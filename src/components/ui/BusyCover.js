@@ -3,9 +3,9 @@ import { AccessibilityInfo, ActivityIndicator, BackHandler, Platform, View } fro
 
 import { space } from "../../constants/tokens";
 import Panel from "./Panel";
+import { themedStyles, useTheme } from "./themedStyles";
 import { hideToast } from "./toasts";
 import Txt from "./Txt";
-import { themedStyles, useTheme } from "./theme";
 
 /** Keeps the screens out of reach during work that must not be left half-way. */
 export default function BusyCover({ message }) {

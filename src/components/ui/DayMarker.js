@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import Icon from "./Icon";
-import { colorIn, useTheme } from "./theme";
+import { colorIn, useTheme } from "./themedStyles";
 
 /** A sign on a calendar's day or in its legend: an `icon`, or a `shape` (dot, ring, square or edge). */
 export default function DayMarker({ color, shape = "dot", icon }) {

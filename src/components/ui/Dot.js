@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { colorIn, useTheme } from "./theme";
+import { colorIn, useTheme } from "./themedStyles";
 
 export default function Dot({ color }) {
   const theme = useTheme();

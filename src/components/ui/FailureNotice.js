@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { space } from "../../constants/tokens";
 import BlankSlate from "./BlankSlate";
-import { themedStyles } from "./theme";
+import { themedStyles } from "./themedStyles";
 
 /** Fills the screen when the app cannot go on, with one way forward. */
 export default function FailureNotice({ title, message, action }) {

@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 
 import { corner, depth, space } from "../../constants/tokens";
-import { themedStyles, useTheme } from "./theme";
+import { themedStyles, useTheme } from "./themedStyles";
 
 export default function HeroPanel({ children, ...props }) {
   const { palette } = useTheme();

@@ -2,7 +2,7 @@ import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/gl
 import { StyleSheet, Text } from "react-native";
 
 import { ICON_FONT } from "../../constants/tokens";
-import { colorIn, useTheme } from "./theme";
+import { colorIn, useTheme } from "./themedStyles";
 
 /** An Ionicon as one plain glyph. The package's own component is three deep, and looks its font up each time. */
 export default function Icon({ name, size = 20, color = "textSoft" }) {

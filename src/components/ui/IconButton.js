@@ -1,7 +1,7 @@
 import { corner } from "../../constants/tokens";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
-import { themedStyles } from "./theme";
+import { themedStyles } from "./themedStyles";
 
 export default function IconButton({ icon, label, filled = false, ...props }) {
   const styles = useStyles();

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { corner } from "../../constants/tokens";
 import Icon from "./Icon";
-import { useTheme } from "./theme";
+import { useTheme } from "./themedStyles";
 
 /** `tone` is a tone's name, or a solid colour such as a job's. */
 export default function IconTile({ icon, tone = "info" }) {

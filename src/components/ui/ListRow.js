@@ -6,8 +6,8 @@ import IconTile from "./IconTile";
 import Inline from "./Inline";
 import Stack from "./Stack";
 import Tappable from "./Tappable";
+import { themedStyles } from "./themedStyles";
 import Txt from "./Txt";
-import { themedStyles } from "./theme";
 
 /**
  * An icon, then a title and its bold value (which drops below if there is no room) over a detail. With

@@ -4,7 +4,7 @@ import { corner } from "../../constants/tokens";
 import { formatDate } from "../../utils/dates";
 import DayMarker from "./DayMarker";
 import Tappable from "./Tappable";
-import { themedStyles } from "./theme";
+import { themedStyles } from "./themedStyles";
 import Txt from "./Txt";
 
 /** One day of a MonthGrid, with the props that the calendar library gives it. */

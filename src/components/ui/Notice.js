@@ -5,8 +5,8 @@ import ActionButton from "./ActionButton";
 import Icon from "./Icon";
 import Inline from "./Inline";
 import Stack from "./Stack";
+import { useTheme } from "./themedStyles";
 import Txt from "./Txt";
-import { useTheme } from "./theme";
 
 const ICONS = {
   info: "information-circle",

@@ -6,8 +6,8 @@ import { space } from "../../constants/tokens";
 import { PageRefsContext } from "./errorScroll";
 import FailedRead from "./FailedRead";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
+import { themedStyles } from "./themedStyles";
 import TopBar from "./TopBar";
-import { themedStyles } from "./theme";
 
 // Leaves room under a focused field for its error.
 const FIELD_CLEARANCE = 56;

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { corner, depth, space } from "../../constants/tokens";
+import { themedStyles } from "./themedStyles";
 import Txt from "./Txt";
-import { themedStyles } from "./theme";
 
 /** A white card. `tight` suits a run of rows, which bring their own spacing. */
 export default function Panel({ title, tight = false, style, children, ...props }) {

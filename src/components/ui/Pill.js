@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { corner, space } from "../../constants/tokens";
 import Icon from "./Icon";
 import Inline from "./Inline";
+import { useTheme } from "./themedStyles";
 import Txt from "./Txt";
-import { useTheme } from "./theme";
 
 export default function Pill({ label, icon, tone = "neutral" }) {
   const { tones } = useTheme();

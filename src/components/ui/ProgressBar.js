@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
-import { themedStyles } from "./theme";
+import { themedStyles } from "./themedStyles";
 
 /** `share` runs from 0 to 1. */
 export default function ProgressBar({ label, share }) {

@@ -8,9 +8,9 @@ import { KeyboardAvoidingView } from "./keyboard";
 import FigureRows from "./FigureRows";
 import Stack from "./Stack";
 import TextField from "../forms/TextField";
+import { themedStyles } from "./themedStyles";
 import { clearMessage } from "./toasts";
 import Txt from "./Txt";
-import { themedStyles } from "./theme";
 
 const INPUTS = {
   text: {

@@ -11,7 +11,7 @@ import { groupsWithPay } from "./groupLooks";
 import Icon from "./Icon";
 import Inline from "./Inline";
 import Stack from "./Stack";
-import { themedStyles } from "./theme";
+import { themedStyles } from "./themedStyles";
 import TimeStrip from "./TimeStrip";
 import Txt from "./Txt";
 

@@ -4,7 +4,7 @@ import { corner, space } from "../../constants/tokens";
 import Inline from "./Inline";
 import Panel from "./Panel";
 import Stack from "./Stack";
-import { themedStyles } from "./theme";
+import { themedStyles } from "./themedStyles";
 
 /** Holds the place of a card of `rows` while it is read, with `hero` under a totals card. */
 export default function Skeleton({ hero = false, rows = 3 }) {

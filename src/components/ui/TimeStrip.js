@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { corner } from "../../constants/tokens";
-import { colorIn, themedStyles, useTheme } from "./theme";
+import { colorIn, themedStyles, useTheme } from "./themedStyles";
 
 /** Coloured `runs` (`{ from, until, color }`) along the stretch `start` to `end`. */
 export default function TimeStrip({ start, end, runs, height = 16 }) {

@@ -7,8 +7,8 @@ import ActionButton from "./ActionButton";
 import Icon from "./Icon";
 import Inline from "./Inline";
 import Stack from "./Stack";
+import { themedStyles } from "./themedStyles";
 import Txt from "./Txt";
-import { themedStyles } from "./theme";
 
 // Clear of the header above, and of the tab bar or a form's footer below.
 const TOP_CLEARANCE = 76;

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, space } from "../../constants/tokens";
 import IconButton from "./IconButton";
 import Stack from "./Stack";
+import { themedStyles } from "./themedStyles";
 import Txt from "./Txt";
-import { themedStyles } from "./theme";
 
 /** A tab's bar opens Settings where any other screen's goes back. `action` is an IconButton's props. */
 export default function TopBar({ tag, title, isTab = false, action }) {

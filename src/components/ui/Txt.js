@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from "react-native";
 
 import { typeScale } from "../../constants/tokens";
-import { colorIn, useTheme } from "./theme";
+import { colorIn, useTheme } from "./themedStyles";
 
 const SOFT_VARIANTS = ["small", "caption", "label"];
 

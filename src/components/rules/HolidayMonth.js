@@ -15,7 +15,7 @@ const ONCE = "Just this date";
 const nameOf = (listing) => (listing === "once" ? ONCE : everyYear(listing));
 
 /** A tap lists a date or takes it off. The date last listed can then be made to repeat. */
-export default function HolidayCalendar({ days, today, onChange }) {
+export default function HolidayMonth({ days, today, onChange }) {
   const weekStart = useAppStore((state) => state.settings.weekStart);
   const [month, setMonth] = useState(today.slice(0, 7));
   const [lastDate, setLastDate] = useState(null);
