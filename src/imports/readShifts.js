@@ -74,6 +74,7 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
 
   const missing = table.body.length > 0 && missingRole(file.roles, table, Boolean(answers.roles));
   if (missing) return finish({ ask: "columns", missing });
+  if (file.hasRivalDate && !answers.roles) return finish({ ask: "columns", missing: "workDate" });
   found.people = peopleIn(table, file);
   if (found.people.length > 1) {
     file.person = found.people.find((name) => fold(name) === fold(answers.person ?? ""));

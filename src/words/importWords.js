@@ -56,6 +56,7 @@ const SKIP_REASONS = {
   skippedTime: ({ date }) => `The clocks skipped its time on ${formatDate(date)}.`,
   unreadable: ({ what, value }) => `${quoted(value)} can't be read as ${UNREADABLE[what]}.`,
   leave: ({ value }) => `It is marked ${quoted(value)}, which is time off. Add any paid leave by hand.`,
+  onCall: ({ value }) => `It is marked ${quoted(value)}, which is not work. Add time on call by hand.`,
   void: ({ value }) => `It is marked ${quoted(value)}.`,
   otherPerson: ({ value }) => `It is for ${value}.`,
   otherJob: ({ value }) => `You left out ${quoted(value)}.`,
@@ -84,6 +85,7 @@ const MISSING = {
   break:
     "A column speaks of breaks, but none says how long they were. Check each column, or the shifts will have no break.",
   date: "No column of dates was found. Say what each column holds.",
+  workDate: "Several columns have dates. Check which of them is the day worked.",
   start: "No column of start times was found. Say what each column holds.",
   end: "Each column of start times needs one of end times, or of hours. Say what each column holds.",
 };

@@ -32,7 +32,7 @@ export default function FileReading({ importing: { sheet, jobId, preview, setJob
         <JobFields reading={reading} jobs={jobs} jobId={jobId} onJobChange={setJobId} onAnswer={answer} />
       )}
       {ask === "columns" ? columns : ask && field(ask)}
-      {ask === "columns" && [undefined, "break"].includes(reading.question.missing) && (
+      {ask === "columns" && [undefined, "break", "workDate"].includes(reading.question.missing) && (
         <ActionButton
           title="These are right"
           variant="secondary"

@@ -63,6 +63,7 @@ export const ANSWER_FIELDS = {
       { value: "hoursDotMinutes", label: "Hours and minutes: 0.30" },
       { value: "minutesAndSeconds", label: "Minutes and seconds: 30:00" },
       { value: "seconds", label: "Seconds: 1800" },
+      { value: "days", label: "Parts of a day: 0.0208" },
     ],
   },
   trust: {

@@ -48,6 +48,12 @@ describe("a file that could be read in two ways is asked about, and then read as
       { roles: ["date", "start", "end", null] },
       ["03-14 09:00–17:00"],
     ],
+    [
+      "columns",
+      "Invoice date,Visit date,In,Out\n3/20/26,3/14/26,09:00,17:00",
+      { roles: [null, "date", "start", "end"] },
+      ["03-14 09:00–17:00"],
+    ],
     ["year", "March\nDay,In,Out\n14,09:00,17:00", { year: 2025 }, ["2025-03-14 09:00–17:00"]],
     ["columns", "In,Out,Code\n09:00,17:00,x260314", { roles: ["start", "end", "date"] }, []],
   ])("%s: %j", (ask, text, answers, shifts) => {
@@ -89,6 +95,14 @@ test("every row is a shift or is listed by its line, with the reason", () => {
     "12: “9:75” can't be read as a time.",
     "13: It is a total.",
   ]);
+});
+
+test("time on call is listed, and not taken for work", () => {
+  const { shifts, skipped } = readText(`Date,Type,In,Out
+    3/16/26,On Call,17:00,23:00
+    3/17/26,On call worked,18:00,20:00`);
+  expect(shifts).toEqual(["03-17 18:00–20:00"]);
+  expect(skipped.map(describeSkip)).toEqual([expect.stringContaining("“On Call”, which is not work")]);
 });
 
 test("a row whose hours disagree with its times is kept, with a doubt", () => {

@@ -125,6 +125,29 @@ const SHEETS = [
     `Date,Start,End,Number of hours\n02/03/26,30/12/1899 09:00,30/12/1899 17:00,7.5`,
     ["03-02 09:00–17:00 b30"],
   ],
+  [
+    "en-US",
+    `Date,Start,End,Break\n46083,0.375,0.729166667,0.020833333\n46084,0.916666667,0.25,0`,
+    ["03-02 09:00–17:30 b30", "03-03 22:00–06:00"],
+  ],
+  ...[
+    "Timestamp,What day did you work?",
+    "Date entered,Shift date",
+    "Date paid,Date worked",
+    "Hire date,Date",
+  ].map((dates) => [
+    "en-US",
+    `${dates},Start,End\n3/20/2026 9:13:44,3/16/2026,09:00,17:00`,
+    ["03-16 09:00–17:00"],
+  ]),
+  ["en-US", `Start (UTC),End (UTC)\n2026-03-03 04:00,2026-03-03 12:00`, ["03-02 22:00–06:00"]],
+  ["en-US", `Start (UTC-6),End (UTC-6)\n2026-03-03 04:00,2026-03-03 12:00`, ["03-03 04:00–12:00"]],
+  ["en-US", `Date,Start,End,Active time\n3/16/26,17:00,21:00,2h 45m`, ["03-16 17:00–21:00"]],
+  [
+    "de-DE",
+    `Zeitnachweis\nMuster, Erika\nDatum;Von;Bis;Pause;Ist\n02.03.26;8:00;16:30;0,5;8,0\n`,
+    ["03-02 08:00–16:30 b30"],
+  ],
 ];
 
 test.each(SHEETS)("%s: %j", (locale, text, expected) => {

@@ -1,3 +1,4 @@
+import { DAY_MINUTES } from "../../utils/calendar";
 import { fold, withoutExponent } from "./text";
 
 const NUMBER = "(\\d+(?:[.,]\\d+)?|[.,]\\d+)";
@@ -43,6 +44,8 @@ const UNITS = {
   minutesOrHours: { number: (number) => (number <= 2 ? number * 60 : number) },
   minutesAndSeconds: { number: (number) => number, clock: ([minutes, seconds]) => minutes + seconds / 60 },
   seconds: { number: (number) => number / 60 },
+  // A spreadsheet's time with its format lost.
+  days: { number: (number) => number * DAY_MINUTES },
 };
 
 export const LENGTH_UNITS = Object.keys(UNITS);
@@ -66,6 +69,7 @@ export function likelyBreakUnit(lengths, topics) {
   if (topics.has("seconds") || (numbers.length > 0 && numbers.every((number) => number >= 300)))
     return "seconds";
   if (topics.has("minutes")) return "minutes";
+  if (numbers.length > 0 && numbers.every((number) => number < 0.07)) return "days";
   if (numbers.some((number) => number >= 5)) {
     return numbers.every((number) => number <= 2 || number % 5 === 0) ? "minutesOrHours" : "minutes";
   }

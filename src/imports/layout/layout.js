@@ -1,7 +1,7 @@
 import { DAY_MINUTES, modulo } from "../../utils/calendar";
 import { shareOf } from "../cells/text";
 import { ownRoles } from "./ownLayout";
-import { columnsWith, guessesFor, keepBest } from "./roles";
+import { QUALIFIED_DATE_RANK, columnsWith, guessesFor, keepBest } from "./roles";
 import { hasAny } from "./topics";
 
 const saysBreakWasTaken = ({ topics, isEmpty }) =>
@@ -67,6 +67,12 @@ function settleTips(roles, guesses, { columns }) {
   }
 }
 
+/** Whether another column is as likely to be the date of the work as the chosen one. */
+function hasRivalDate(roles, guesses) {
+  const isQualified = (guess) => guess?.role === "date" && guess.rank === QUALIFIED_DATE_RANK;
+  return isQualified(guesses[roles.indexOf("date")]) && guesses.filter(isQualified).length > 1;
+}
+
 /** Which of the columns that shifts need are missing: "date", "start", "end", "break" or null. */
 export function missingRole(roles, { columns }, isConfirmed) {
   const timed = columns.filter(({ index }) => ["start", "times"].includes(roles[index]));
@@ -87,7 +93,7 @@ export function missingRole(roles, { columns }, isConfirmed) {
  */
 export function guessLayout(table, read) {
   const own = ownRoles(table.columns);
-  if (own) return { roles: own, ranks: own.map(() => 1), isOwn: true, isUnnamed: false };
+  if (own) return { roles: own, ranks: own.map(() => 1), isOwn: true };
   const guesses = guessesFor(table.columns, read);
   const roles = keepBest(guesses);
   evenPairs(roles, guesses);
@@ -100,5 +106,11 @@ export function guessLayout(table, read) {
   if (!has(roles, "date") && has(roles, "endDate") && !table.columns[roles.indexOf("start")]?.hasWholeDates) {
     roles[roles.indexOf("endDate")] = "date";
   }
-  return { roles, ranks: guesses.map((guess) => guess?.rank ?? 0), isOwn: false, isUnnamed };
+  return {
+    roles,
+    ranks: guesses.map((guess) => guess?.rank ?? 0),
+    isOwn: false,
+    isUnnamed,
+    hasRivalDate: hasRivalDate(roles, guesses),
+  };
 }

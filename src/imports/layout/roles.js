@@ -55,6 +55,22 @@ function edgeRole(column) {
   return isDate ? guess(edge === "end" ? "endDate" : "date", topics.has("planned") ? 1 : 4) : null;
 }
 
+/** The rank of a date that may be of something other than the work, such as "Hire date" or "Date paid". */
+export const QUALIFIED_DATE_RANK = 2.5;
+
+function dateRole({ topics, heading, hasWholeDates, hasClearTimes }) {
+  const isNamed = topics.has("date") || (topics.has("day") && hasWholeDates);
+  if (hasAny(topics, "aside", "money", "total", "rate") || (topics.has("hours") && !isNamed)) return null;
+  if (topics.has("date")) {
+    const words = wordsOf(heading.replace(/\(.*\)/, ""));
+    const isOfWork = hasAny(topics, "hours", "time", "actual") || /work|business|^\S+$/.test(words);
+    return guess("date", isOfWork ? 3 : QUALIFIED_DATE_RANK);
+  }
+  // A form's timestamp is when the row was written, which can be after the day worked.
+  if (hasWholeDates) return guess("date", hasClearTimes ? 1.5 : 2);
+  return topics.has("day") ? guess("date", 0) : null;
+}
+
 function hoursRole({ topics, heading }) {
   if (hasAny(topics, "hourly", "rate", "planned", "aside")) return null;
   if (hasAny(topics, "money", "id") && !/(hours|hrs)$/i.test(heading)) return null;
@@ -105,10 +121,8 @@ function roleOf(column, read) {
   }
   const edge = hasAny(topics, "start", "end") && !isLabel && edgeRole(column);
   if (edge) return edge;
-  if (column.hasDates && !isLabel && !hasAny(topics, "aside", "money", "hours", "total", "rate")) {
-    if (topics.has("date")) return guess("date", 3);
-    if (column.hasWholeDates || topics.has("day")) return guess("date", column.hasWholeDates ? 2 : 0);
-  }
+  const date = column.hasDates && !isLabel && dateRole(column);
+  if (date) return date;
   if (
     hasAny(topics, "date", "day") &&
     shareOf(values, (cell) => /^\D*([12]?\d|3[01]|0\d)\D*$/.test(cell)) > 0.6

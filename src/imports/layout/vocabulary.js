@@ -35,7 +35,7 @@ export const VOCABULARY = {
   // Figures about more than this row, or about a part of it.
   aside: `period week* wk month* year* ytd cumul* running balance saldo diff* variance vs night* sunday holiday
     pto sick vacation leave billable rel created modified updated edited approv* submitted exported pay_date
-    payday late early travel* drive driving penalt* premium* missed waive* count wochenende woche kw monat
+    payday late early travel* drive driving active idle penalt* premium* missed waive* count wochenende woche kw monat
     semaine semana nacht* location gps address device photo source method`,
   daily: `daily day_total`,
   id: `id guid uuid code number no nr num ref`,

@@ -8,6 +8,8 @@ import { RowProblem } from "./problem";
 
 const OWN_KINDS = new Map(Object.entries(KIND_NAMES).map(([kind, name]) => [name, kind]));
 
+const ON_CALL = /^(on.?call|stand.?by|rufbereitschaft|astreinte)( (time|hours|pay))?$/i;
+
 export const isYes = (cell = "") => /^(y|yes|true|1|x|ja|oui|si|sim)$/.test(fold(cell));
 
 /** The people whom a file names, in order. */
@@ -43,9 +45,12 @@ function labelProblem(cells, { at, read }) {
   const cellsAt = (columns) => columns.map((index) => cells[index] ?? "");
   const voided = cellsAt(at.kind).find((cell) => read.topics(cell).has("void"));
   if (voided || isYes(cells[at.deleted[0]])) return new RowProblem("void", { value: voided || "Deleted" });
+  const labels = cellsAt([...at.kind, ...at.job]);
+  const onCall = labels.find((cell) => ON_CALL.test(cell));
+  if (onCall) return new RowProblem("onCall", { value: onCall });
   // A note that says "Holiday" is as likely to mean work on one.
   const leave =
-    cellsAt([...at.kind, ...at.job]).find((cell) => isTimeOff(cell, read)) ??
+    labels.find((cell) => isTimeOff(cell, read)) ??
     cellsAt(at.note).find((cell) => cell.length < 20 && isTimeOff(cell, read, ["leave"]));
   return leave ? new RowProblem("leave", { value: leave }) : null;
 }

@@ -2,7 +2,7 @@
 // `localStart` and the `clockLength` that the wall clock shows.
 
 import { DAY_MINUTES, dateOf, FIRST_DATE, LAST_DATE, dayOf } from "../../utils/calendar";
-import { fold, isBlank } from "../cells/text";
+import { fold, isBlank, shareOf } from "../cells/text";
 import { RowProblem, unreadable } from "./problem";
 
 // A second pair of times that starts this soon after the first ends follows it past midnight.
@@ -11,21 +11,29 @@ const LONGEST_NIGHT = 16 * 60;
 const DAYS = { first: dayOf(FIRST_DATE), last: dayOf(LAST_DATE) };
 const DECIMAL = /^(\d\d?)[.,](\d\d?)$/;
 
+const timeCells = ({ columns }, at) => [...at.start, ...at.end].flatMap((index) => columns[index].values);
+
+/** Whether times are a spreadsheet's fractions of a day, among which 0.25 is 6:00. */
+export const hasDayFractions = (table, at) =>
+  shareOf(timeCells(table, at), (cell) => /^0[.,]\d+$/.test(cell)) > 0.5;
+
 /** Whether times such as 9.5 and 17.25 are decimal hours, as 9.30 and 17.45 are not. */
-export function hasDecimalTimes({ columns }, at) {
-  const values = [...at.start, ...at.end].flatMap((index) => columns[index].values);
-  const parts = values.map((cell) => cell.match(DECIMAL)?.[2]).filter((part) => Number(part) > 0);
+export function hasDecimalTimes(table, at) {
+  const parts = timeCells(table, at)
+    .map((cell) => cell.match(DECIMAL)?.[2])
+    .filter((part) => Number(part) > 0);
   if (parts.some((part) => part >= 60)) return true;
   return parts.includes("5") && parts.every((part) => ["5", "25"].includes(part));
 }
 
-function timeIn(cell, { read, decimalTimes }) {
+function timeIn(written, { read, dayFractions, decimalTimes }) {
+  const cell = dayFractions && DECIMAL.test(written) ? `${written}00` : written;
   const known = read.time(cell);
   if (known && !known.date && !decimalTimes) return known;
   const [, hours, part] = cell.match(DECIMAL) ?? [];
   const minutes = part && (decimalTimes ? Math.round(Number(`0.${part}`) * 60) : part.padEnd(2, "0"));
   const moment = read.time(part ? `${hours}:${String(minutes).padStart(2, "0")}` : cell);
-  if (!moment) throw unreadable("time", cell);
+  if (!moment) throw unreadable("time", written);
   // A spreadsheet puts a bare time on its own first day, in 1899 or so.
   const year = moment.date?.year ?? moment.date?.numbers?.[2];
   return year > 1800 && year <= 1970 ? { ...moment, date: null } : moment;
