@@ -3,8 +3,7 @@ import Papa from "papaparse";
 
 export const MOST_BYTES = 10 * 1024 * 1024;
 export const MOST_ROWS = 50_000;
-// Room above the limit for a title, the headings and the totals.
-const OTHER_ROWS = 20;
+const HEADING_ROWS = 1;
 
 const SEPARATORS = ["\t", ";", ",", "|"];
 // How .xlsx, .ods and .numbers files begin (as zips), and how .xls files do.
@@ -51,6 +50,6 @@ export function openSheet(bytes) {
     if (cells.some(Boolean)) rows.push({ line, cells });
     line += data[index].reduce((lines, cell) => lines + countLineEnds(cell), 1);
   }
-  if (meta.truncated || rows.length > MOST_ROWS + OTHER_ROWS) return { refusal: "tooManyRows" };
+  if (meta.truncated || rows.length > MOST_ROWS + HEADING_ROWS) return { refusal: "tooManyRows" };
   return rows.length === 0 ? { refusal: "empty" } : { rows, hasLostLetters: text.includes("\uFFFD") };
 }

@@ -2,9 +2,12 @@
 
 import { HOUR_SECONDS } from "../utils/hours";
 import { minorPerUnit } from "../utils/money";
+import { formatNumber } from "../utils/numbers";
 import { describeLine, plainLine } from "../words/lineWords";
 
 export const hoursOf = (seconds) => Math.round((seconds * 10_000) / HOUR_SECONDS) / 10_000;
+
+export const printedHours = (seconds) => `${formatNumber(hoursOf(seconds), 4, 2)} h`;
 
 /** A period's lines, each with its `words` and its `plain` numbers. */
 export const linesOf = ({ lines, job: { currency } }) =>
@@ -21,7 +24,7 @@ function quantityOf({ kind, plain }, share, currency) {
 const NUDGE = 1e-7;
 
 /**
- * Each shift's shares of a period's lines, by its id: `{ line, quantity, pay, rounding }`. `rounding` is
+ * Each shift's shares of a period's lines, by its id: `{ line, seconds, quantity, pay, rounding }`. `rounding` is
  * what the pay has above its quantity × rate, as those are printed.
  */
 export function sharesByShift(lines, currency) {
@@ -33,7 +36,7 @@ export function sharesByShift(lines, currency) {
       const shares = byShift.get(share.shift.id) ?? [];
       byShift.set(share.shift.id, [
         ...shares,
-        { line, quantity, pay: share.pay, rounding: share.pay - product },
+        { line, seconds: share.seconds, quantity, pay: share.pay, rounding: share.pay - product },
       ]);
     }
   }

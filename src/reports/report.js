@@ -1,8 +1,14 @@
 import { compareWithStubs } from "../paystub/check/comparison";
 import { localDate } from "../utils/zones";
 import { describeComparison } from "../words/comparisonWords";
-import { BY_DATE_WORKED, CURRENCIES_APART, cutRemark, stubCountRemark } from "../words/reportWords";
-import { linesOf, sharesByShift, sumOf } from "./figures";
+import {
+  BY_DATE_WORKED,
+  CURRENCIES_APART,
+  cutRemark,
+  periodRemarks,
+  stubCountRemark,
+} from "../words/reportWords";
+import { linesOf, printedHours, sharesByShift, sumOf } from "./figures";
 import { isWholePeriod, partsOf, sumsByCurrency, sumsByJob } from "./parts";
 
 function comparisonOf({ statement, job, isCut }) {
@@ -24,6 +30,7 @@ function withDetail(part, sections) {
   return {
     ...part,
     entries,
+    remarks: periodRemarks(part.statement, printedHours),
     lines: part.isCut ? [] : lines,
     comparison: sections.includes("comparison") ? comparisonOf(part) : null,
   };

@@ -37,4 +37,8 @@ const methodRemarks = (statement) =>
       "A shift that is still on the clock is counted up to the time of this report.",
   ].filter(Boolean);
 
-export const periodRemarks = (statement) => [...methodRemarks(statement), ...sharedWeekNotes(statement)];
+/** `hours` writes a number of seconds as the report does. */
+export const periodRemarks = (statement, hours) => [
+  ...methodRemarks(statement),
+  ...sharedWeekNotes(statement, hours),
+];

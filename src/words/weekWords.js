@@ -14,19 +14,19 @@ const LEFT_OUT = {
 const PAID_IN = { earlier: "an earlier period", own: "this period", later: "a later period" };
 
 /** "Weekly count: 45.00 h of 40.00 h, 5.00 h over." */
-export function countSentence({ span, counted, threshold }) {
-  const gap = `${formatExactHours(Math.abs(counted - threshold))} ${counted > threshold ? "over" : "under"}`;
-  return `${COUNT_NAMES[span]}: ${formatExactHours(counted)} of ${formatExactHours(threshold)}, ${gap}.`;
+export function countSentence({ span, counted, threshold }, hours = formatExactHours) {
+  const gap = `${hours(Math.abs(counted - threshold))} ${counted > threshold ? "over" : "under"}`;
+  return `${COUNT_NAMES[span]}: ${hours(counted)} of ${hours(threshold)}, ${gap}.`;
 }
 
 /** Where each part is paid, for a week or cycle that has hours in another period; otherwise null. */
-export function sharedSentence(count) {
+export function sharedSentence(count, hours = formatExactHours) {
   const parts = Object.keys(PAID_IN).filter((part) => count[part].seconds > 0);
   if (parts.every((part) => part === "own")) return null;
   const paid = parts.map((part) => {
     const { seconds, overtime } = count[part];
-    const within = overtime > 0 ? ` (${formatExactHours(overtime)} of it overtime)` : "";
-    return `${formatExactHours(seconds)}${within} in ${PAID_IN[part]}`;
+    const within = overtime > 0 ? ` (${hours(overtime)} of it overtime)` : "";
+    return `${hours(seconds)}${within} in ${PAID_IN[part]}`;
   });
   return `The ${count.span} of ${formatRange(count)} is paid as ${listInWords(paid)}.`;
 }
@@ -40,7 +40,7 @@ export const countNotes = ({ span, leave, uncounted, ruleEnds }) =>
   ].filter(Boolean);
 
 /** For each week and cycle in which this period has hours and another has too: where each part is paid, and its count. */
-export const sharedWeekNotes = ({ weeks, longCounts }) =>
+export const sharedWeekNotes = ({ weeks, longCounts }, hours) =>
   [...weeks, ...longCounts]
     .filter((count) => count.threshold !== null && count.own.seconds > 0 && sharedSentence(count))
-    .map((count) => `${sharedSentence(count)} ${countSentence(count)}`);
+    .map((count) => `${sharedSentence(count, hours)} ${countSentence(count, hours)}`);

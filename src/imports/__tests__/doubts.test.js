@@ -140,7 +140,7 @@ test("UTF-16 is read, and a file in an older encoding says that it lost letters"
 test.each([
   [bytesOf("PK\x03\x04rest"), /Save As or Export, pick CSV/],
   [new Uint8Array(MOST_BYTES + 1), /over 10 MB/],
-  [bytesOf("a,b\n".repeat(50_100)), /over 50,000 rows/],
+  [bytesOf("a,b\n".repeat(50_002)), /over 50,000 rows/],
   [bytesOf("\r\n"), /empty/],
   [bytesOf('a,b\n1,"2\n3,4'), /line 2 is never closed/],
 ])("a file that can't be read is refused with the cause (%#)", (bytes, cause) => {

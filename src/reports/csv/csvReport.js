@@ -5,7 +5,7 @@ import { PAY_GROUPS, TIME_APART, paidSeconds } from "../../pay/totals";
 import { isWholeHundredths } from "../../utils/hours";
 import { decimalMark } from "../../utils/locale";
 import { STATUS_NAMES } from "../../words/comparisonWords";
-import { ROUNDED_HOURS, SHARED_ROUNDING, periodRemarks, plannedRemark } from "../../words/reportWords";
+import { ROUNDED_HOURS, SHARED_ROUNDING, plannedRemark } from "../../words/reportWords";
 import { GROSS_HEADING, asText } from "../../words/shiftCells";
 import { enteredPay } from "../figures";
 import { NumberCell, decimalCell, hoursCell, moneyCell, numberCell } from "./cells";
@@ -94,8 +94,8 @@ function remarkRows(report, width) {
     entries.some(({ totals }) => !isWholeHundredths(paidSeconds(totals))) && ROUNDED_HOURS,
     report.parts.find(({ comparison }) => comparison)?.comparison.method,
   ];
-  const ofPeriods = report.parts.flatMap(({ statement, job, comparison }) =>
-    [...periodRemarks(statement), ...(comparison?.remarks ?? [])].map((sentence) =>
+  const ofPeriods = report.parts.flatMap(({ statement, job, remarks, comparison }) =>
+    [...remarks, ...(comparison?.remarks ?? [])].map((sentence) =>
       row(sentence, ["Remark", job.name, statement.start]),
     ),
   );

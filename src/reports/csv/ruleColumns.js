@@ -1,5 +1,5 @@
 import { sumOf } from "../figures";
-import { decimalCell, moneyCell, numberCell } from "./cells";
+import { decimalCell, hoursCell, moneyCell, numberCell } from "./cells";
 
 const QUANTITY_NAMES = { hour: "hours", shift: "shifts", week: "weeks", pay: "on pay of" };
 
@@ -39,7 +39,10 @@ export function ruleColumns(rows) {
     return [
       {
         ...column(`${title}: ${unit}`, ({ quantity }) => decimalCell(quantity)),
-        total: (sums) => decimalCell(sum(sums.rows, "quantity")),
+        total: (sums) =>
+          unit === QUANTITY_NAMES.hour
+            ? hoursCell(sum(sums.rows, "seconds"))
+            : decimalCell(sum(sums.rows, "quantity")),
       },
       { ...column(`${title}: multiplier`, ({ line }) => numberCell(line.rule.multiplier)), optional: true },
       column(`${title}: rate`, ({ line }) => numberCell(line.plain.rate)),

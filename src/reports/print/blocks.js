@@ -1,13 +1,9 @@
-import { formatNumber } from "../../utils/numbers";
-import { hoursOf } from "../figures";
 import { html } from "./markup";
 import { LINE, PAGE_WIDTH, heightOf } from "./pages";
 
 const ROW_PADDING = 7;
 // A text that shares its row with figures.
 const LABEL_WIDTH = 200;
-
-export const printedHours = (seconds) => `${formatNumber(hoursOf(seconds), 4, 2)} h`;
 
 export const heading = (text) => ({
   height: 20 + heightOf(text, "body", PAGE_WIDTH / 1.4),

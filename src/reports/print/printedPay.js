@@ -5,8 +5,8 @@ import { formatNumber } from "../../utils/numbers";
 import { APART_REMARK } from "../../words/reportWords";
 import { GROSS_HEADING } from "../../words/shiftCells";
 import { PERIOD_STATUS_NAMES } from "../../words/periodSummary";
-import { enteredPay } from "../figures";
-import { printedHours, tableBlocks } from "./blocks";
+import { enteredPay, printedHours } from "../figures";
+import { tableBlocks } from "./blocks";
 
 const decimalsIn = (plain) => plain.split(".")[1]?.length ?? 0;
 
@@ -17,6 +17,9 @@ function productOf({ words, plain, kind }, currency) {
   const extraDigits = decimalsIn(plain.rate) - Math.log10(minorPerUnit(currency));
   return `${hours} h × ${formatMoney(plain.rate * minorPerUnit(currency), currency, extraDigits)}`;
 }
+
+// A working divides by an exact time, which no decimal gives. Among decimals, 7:20 would pass for 7.20.
+const withTimesSpelt = (working) => working.replace(/(\d+):(\d\d) h/g, "($1 h $2 min)");
 
 /** The gross by kind of pay. Given a period's `lines`, each kind opens into its sums. */
 export function payTable({ totals, job: { currency }, earned, planned, hasPlans }, lines = null) {
@@ -31,7 +34,7 @@ export function payTable({ totals, job: { currency }, earned, planned, hasPlans 
       .filter(({ group }) => group === key)
       .map((line) => ({
         cells: [line.words.title, `${productOf(line, currency)} = ${money(line.pay)}`, "", ""],
-        details: line.words.workings,
+        details: line.words.workings.map(withTimesSpelt),
         look: "part",
       })),
     ...enteredPay(totals, lines)

@@ -4,7 +4,7 @@ import { formatDate, formatRange } from "../../utils/dates";
 import { isWholeHundredths } from "../../utils/hours";
 import { formatMoney } from "../../utils/money";
 import { STATUS_NAMES, formatComparisonLine } from "../../words/comparisonWords";
-import { ROUNDED_HOURS, SHARED_ROUNDING, periodRemarks, plannedRemark } from "../../words/reportWords";
+import { ROUNDED_HOURS, SHARED_ROUNDING, plannedRemark } from "../../words/reportWords";
 import { GROSS_HEADING } from "../../words/shiftCells";
 import { PERIOD_STATUS_NAMES } from "../../words/periodSummary";
 import { footnote, heading, paragraph, remark, subheading, tableBlocks } from "./blocks";
@@ -59,7 +59,7 @@ function printedComparison({ comparison, job }) {
 
 /** A period's sections, under `title`: the heading of a report's own section, or of one period among many. */
 const periodSections = (part, { has }, title) => [
-  ...periodRemarks(part.statement).map(remark),
+  ...part.remarks.map((text) => ({ ...remark(text), staysWithNext: true })),
   ...(has("sums") ? [title("Summary"), ...payTable(part, part.isCut ? null : part.lines)] : []),
   ...(has("shifts") ? [title("Shifts"), ...printedShifts(part)] : []),
   ...(part.comparison ? [title("Comparison with the paystub"), ...printedComparison(part)] : []),

@@ -3,8 +3,8 @@ import { formatDay, formatMonthDay, formatTime, formatTimes } from "../../utils/
 import { formatMoney } from "../../utils/money";
 import { localDate } from "../../utils/zones";
 import { KIND_NAMES, RUNNING } from "../../words/shiftCells";
-import { enteredPay } from "../figures";
-import { paragraph, printedHours, tableBlocks } from "./blocks";
+import { enteredPay, printedHours } from "../figures";
+import { paragraph, tableBlocks } from "./blocks";
 
 export const ROUNDING_MARK = "†";
 

@@ -94,6 +94,30 @@ test("a cent between equal shifts is explained, and hours have one form", async 
   expect(pdf).not.toMatch(/:\d\d h/);
 });
 
+test("odd minutes keep one form in a shared week and an average, and a rule's hours total as the row's do", async () => {
+  const store = await addJob({ name: "Store", payFrequency: "semimonthly", overtimeBase: "weekAverage" });
+  await addRule(store, { type: "weeklyOT", thresholdHours: 40, multiplier: 1.5 });
+  await addRule(store, { type: "dailyOT", thresholdHours: 7, multiplier: 1.5, name: "Over 7" });
+  await logShifts(store, ["2026-06-15", "2026-06-16", "2026-06-17"], "01:00-08:20", { bonusMinor: 100 });
+  await logShifts(store, ["2026-06-18"], "01:00-08:20");
+  const dates = ["2026-06-16", "2026-06-30"];
+  const [csv, pdf] = [await reportOn([store], ...dates), wordsOf(await reportOn([store], ...dates, PDF))];
+  expect(tableOf(csv).at(-1)).toMatchObject({ "Overtime hours": "1.00", "Over 7: hours": "1.00" });
+  expect(pdf).toContain("÷ (29 h 20 min) =");
+  for (const report of [csv, pdf]) {
+    expect(report).toContain("is paid as 7.3333 h (0.3333 h of it overtime) in an earlier period");
+    expect(report).not.toMatch(/:\d\d h/);
+  }
+});
+
+test("a period's heading and remarks never end a page without its shifts", async () => {
+  const dates = Array.from({ length: 60 }, (_, index) => addDays("2026-01-05", Math.floor(index * 2.3)));
+  await logShifts(job, dates, "09:00-17:00", { tipsMinor: 500 });
+  const pages = (await reportOn([job], "2026-01-01", "2026-12-31", PDF)).split("</section>").slice(0, -2);
+  expect(pages.length).toBeGreaterThan(3);
+  for (const page of pages) expect(page.trim()).toMatch(/<\/table>$/);
+});
+
 test("a range that cuts a period says so, and currencies are kept apart", async () => {
   const abroad = await addJob({ name: "Bar <b>", currency: "EUR" });
   await logShifts(job, ["2026-06-01", "2026-06-08", "2026-06-10"]);
