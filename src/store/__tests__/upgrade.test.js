@@ -1,12 +1,19 @@
-import { allRecords, openStore } from "../../../test/storeHarness";
+import { allRecords, at, openStore } from "../../../test/storeHarness";
 import { fixture, restore } from "../../../test/backups";
 
 import { FIXTURE_TIME, FORMAT_1_RECORDS } from "../../../test/fixtures/format1Records";
+import TANGLED from "../../../test/fixtures/format-1-tangled.json";
 import USED from "../../../test/fixtures/format-1-used.json";
 import { grossOn } from "../../../test/storeRecords";
+import { estimatePeriods, periodContaining } from "../../pay";
+import { optionsOn } from "../../pay/history";
 import { statementsOf } from "../../pay/statements";
 import { upgradeTables } from "../../records";
 import { loadLedger } from "../queries/ledgers";
+
+// Each was written by the first release after hundreds of random actions. The tangled one adds overlapping
+// versions, past schedules, changes of zone and currency, shifts still to come and a running clock.
+const HISTORIES = { "format-1-used": USED, "format-1-tangled": TANGLED };
 
 const OPENERS = {
   database: (name, now) => openStore({ bytes: fixture(`${name}.db`), now }),
@@ -41,20 +48,30 @@ describe.each(Object.entries(OPENERS))("a format-1 %s", (_, open) => {
     expect(await grossOn({ id: "ward" }, "2026-06-02")).toBe(97_271);
   });
 
-  test("after 600 random actions, has every period with the dates and gross that format 1 showed", async () => {
-    await open("format-1-used", USED.now);
-    const records = await allRecords();
-    for (const [table, count] of Object.entries(USED.counts)) expect(records[table]).toHaveLength(count);
-    for (const [jobId, periods] of Object.entries(USED.periods)) {
-      const [first, last] = [periods[0].split(" ")[0], periods.at(-1).split(" ")[1]];
-      const statements = statementsOf(await loadLedger(jobId, first, last));
-      expect(statements.map(({ start, end, grossEstimate }) => `${start} ${end} ${grossEstimate}`)).toEqual(
-        periods,
-      );
-    }
-    const planned = records.shifts.filter(({ status }) => status === "planned");
-    expect(planned).not.toEqual([]);
-    expect(planned).toEqual(records.shifts.filter(({ start }) => start > USED.now));
+  test.each(Object.entries(HISTORIES))(
+    "(%s) has every period with the dates and gross that format 1 showed",
+    async (name, history) => {
+      await open(name, history.now);
+      const records = await allRecords();
+      for (const [table, count] of Object.entries(history.counts)) expect(records[table]).toHaveLength(count);
+      for (const [jobId, periods] of Object.entries(history.periods)) {
+        const [first, last] = [periods[0].split(" ")[0], periods.at(-1).split(" ")[1]];
+        // The recorded figures leave out the run on the clock.
+        const statements = statementsOf({ ...(await loadLedger(jobId, first, last)), clock: null });
+        expect(statements.map(({ start, end, grossEstimate }) => `${start} ${end} ${grossEstimate}`)).toEqual(
+          periods,
+        );
+      }
+    },
+  );
+
+  test("makes plans of the shifts still to come, and keeps the clock running", async () => {
+    await open("format-1-tangled", TANGLED.now);
+    const { shifts, clock } = await allRecords();
+    const withStatus = (wanted) => shifts.filter(({ status }) => status === wanted);
+    expect(withStatus("planned")).toHaveLength(5);
+    expect(withStatus("planned")).toEqual(shifts.filter(({ start }) => start > TANGLED.now));
+    expect(withStatus("open")).toMatchObject([{ id: clock[0].shiftId }]);
   });
 });
 
@@ -71,4 +88,29 @@ test("versions become one rule, and one that overlaps them a rule of its own", (
     ["first", "latest", 0],
     ["overlapping", "overlapping", 1],
   ]);
+});
+
+test("overtime rules stay ranked on the shift's own rate for the periods that format 1 had", () => {
+  const [job] = FORMAT_1_RECORDS.jobs;
+  const daily = { jobId: job.id, enabled: true, type: "dailyOT", thresholdHours: 8 };
+  const { jobs, rules } = upgradeTables(
+    {
+      jobs: [{ ...job, baseRateMinor: 500, rateChanges: [], overtimeBase: null, overtimeMinRateMinor: 1200 }],
+      rules: [
+        { ...daily, id: "multiplied", order: 0, multiplier: 1.5 },
+        { ...daily, id: "flat", order: 1, extraPerHourMinor: 400 },
+      ],
+      shifts: [],
+    },
+    1,
+    FIXTURE_TIME,
+  );
+  const overtimePayOn = (date) => {
+    const period = periodContaining(jobs[0], date);
+    const shifts = [{ start: at(`${date} 08:00`), end: at(`${date} 18:00`) }];
+    const terms = { job: optionsOn(jobs[0], period.start), rules, settings: { weekStart: 0 } };
+    return estimatePeriods({ ...terms, shifts, periods: [period] })[0].otPay;
+  };
+  // Two hours at 5.00 + the flat 4.00, and later at 5.00 + half of the 12.00 minimum.
+  expect(["2026-06-02", "2026-09-01"].map(overtimePayOn)).toEqual([1800, 2200]);
 });
