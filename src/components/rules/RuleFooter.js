@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { space } from "../../constants/tokens";
-import { formatRange } from "../../utils/dates";
+import { formatDate, formatRange } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
 import { ruleName } from "../../words/ruleWords";
 import ActionButton from "../ui/ActionButton";
@@ -10,15 +10,20 @@ import Inline from "../ui/Inline";
 import Txt from "../ui/Txt";
 import { useRuleOutcome } from "./RulePlan";
 
-/** Stays in view above the keyboard, which hides the preview. */
+const gross = ({ grossEstimate, job }) => formatMoney(grossEstimate, job.currency);
+
+/** Stays in view while the first day and the preview are scrolled away, or under the keyboard. */
 function Amounts() {
-  const { effect } = useRuleOutcome();
-  const gross = ({ grossEstimate, job }) => formatMoney(grossEstimate, job.currency);
-  return effect ? (
+  const { effect, preview } = useRuleOutcome();
+  const from = preview.plan && !preview.plan.refusal && preview.dates.rules?.from;
+  if (!effect && !from) return null;
+  return (
     <Txt variant="small" figures center>
-      {`${formatRange(effect)}: ${gross(effect.before)} → ${gross(effect.after)}`}
+      {effect
+        ? `${formatRange(effect)}: ${gross(effect.before)} → ${gross(effect.after)}`
+        : `This applies from ${formatDate(from)}.`}
     </Txt>
-  ) : null;
+  );
 }
 
 /** `onSave(leave)` saves the form's `count` rules, and then calls `leave` with them. */

@@ -7,6 +7,8 @@ import ChangeSheet from "../forms/ChangeSheet";
 import { offerUndo } from "../ui/toasts";
 import { useAction } from "../ui/useAction";
 
+const removeVersion = (rule) => ({ remove: [rule], only: true });
+
 const KINDS = {
   on: { action: "Switch on", done: "switched on", edit: (rule) => ({ put: [{ ...rule, enabled: true }] }) },
   off: {
@@ -16,10 +18,10 @@ const KINDS = {
   },
   delete: { action: "Delete", done: "deleted", edit: (rule) => ({ remove: [rule] }) },
   deleteVersion: {
-    action: "Delete",
     done: "removed from those dates",
-    edit: (rule) => ({ remove: [rule], only: true }),
+    edit: removeVersion,
   },
+  takeBack: { done: "is as it was before that change", edit: removeVersion },
 };
 
 /**

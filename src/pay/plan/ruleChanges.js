@@ -1,6 +1,6 @@
 // Rules of one job: `{ kind: "rules", jobId, put, remove, from: { rules } }`. A change from a date
 // replaces every version from that date on. `period` is the first day of the period it was made from,
-// and `only` corrects just the version that was opened.
+// and `only` corrects, moves or takes back just the version that was opened.
 
 import { withOptionsFrom } from "../history";
 import { renameWrites } from "./renames";
@@ -9,7 +9,7 @@ import { chosenDay, currentStart, earliestOf, jobIn, periodStartOn } from "./ter
 import { versionsAfter } from "./versionsAfter";
 
 function firstDayOf(edit, change, job) {
-  if (change.only) return edit.opened.from ?? null;
+  if (change.only && !edit.next) return edit.opened.from ?? null;
   const from = chosenDay(change, "rules", firstDayInPlace(edit));
   // A share of a period's pay is paid on the whole period or not at all.
   const isWholePeriods = (edit.next ?? edit.opened)?.type === "percentPay" && from !== firstDayInPlace(edit);
@@ -22,7 +22,8 @@ function reachOf(edit, change, job) {
   if (edit.renames.length > 0) return null;
   const [from, was] = [firstDayOf(edit, change, job), firstDayInPlace(edit)];
   const ends = opened && next && !edit.keepsEnd ? [versions.at(-1).to, next.to].filter(Boolean) : [];
-  return earliestOf([...ends, ...(needsFirstDay(edit) ? [from] : from === was ? [] : [from, was])]);
+  const isMove = next && from !== was && (change.only || !needsFirstDay(edit));
+  return earliestOf([...ends, ...(needsFirstDay(edit) ? [from] : []), ...(isMove ? [from, was] : [])]);
 }
 
 function planEdit(edit, change, job, newId) {
@@ -34,7 +35,7 @@ function planEdit(edit, change, job, newId) {
     put: { rules: after },
     remove: { rules: versions },
     notes: [
-      ...versions
+      ...(change.only ? [] : versions)
         .filter(isReplaced)
         .map((version) => ({ kind: "replaces", term: "rules", date: version.from })),
       ...edit.renames.map((rename) => ({ kind: "renames", term: "rules", ...rename })),
@@ -43,11 +44,20 @@ function planEdit(edit, change, job, newId) {
   };
 }
 
+/** One version's first day is never asked for, but can be moved. */
+function moveOffer({ from, to }) {
+  const date = from ?? to;
+  return { usual: date, date, isMove: true, isAsked: false, jobIds: [] };
+}
+
 export const RULE_CHANGES = {
   firstDays(change, terms) {
     const job = jobIn(terms, change.jobId);
-    if (change.only) return {};
     const edits = editsOf(change, terms);
+    if (change.only) {
+      const [{ opened, next }] = edits;
+      return opened && next ? { rules: moveOffer(opened) } : {};
+    }
     const latest = change.period ? [change.period] : [];
     return {
       rules: {

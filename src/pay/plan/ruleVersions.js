@@ -2,6 +2,8 @@
 
 import { dequal } from "dequal";
 
+import { addDays } from "../../utils/calendar";
+
 const byFirstDay = (a, b) => ((a.from ?? "") < (b.from ?? "") ? -1 : 1);
 
 /** Each rule as its versions in date order. The rules keep their order. */
@@ -15,6 +17,9 @@ export const versionsOf = (rules, ruleId) => rules.filter((rule) => rule.ruleId 
 
 /** The version in force on a date, or else the next one, or else the last. */
 export const versionOn = (versions, date) => versions.find(({ to }) => !to || date <= to) ?? versions.at(-1);
+
+/** Whether `next` takes over on the day after a version ends. */
+export const leadsTo = (version, next) => Boolean(version.to) && addDays(version.to, 1) === next.from;
 
 export const hasOverlap = (versions) =>
   versions.slice(1).some(({ from }, index) => !from || !versions[index].to || from <= versions[index].to);

@@ -2,7 +2,7 @@
 
 import { addDays } from "../../utils/calendar";
 import { needsFirstDay } from "./ruleEdits";
-import { differingFields } from "./ruleVersions";
+import { differingFields, leadsTo } from "./ruleVersions";
 
 /** What is left of the versions before a date; nothing if that is null. */
 function versionsBefore(versions, date) {
@@ -15,7 +15,7 @@ function versionsBefore(versions, date) {
 /** The versions with `next` at their end, as one with the last if it only carries that on. */
 function withVersion(versions, next) {
   const last = versions.at(-1);
-  const carriesOn = last && addDays(last.to, 1) === next.from && differingFields(last, next).length === 0;
+  const carriesOn = last && leadsTo(last, next) && differingFields(last, next).length === 0;
   return carriesOn ? [...versions.slice(0, -1), { ...last, to: next.to }] : [...versions, next];
 }
 
@@ -40,7 +40,7 @@ function moved(versions, { id }, from) {
   const own = versions[index];
   const leading = versions
     .slice(0, index)
-    .map((version) => (addDays(version.to, 1) === own.from ? { ...version, to: null } : version));
+    .map((version) => (leadsTo(version, own) ? { ...version, to: null } : version));
   const after = [
     ...withVersion(versionsBefore(leading, from), { ...own, from }),
     ...versions.slice(index + 1),
@@ -48,15 +48,27 @@ function moved(versions, { id }, from) {
   return endsTooSoon(from, own.to) ?? { after };
 }
 
+/** A version's days go back to the one that it took over from, as a removed raise's do. */
+function takenBack(versions, opened) {
+  const index = versions.indexOf(opened);
+  const [next, ...rest] = versions.slice(index + 1);
+  const leading = versions
+    .slice(0, index)
+    .map((version) => (leadsTo(version, opened) ? { ...version, to: opened.to } : version));
+  return next ? [...withVersion(leading, next), ...rest] : leading;
+}
+
+function corrected({ versions, opened, next }) {
+  const own = { ...next, id: opened.id, from: opened.from, to: opened.to };
+  return versions.map((version) => (version === opened ? own : version));
+}
+
 /** `{ after }`, the versions once the edit holds from `from` (null for always), or `{ refusal }`. */
 export function versionsAfter(edit, from, only, newId) {
   const { versions, opened, next } = edit;
-  if (only) {
-    const corrected = next ? { ...next, id: opened.id, from: opened.from, to: opened.to } : [];
-    return { after: versions.flatMap((version) => (version === opened ? corrected : version)) };
-  }
-  if (!needsFirstDay(edit)) {
-    const after = relabelled(edit);
+  if (only && !next) return { after: takenBack(versions, opened) };
+  if (only || !needsFirstDay(edit)) {
+    const after = only ? corrected(edit) : relabelled(edit);
     if (from !== (opened.from ?? null)) return moved(after, opened, from);
     return endsTooSoon(versions[0].from, next.to) ?? { after };
   }

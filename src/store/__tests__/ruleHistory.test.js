@@ -166,6 +166,42 @@ describe("a change from a date", () => {
   });
 });
 
+describe("a version that is not today's", () => {
+  const only = (rule, change) => carryOut({ kind: "rules", jobId: rule.jobId, only: true, ...change });
+
+  test.each([
+    ["a new amount", { extraPerHourMinor: 300 }],
+    ["switching off", { enabled: false }],
+  ])("can be taken back, so that the rule carries on without %s", async (_, fields) => {
+    const { rule } = await evenings("2026-06-15");
+    await carryOut(edit(rule, fields, "2026-07-01"));
+    await only(rule, { remove: [versions(rule)[1]] });
+    expect(outline(rule)).toEqual([[null, null, 200]]);
+  });
+
+  test("taken back from between two that agree leaves one, and names the ended period", async () => {
+    const { rule } = await evenings("2026-06-08");
+    await carryOut(edit(rule, { extraPerHourMinor: 300 }, "2026-06-07"));
+    await carryOut(edit(rule, { extraPerHourMinor: 200 }, "2026-06-14"));
+    await only(rule, { remove: [versions(rule)[1]] });
+    expect(asked.at(-1).rows).toMatchObject([{ value: "$184.00 → $176.00" }]);
+    expect(outline(rule)).toEqual([[null, null, 200]]);
+  });
+
+  test("can be given another first day and amount at once", async () => {
+    const { rule } = await evenings("2026-06-15");
+    await carryOut(edit(rule, { extraPerHourMinor: 300 }, "2026-07-01"));
+    await only(rule, {
+      put: [{ ...versions(rule)[1], extraPerHourMinor: 350 }],
+      from: { rules: "2026-07-05" },
+    });
+    expect(outline(rule)).toEqual([
+      [null, "2026-07-04", 200],
+      ["2026-07-05", null, 350],
+    ]);
+  });
+});
+
 describe("the first day offered", () => {
   const offered = async (change) => (await loadDates(change)).rules;
 
