@@ -1,11 +1,12 @@
 import { useState } from "react";
 
-import { sinceOf } from "../../pay/history";
+import { changesIn } from "../../pay/history";
 import { changeSettings, setCurrency } from "../../store/actions/settings";
 import { useAppStore } from "../../store/appStore";
 import { loadDates } from "../../store/queries/plans";
 import { usePlan } from "../../store/queries/usePlan";
 import { formatDate } from "../../utils/dates";
+import ChangeSheet from "../forms/ChangeSheet";
 import CurrencyField from "../forms/CurrencyField";
 import FromWhichDate from "../forms/FromWhichDate";
 import SelectField from "../forms/SelectField";
@@ -37,12 +38,35 @@ function PendingChange({ set, onEnd }) {
   );
 }
 
+/** Since when the settings have been as they are, with a way to correct that day. */
+function LatestChange({ settings }) {
+  const [isMoving, setMoving] = useState(false);
+  const latest = changesIn(settings, "pastOptions").at(-1);
+  if (!latest) return null;
+  const set = Object.fromEntries(latest.fields.map((field) => [field, settings[field]]));
+  return (
+    <Stack>
+      <Txt variant="small">{`Periods that start before ${formatDate(latest.from)} keep the week start and rounding that they had.`}</Txt>
+      <ActionButton title="Change that day" variant="outline" compact onPress={() => setMoving(true)} />
+      {isMoving && (
+        <ChangeSheet
+          title="Change its first day"
+          action="Apply"
+          term="options"
+          change={{ kind: "settings", revert: true, set }}
+          onDone={(undo) => offerUndo("Settings changed", undo)}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
 /** A choice applies at once, unless some shift's pay depends on its first day. */
 export default function PaySettings() {
   const run = useAction();
   const settings = useAppStore((state) => state.settings);
   const [pending, setPending] = useState(null);
-  const since = sinceOf(settings, "pastOptions");
 
   const choose = async (choice) => {
     const changed = Object.entries({ ...pending, ...choice }).filter(
@@ -77,9 +101,10 @@ export default function PaySettings() {
         hint="At 0.01 h, a shift of 7:20 is paid as 7.33 h."
         {...option("rounding")}
       />
-      {pending && <PendingChange set={pending} onEnd={() => setPending(null)} />}
-      {since && !pending && (
-        <Txt variant="small">{`Periods that start before ${formatDate(since)} keep the week start and rounding that they had.`}</Txt>
+      {pending ? (
+        <PendingChange set={pending} onEnd={() => setPending(null)} />
+      ) : (
+        <LatestChange settings={settings} />
       )}
     </Panel>
   );

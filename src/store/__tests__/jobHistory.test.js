@@ -162,6 +162,18 @@ describe("options", () => {
     ]);
   });
 
+  test("of Settings can have their first day moved either way", async () => {
+    const job = await addJob();
+    await logShifts(job, ["2026-06-08"], "09:00-16:20");
+    answerEach(() => "yes");
+    const set = { rounding: "hundredth" };
+    await changeSettings(set, { from: { options: "2026-06-14" } });
+    await changeSettings(set, { revert: true, from: { options: "2026-06-07" } });
+    expect(rowsAsked()).toEqual([expect.stringContaining("$146.67 → $146.60")]);
+    await changeSettings(set, { revert: true, from: { options: "2026-06-21" } });
+    expect(rowsAsked()).toEqual([expect.stringContaining("$146.60 → $146.67")]);
+  });
+
   test("are kept by a period that is closed on them", async () => {
     const job = await longDays();
     await editJob(job, { overtimeMinRateMinor: 3000 });
