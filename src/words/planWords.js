@@ -2,7 +2,7 @@
 
 import { changesGross, changesStubs } from "../pay/plan/effects";
 import { isClosed } from "../pay/statements";
-import { later } from "../utils/calendar";
+import { addDays, later } from "../utils/calendar";
 import { formatDate, formatDay, formatRange, formatTime } from "../utils/dates";
 import { formatMoney, minorPerUnit } from "../utils/money";
 import { plural } from "../utils/numbers";
@@ -39,6 +39,18 @@ export function effectsInBrief(effects) {
   if (effects.length === 1) return `${formatRange(effects[0])}: ${amountsOf(effects[0])}`;
   const end = effects.map((effect) => effect.end).reduce(later);
   return `This changes pay periods in ${formatRange({ start: effects[0].start, end })}`;
+}
+
+/** Why a change from the date `from` reaches the period before it, if a week's average rate is the cause. */
+export function sharedWeekRemarks(effects, from) {
+  const sharesWeek = ({ before, end }) =>
+    before?.job.overtimeBase === "weekAverage" && end < from && from < addDays(end, 7);
+  return effects
+    .filter((effect) => sharesWeek(effect) && effect.after)
+    .map(
+      (effect) =>
+        `${formatRange(effect)} ends before this date, but its overtime follows the average rate of a week that runs on past it.`,
+    );
 }
 
 function periodsQuestion({ effects }) {

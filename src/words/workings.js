@@ -96,7 +96,7 @@ export function floorSum({ start, end, seconds, tips, amount, ...exact }, curren
   const money = (figure) => formatFigure(figure, currency);
   const [week, atFloor] = [
     formatRange({ start, end }),
-    `${money(due)} for ${formatExactHours(seconds)} at the floor`,
+    `${money(due)} for ${formatExactHours(seconds)} at the minimum rate`,
   ];
   if (amount === 0) return `the pay for ${week} reaches the ${atFloor}`;
   const earned = [

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { corner, space } from "../../constants/tokens";
-import { noteSentences, refusalMessage } from "../../words/planWords";
+import { noteSentences, refusalMessage, sharedWeekRemarks } from "../../words/planWords";
 import ActionButton from "../ui/ActionButton";
 import Stack from "../ui/Stack";
 import { themedStyles } from "../ui/themedStyles";
@@ -17,6 +17,7 @@ const HINTS = {
 };
 
 const ASKS_WEEK_START = ["rules", "schedule"];
+const CHANGES_AVERAGES = ["rate", "rules"];
 
 function FirstDay({ term, offer, from, error, onChange }) {
   const [lastDate, setLastDate] = useState(null);
@@ -62,7 +63,10 @@ export default function FromWhichDate({ preview, term }) {
   const asksWeekStart = change.weekStart !== undefined && ASKS_WEEK_START.includes(term);
 
   const { effects = [], notes = [], refusal } = plan ?? {};
-  const remarks = noteSentences(notes.filter((note) => note.term === term));
+  const remarks = [
+    ...(from && !offer?.isMove && CHANGES_AVERAGES.includes(term) ? sharedWeekRemarks(effects, from) : []),
+    ...noteSentences(notes.filter((note) => note.term === term)),
+  ];
   const error = refusal && (refusal.term ?? term) === term ? refusalMessage(refusal) : null;
 
   const setDate = offer && !isAsked && (

@@ -49,7 +49,7 @@ test.each([
   ["uk-rolled-up-holiday-pay", "£800.00 × 12.07% = £96.56"],
   [
     "tips-short-of-minimum",
-    "$290.00 for 40.00 h at the floor − $100.00 for the hours − $100.00 tips = $90.00",
+    "$290.00 for 40.00 h at the minimum rate − $100.00 for the hours − $100.00 tips = $90.00",
   ],
   ["banked-overtime-keeps-night-pay", "hours worked, not time off earned"],
   ["cycle-of-28-days", "overtime: past 165 h in its 28-day cycle"],
@@ -74,7 +74,7 @@ test.each([
   ["split-once-a-day", "an earlier shift of this date has earned it"],
   ["sunday-rate-not-on-overtime", "is not paid on overtime"],
   ["two-minimums-on-one-shift", "pays at least as much"],
-  ["floor-week-by-week", "at the floor."],
+  ["floor-week-by-week", "at the minimum rate."],
 ])("%s says “%s”", (id, words) => {
   expect(allWordsOf(id)).toContainEqual(expect.stringContaining(words));
 });

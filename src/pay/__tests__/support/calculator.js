@@ -32,7 +32,7 @@ function evaluate(tokens) {
 const TOKENS = /\d[\d,.:]*%?|[()+−×÷]/g;
 
 // A label before the sum, and figures within the words that say what an amount is.
-const NOT_OPERANDS = /^.*: | above \S+(?:\u00a0\S+)?\/h| for [\d.:]+ h at the floor/g;
+const NOT_OPERANDS = /^.*: | above \S+(?:\u00a0\S+)?\/h| for [\d.:]+ h at the minimum rate/g;
 
 /** Whether the left of "… = …" comes to the right, rounded half up to the decimals that it is printed with. */
 export function calculatorAgrees(sum) {
