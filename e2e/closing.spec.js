@@ -20,36 +20,22 @@ async function expectUnchanged(app) {
   await app.tap("Back");
 }
 
-/** Says yes to each question that a change raises, until `outcome` is on screen. */
-async function agreeUntil(app, outcome) {
-  await expect(async () => {
-    if (await app.dialog.isVisible()) await app.dialog.getByRole("button").first().click();
-    await outcome();
-  }).toPass({ intervals: [200] });
-}
-
-async function saveJobChange(app) {
-  await app.tap("Save job");
-  await agreeUntil(app, () => expect(app.button("Add job")).toBeVisible({ timeout: 500 }));
-}
-
-async function changeSetting(app, label, option) {
-  await app.tap("Settings");
-  await app.fill({ [label]: option });
-  await agreeUntil(app, () =>
-    expect(app.field(label).locator(":checked")).toHaveText(option, { timeout: 500 }),
-  );
-  await app.tap("Back");
+/** Saves the form's change for all time, which reaches the ended period before the closed one. */
+async function correctEverywhere(app, button, { reachesEnded }) {
+  await app.choose("Correct a mistake everywhere");
+  await app.tap(button);
+  if (!reachesEnded) return;
+  await expect(app.dialog).toContainText("May 20 – 26, 2026 (ended)");
+  await expect(app.dialog).not.toContainText(CLOSED);
+  await app.answer("Change it");
 }
 
 test.beforeEach(async ({ app }) => {
   await app.start();
   await app.beginJob({ "First day of a pay period": "2026-05-27" });
   await app.addRule("Over 40 hours a week", { "After hours in a week": "12" });
-  await app.tap("Save job");
-  await app.fill({ "Overtime week starts on": "Sunday" });
-  await app.answer("Use this day");
-  await app.expectScreen("Jobs");
+  await app.fill({ "Which day does this employer's week start?": "Sunday" });
+  await app.saveJob();
   await app.addShift("2026-05-24T08:00", "2026-05-24T18:00");
   await app.addShift("2026-05-28T09:00", "2026-05-28T16:20");
 
@@ -67,37 +53,34 @@ test("a closed period outlasts new terms, and takes them when it is reopened", a
   await app.tap("Back");
   await app.editJob();
   await app.fill({ "Hourly rate": "30" });
-  await app.tap("Save job");
-  await app.answer("Correct a mistake everywhere");
-  await agreeUntil(app, () => expect(app.button("Add job")).toBeVisible({ timeout: 500 }));
+  await correctEverywhere(app, "Save job", { reachesEnded: true });
   await expectUnchanged(app);
 
   await app.editJob();
   await app.tap(/^Over 12 h a week/);
   await app.fill({ "After hours in a week": "5" });
-  await app.tap("Save rule");
-  await app.answer("Correct a mistake everywhere");
-  await agreeUntil(app, () => expect(app.button("Save job")).toBeVisible({ timeout: 500 }));
+  await correctEverywhere(app, "Save rule", { reachesEnded: true });
+  await app.expectScreen("Edit job");
+  await app.tap(/^Overtime options/);
+  await app.fill({ "Overtime week starts on": "Monday" });
+  await correctEverywhere(app, "Save job", { reachesEnded: false });
+  await expectUnchanged(app);
+
+  await app.tap("Settings");
+  await app.fill({ "Rounding of hours": "Nearest 0.01 h" });
+  await correctEverywhere(app, "Apply", { reachesEnded: false });
+  await expect(app.button("Apply")).toHaveCount(0);
   await app.tap("Back");
   await expectUnchanged(app);
 
   await app.editJob();
-  await app.tap(/^Overtime options/);
-  await app.fill({ "Overtime week starts on": "Monday" });
-  await saveJobChange(app);
-  await changeSetting(app, "Week starts on", "Monday");
-  await expectUnchanged(app);
-  await changeSetting(app, "Rounding of hours", "Nearest 0.01 h");
-  await expectUnchanged(app);
-
-  await app.editJob();
   await app.fill({ "Pay frequency": "Twice a month" });
-  await saveJobChange(app);
+  await correctEverywhere(app, "Save job", { reachesEnded: true });
   await expectUnchanged(app);
 
   await openEndedPeriod(app);
   await app.tap("Reopen period");
-  await expect(app.dialog).toContainText("from $200.00 to $254.85");
+  await expect(app.dialog).toContainText("$200.00 → $254.85");
   await app.answer("Reopen");
   await expect(status(app)).toContainText("Stubbed");
   await app.expectGross("$254.85");
@@ -118,7 +101,7 @@ test("a change to a closed period's stub or shift, or to a shift in its week, as
   await app.tap("Edit shift");
   await app.fill({ "End time": "17:20" });
   await app.tap("Save shift");
-  await expect(app.dialog).toContainText("from $200.00 to $230.00");
+  await expect(app.dialog).toContainText("$200.00 → $230.00");
   await app.answer("Cancel");
   await app.tap("Back");
   await app.answer("Discard");
@@ -129,7 +112,7 @@ test("a change to a closed period's stub or shift, or to a shift in its week, as
   await app.tap("Edit shift");
   await app.fill({ "End time": "19:00" });
   await app.tap("Save shift");
-  await expect(app.dialog).toContainText(`${CLOSED} is closed. Its estimate goes from $200.00 to $210.00.`);
+  await expect(app.dialog).toContainText(`${CLOSED} (closed)$200.00 → $210.00`);
   await app.answer("Change it");
   await app.tap("Later period");
   await app.expectGross("$210.00");

@@ -14,7 +14,7 @@ test("acceptance 1–3: the disclaimer, a job and a shift, all there after a rel
   await expect(app.button(/^Warehouse/)).toContainText("$20.00/h");
 
   await app.beginShift("2026-06-05T09:00", "2026-06-05T17:30", { "Unpaid break": "30" });
-  await expect(app.byId("shift estimate")).toHaveText("$160.008.00 h paid");
+  await expect(app.byId("shift estimate")).toHaveText("+$160.00to the period · 8.00 h paid");
   await app.saveShift();
 
   await page.reload();
@@ -27,7 +27,7 @@ test("acceptance 4: ten hours with overtime past eight", async ({ app }) => {
   await app.start();
   await app.beginJob();
   await app.addRule(/^Daily overtime/, { "After hours in a day": "8", Multiplier: "1.5" });
-  await expect(app.text("After 8 h in a day, $30.00/h instead of $20.00/h.")).toBeVisible();
+  await expect(app.text("Hours past 8 in a day pay $30.00/h instead of $20.00/h.")).toBeVisible();
   await app.saveJob();
   await app.addShift("2026-06-05T08:00", "2026-06-05T18:00");
 
@@ -56,7 +56,8 @@ test("acceptance 6: an overlap is blocked within a job, and warned of across job
   await app.fill({ Job: "Diner" });
   await app.tap("Save shift");
   await app.answer("Save anyway");
-  await expect(app.byId("gross")).toHaveText(["$60.00", "$40.00"]);
+  await expect(app.byId("estimate of Warehouse").getByTestId("gross")).toHaveText("$60.00");
+  await expect(app.byId("estimate of Diner").getByTestId("gross")).toHaveText("$40.00");
 });
 
 test.describe("in UTC", () => {
@@ -80,6 +81,6 @@ test.describe("in Germany", () => {
     await app.saveJob();
     await app.addShift("2026-06-05T09:00", "2026-06-05T17:00", { Bonus: "1.234,56" });
     await app.openTab("Shifts");
-    await expect(app.byId("shift row")).toContainText(/€1,358\.56.*09:00–17:00/);
+    await expect(app.byId("shift row")).toContainText(/1\.358,56\s€.*09:00–17:00/);
   });
 });

@@ -7,12 +7,18 @@ test.beforeEach(async ({ app }) => {
   await app.addShift("2026-06-05T09:00", "2026-06-05T12:28");
 });
 
-test("rounding says by how much it reprices ended periods, then shows everywhere", async ({ app }) => {
+test("rounding starts with the open period, and asks before it reprices an ended one", async ({ app }) => {
   await app.tap("Settings");
   await expect(app.text("Clock-out reminders need the phone app.")).toBeVisible();
   await app.fill({ "Rounding of hours": "Nearest 0.01 h" });
-  await expect(app.dialog).toContainText("Warehouse: 1 ended period, +$0.05 in all.");
-  await app.answer("Reprice them");
+  await expect(app.field("Starting on")).toHaveValue("2026-05-31");
+  await expect(app.byId("affected periods")).toHaveText("May 31 – Jun 6, 2026$52.00 → $52.05");
+  await app.tap("Apply");
+  await app.tap("Change that day");
+  await app.fill({ "Starting on": "2026-05-24" });
+  await app.tap("Apply");
+  await expect(app.dialog).toContainText("May 24 – 30, 2026 (ended)$52.00 → $52.05");
+  await app.answer("Change it");
   await app.tap("Back");
   await app.expectGross("$52.05");
 });
