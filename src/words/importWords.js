@@ -85,7 +85,8 @@ const MISSING = {
   break:
     "A column speaks of breaks, but none says how long they were. Check each column, or the shifts will have no break.",
   date: "No column of dates was found. Say what each column holds.",
-  workDate: "Several columns have dates. Check which of them is the day worked.",
+  workDate:
+    "Several columns have dates. Check which of them is the day worked, and that only its own times are imported.",
   start: "No column of start times was found. Say what each column holds.",
   end: "Each column of start times needs one of end times, or of hours. Say what each column holds.",
 };

@@ -54,6 +54,12 @@ describe("a file that could be read in two ways is asked about, and then read as
       { roles: [null, "date", "start", "end"] },
       ["03-14 09:00–17:00"],
     ],
+    [
+      "columns",
+      "Date,In,Out,Date,In,Out\n3/14/26,09:00,13:00,3/21/26,14:00,18:00",
+      { roles: [null, null, null, "date", "start", "end"] },
+      ["03-21 14:00–18:00"],
+    ],
     ["year", "March\nDay,In,Out\n14,09:00,17:00", { year: 2025 }, ["2025-03-14 09:00–17:00"]],
     ["columns", "In,Out,Code\n09:00,17:00,x260314", { roles: ["start", "end", "date"] }, []],
   ])("%s: %j", (ask, text, answers, shifts) => {

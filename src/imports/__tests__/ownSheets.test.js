@@ -130,6 +130,17 @@ const SHEETS = [
     `Date,Start,End,Break\n46083,0.375,0.729166667,0.020833333\n46084,0.916666667,0.25,0`,
     ["03-02 09:00–17:30 b30", "03-03 22:00–06:00"],
   ],
+  ["en-US", `Date,Start,AM/PM,End,AM/PM\n3/16/26,9:00,PM,5:00,AM`, ["03-16 21:00–05:00"]],
+  ["en-US", `Date,Start,End,Hours,Minutes\n3/16/26,09:00,17:15,7,45`, ["03-16 09:00–17:15 b30"]],
+  ["en-US", `Date,Start,End,Hours,Minutes\n3/16/26,09:00,17:15,7.75,465`, ["03-16 09:00–17:15 b30"]],
+  ["en-US", `Date,Start,End,Breaks taken,Break time\n3/16/26,09:00,17:00,2,0:30`, ["03-16 09:00–17:00 b30"]],
+  ["en-US", `Date,Start,End,Rest break,Meal break\n3/16/26,09:00,17:00,10,30`, ["03-16 09:00–17:00 b30"]],
+  ["en-US", `date,start,end,tips_cents\n3/16/26,09:00,17:00,4250`, ["03-16 09:00–17:00 t4250"]],
+  [
+    "en-US",
+    `Date,In,Out,Shift hours,Total unpaid break\n3/16/26,08:00,12:00,4:00,0:30\n3/16/26,12:30,16:00,3:30,`,
+    ["03-16 08:00–12:00", "03-16 12:30–16:00"],
+  ],
   ...[
     "Timestamp,What day did you work?",
     "Date entered,Shift date",

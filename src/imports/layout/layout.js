@@ -67,10 +67,12 @@ function settleTips(roles, guesses, { columns }) {
   }
 }
 
-/** Whether another column is as likely to be the date of the work as the chosen one. */
+/** Whether another column is as likely to be the day worked: neither is plainly so, or two tables stand side by side. */
 function hasRivalDate(roles, guesses) {
-  const isQualified = (guess) => guess?.role === "date" && guess.rank === QUALIFIED_DATE_RANK;
-  return isQualified(guesses[roles.indexOf("date")]) && guesses.filter(isQualified).length > 1;
+  const { rank } = guesses[roles.indexOf("date")] ?? {};
+  const isTied = guesses.filter((guess) => guess?.role === "date" && guess.rank === rank).length > 1;
+  const startCount = guesses.filter((guess) => guess?.role === "start").length;
+  return isTied && (rank === QUALIFIED_DATE_RANK || startCount > 1);
 }
 
 /** Which of the columns that shifts need are missing: "date", "start", "end", "break" or null. */

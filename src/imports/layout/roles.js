@@ -31,11 +31,12 @@ function breakRole(column, read) {
   const isClock = hasAny(topics, "start", "end", "resume") && !(topics.has("start") && topics.has("end"));
   const isTimeOfDay = (cell) => /^(0?[6-9]|1\d|2[0-3]):\d\d$|\d ?[ap]m$/i.test(cell) && read.time(cell);
   if (isClock || shareOf(values, isTimeOfDay) > 0.5) return column.hasTimes ? guess("breakTime") : null;
-  // "Breaks" beside a column of their length is how many there were.
-  if (/breaks$/i.test(column.heading) && topics.size === 1 && values.every((cell) => /^[0-4]$/.test(cell))) {
-    return guess("break", 0.5);
-  }
-  return guess("break", topics.has("unpaid") ? 3 : topics.has("total") ? 2 : 1);
+  if (topics.has("unpaid")) return guess("break", 3);
+  // Beside another column of breaks, "Breaks" is how many there were, and a rest break is the paid one.
+  const isCount =
+    /breaks/i.test(column.heading) && topics.size === 1 && values.every((cell) => /^[0-4]$/.test(cell));
+  if (isCount || /\brest\b/i.test(column.heading)) return guess("break", 0.5);
+  return guess("break", topics.has("total") ? 2 : 1);
 }
 
 function punchRank({ topics, hasClearTimes, hasSpans }) {

@@ -50,6 +50,7 @@ export const VOCABULARY = {
     precio_hora oraria timlön timeløn timelønn tuntipalkka 時給 时薪 시급`,
   money: `pay wages cost* earn* amount salary gross sales revenue income price allowance* voucher* internal fixed lohn verdienst
     betrag gehalt brutto loon bedrag salaire montant importe sueldo salario paga lön løn 給与 usd eur gbp`,
+  cents: `cents pence minor`,
   bonus: `bonus* prämie prime bono`,
   job: `job jobs jobcode* employer workplace company arbeitgeber werkgever employeur emploi empresa trabajo
     lavoro jobb praca 勤務先`,

@@ -47,11 +47,7 @@ function ownBreaks(entry, way) {
 }
 
 /** An entry's `breaks`, and its `fileMinutes` where the file's hours say otherwise. */
-export function settleBreaks(
-  entry,
-  { breaks: way, hours, isGross, rounding, trustsHours, dayLengths },
-  clock,
-) {
+export function settleBreaks(entry, { breaks: way, hours, isGross, rounding, trustsHours, days }, clock) {
   const stated = way ? ownBreaks(entry, way) : [];
   const breaks = stated.length > 0 ? stated : (entry.pauses ?? []);
   const read = hours?.read(entry) ?? null;
@@ -60,11 +56,13 @@ export function settleBreaks(
   if (lengthOf(entry) === 0) throw new RowProblem("noLength");
   if (minutes === null || entry.isOwn) return { breaks };
   if (minutes === 0) throw new RowProblem("noHours");
-  // Some sheets give a day's hours beside one of its shifts.
-  if (minutes > lengthOf(entry) + rounding && minutes <= dayLengths.get(entry.day) + rounding)
-    return { breaks };
-
+  // Some sheets give a day's hours beside one of its shifts, or as its break the gap between them.
+  const day = days.get(entry.day);
+  if (minutes > lengthOf(entry) + rounding && minutes <= day.length + rounding) return { breaks };
   const shortfall = shortfallOf(entry, minutes);
+  const isGap = Math.abs(day.end - day.start - day.length - totalOf(stated)) <= 1;
+  if (stated.length > 0 && isGap && Math.abs(shortfall) <= 1) return { breaks: [] };
+
   const unexplained = shortfall - totalOf(breaks);
   if ((!way || trustsHours) && unexplained > rounding) {
     if (shortfall > Math.min(LONGEST_IMPLIED_BREAK, Math.max(minutes, 120)))

@@ -5,6 +5,20 @@ import { lengthOf } from "./times";
 const LENGTH_ROLES = ["break", "hours", "regularHours", "overtimeHours"];
 const SAMPLE_ENTRIES = 120;
 
+/** Each day's first `start`, last `end` and the `length` of its shifts, by day. */
+function daysOf(entries) {
+  const days = new Map();
+  for (const entry of entries) {
+    const { start = Infinity, end = -Infinity, length = 0 } = days.get(entry.day) ?? {};
+    days.set(entry.day, {
+      start: Math.min(start, entry.spans[0].start),
+      end: Math.max(end, entry.spans.at(-1).end),
+      length: length + lengthOf(entry),
+    });
+  }
+  return days;
+}
+
 /** How to read the file's breaks and hours, as `settleBreaks` takes it. */
 export function lengthsOf(entries, file, hasEnds) {
   const step = Math.ceil(entries.length / SAMPLE_ENTRIES);
@@ -13,9 +27,7 @@ export function lengthsOf(entries, file, hasEnds) {
   if (!hasEnds || file.isOwn) return { breaks: breaks[0], hours: hours[0] };
   const chosen = chooseLengths(sample, breaks, hours);
   const rounding = chosen.hours ? roundingOf(sample, chosen.hours) : 0;
-  const dayLengths = new Map();
-  for (const entry of entries) dayLengths.set(entry.day, (dayLengths.get(entry.day) ?? 0) + lengthOf(entry));
-  return { ...chosen, rounding, dayLengths, trustsHours: file.answers.trust === "hours" };
+  return { ...chosen, rounding, days: daysOf(entries), trustsHours: file.answers.trust === "hours" };
 }
 
 /** The roles, less those of the columns of breaks and hours that were passed over. */

@@ -121,6 +121,8 @@ export function breakWays(entries, file) {
   return answers.roles && parts.length > 1 ? [likeliest] : [likeliest, ...times, ...inUnits.flat()];
 }
 
+const isOfMinutes = (column) => column?.topics.has("minutes") && column.topics.size === 1;
+
 function hoursColumns(indexes, rank, { columns, read }) {
   const lengths = columns[indexes[0]].values.map(read.length).filter(Boolean);
   return likeliestFirst(likelyHoursUnit(lengths, columns[indexes[0]].topics))
@@ -131,14 +133,17 @@ function hoursColumns(indexes, rank, { columns, read }) {
       columns: indexes,
       rank,
       read({ cells }) {
-        const filled = indexes.map((index) => cells[index]).filter((cell) => !isBlank(cell));
-        const unread = filled.find((cell) => !read.length(cell));
-        if (unread) return unreadable("hours", unread);
+        const filled = indexes.filter((index) => !isBlank(cells[index]));
+        const unread = filled.find((index) => !read.length(cells[index]));
+        if (unread !== undefined) return unreadable("hours", cells[unread]);
         // With no regular hours, the shift was paid as a holiday or under another heading.
-        if (rank === REGULAR_RANK && !filled.some((cell) => /[1-9]/.test(cell))) return null;
-        return filled.length > 0
-          ? filled.reduce((sum, cell) => sum + minutesOf(read.length(cell), unit), 0)
-          : null;
+        if (rank === REGULAR_RANK && !filled.some((index) => /[1-9]/.test(cells[index]))) return null;
+        const minutesIn = (index) =>
+          minutesOf(
+            read.length(cells[index]),
+            index > indexes[0] && isOfMinutes(columns[index]) ? "minutes" : unit,
+          );
+        return filled.length > 0 ? filled.reduce((sum, index) => sum + minutesIn(index), 0) : null;
       },
     }));
 }
@@ -150,8 +155,10 @@ export function hoursWays(file) {
   );
   const withOvertime = (index) =>
     at.overtimeHours.length > 0 ? [[[index, ...at.overtimeHours], ranks[index]]] : [];
+  const withMinutes = (index) =>
+    isOfMinutes(columns[index + 1]) ? [[[index, index + 1], ranks[index]]] : [];
   const sets = [
-    ...at.hours.flatMap((index) => [[[index], ranks[index]], ...withOvertime(index)]),
+    ...at.hours.flatMap((index) => [[[index], ranks[index]], ...withOvertime(index), ...withMinutes(index)]),
     ...at.regularHours.map((index) => [[index, ...at.overtimeHours], REGULAR_RANK]),
     ...(answers.roles || file.isOwn ? [] : unnamed.map(({ index }) => [[index], 0])),
   ];

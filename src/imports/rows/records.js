@@ -4,7 +4,7 @@ import { rateOn } from "../../pay/engine/terms";
 import { SHIFT } from "../../records/shift";
 import { LIMITS } from "../../records/validation";
 import { MINUTE_MS, dateOf } from "../../utils/calendar";
-import { parseAmount, parseRate } from "../../utils/money";
+import { minorPerUnit, parseAmount, parseRate } from "../../utils/money";
 import { localDate } from "../../utils/zones";
 import { FIELD_CELLS, fromText, listIn } from "../../words/shiftCells";
 import { bestOf, isBlank, withoutExponent } from "../cells/text";
@@ -14,10 +14,10 @@ import { RowProblem, unreadable } from "./problem";
 // A currency sign that the file's encoding lost, or a code that is not the job's own spelling.
 const STRAY_SIGN = /\uFFFD|^(?:US|CA|AU|NZ)D ?(?=\d)| ?(?:euros?|dollars?)$/gi;
 
-function amountIn(cell, what, parse, { currency }, isOwn) {
+function amountOf(cell, what, parse, currency, isOwn) {
   if (cell === "0" || isBlank(cell)) return 0;
   // The app writes no thousands, so its 18,255 has three decimals.
-  if (isOwn && /^-?\d+[.,]\d{3}$/.test(cell)) return amountIn(`${cell}0`, what, parse, { currency });
+  if (isOwn && /^-?\d+[.,]\d{3}$/.test(cell)) return amountOf(`${cell}0`, what, parse, currency);
   const text = withoutExponent(cell).replace(STRAY_SIGN, "");
   // What a sum of cells leaves behind, as in 74.49999999.
   const rounded = text.replace(/\d+[.,]\d{6,}/, (digits) => Number(digits.replace(",", ".")).toFixed(2));
@@ -26,9 +26,14 @@ function amountIn(cell, what, parse, { currency }, isOwn) {
   return value ?? 0;
 }
 
-function amountsIn({ cells, job }, { at, isOwn }) {
+function amountIn({ cells, job: { currency } }, index, what, parse, { columns, isOwn }) {
+  const amount = amountOf(cells[index], what, parse, currency, isOwn);
+  return columns[index]?.topics.has("cents") ? Math.round(amount / minorPerUnit(currency)) : amount;
+}
+
+function amountsIn(entry, file) {
   const sum = (role, what = role) =>
-    at[role].reduce((total, index) => total + amountIn(cells[index], what, parseAmount, job, isOwn), 0);
+    file.at[role].reduce((total, index) => total + amountIn(entry, index, what, parseAmount, file), 0);
   const [cash, tipOut, all] = [sum("cashTips", "tips"), sum("tipOut"), sum("allTips", "tips")];
   const parts = sum("tips");
   // A total may have the tip-out already taken off.
@@ -41,9 +46,9 @@ function amountsIn({ cells, job }, { at, isOwn }) {
   };
 }
 
-function rateIn({ cells, job }, periodDate, { at, isOwn }) {
-  const rate = amountIn(cells[at.rate[0]], "rate", parseRate, job, isOwn);
-  return rate > 0 && (isOwn || rate !== rateOn(job, periodDate)) ? rate : null;
+function rateIn(entry, periodDate, file) {
+  const rate = amountIn(entry, file.at.rate[0], "rate", parseRate, file);
+  return rate > 0 && (file.isOwn || rate !== rateOn(entry.job, periodDate)) ? rate : null;
 }
 
 const cutTo = (text, most) => (text.length > most ? [...text].slice(0, most).join("") : text);

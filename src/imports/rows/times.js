@@ -39,11 +39,17 @@ function timeIn(written, { read, dayFractions, decimalTimes }) {
   return year > 1800 && year <= 1970 ? { ...moment, date: null } : moment;
 }
 
+/** Some templates give am and pm a column of their own, after the time. */
+const withHalfDay = (cells, index) =>
+  /^[ap]\.?m\.?$/i.test(cells[index + 1]) ? `${cells[index]} ${cells[index + 1]}` : cells[index];
+
 /** A row's times as `[{ start, end }]` of moments. In a file with no ends, `end` is null. */
 export function pairsIn(cells, file) {
   const { at, read } = file;
   const filled = (columns) =>
-    columns.map((index) => cells[index]).filter((cell) => !isBlank(cell) && !read.topics(cell).has("leave"));
+    columns
+      .filter((index) => !isBlank(cells[index]) && !read.topics(cells[index]).has("leave"))
+      .map((index) => withHalfDay(cells, index));
   if (at.times.length > 0) {
     return filled(at.times).flatMap((cell) => {
       if (!read.spans(cell)) throw unreadable("time", cell);
