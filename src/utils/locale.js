@@ -18,16 +18,27 @@ export const homeZone = () => region.timezone;
 
 export const uses24hourClock = () => region.uses24hourClock;
 
+// On iOS, Hermes formats numbers without the tag's extension, so Arabic or Bengali would get their own digits.
+const numberTag = () =>
+  once("number tag", (tag) => (new Intl.NumberFormat(tag).format(1) === "1" ? tag : "en-US"));
+
 /** `key` must differ wherever `options` do. */
-export const numberFormat = (key, options) => once(key, (tag) => new Intl.NumberFormat(tag, options));
+export const numberFormat = (key, options) => once(key, () => new Intl.NumberFormat(numberTag(), options));
 
 export const decimalMark = () =>
   once("decimal mark", () => (numberFormat("plain").format(1.5).includes(",") ? "," : "."));
 
+// Hermes also asks iOS for the calendar by a name that it does not know.
+const dateTag = () =>
+  once("date tag", (tag) => {
+    const year = new Intl.DateTimeFormat(tag, { year: "numeric", timeZone: "UTC" });
+    return year.format(Date.UTC(2000, 5)).includes("2000") ? tag : "en-GB";
+  });
+
 /** Returns a function that writes a "YYYY-MM-DD" date with these Intl options. */
 export function dateWriter(options) {
-  const make = (tag) => ({
-    formatter: new Intl.DateTimeFormat(tag, { ...options, timeZone: "UTC" }),
+  const make = () => ({
+    formatter: new Intl.DateTimeFormat(dateTag(), { ...options, timeZone: "UTC" }),
     written: new Map(),
   });
   return (date) => {

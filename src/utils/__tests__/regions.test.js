@@ -1,12 +1,15 @@
 import { formatDate, formatDay, formatMonth, formatRange } from "../dates";
 import { formatHours, parseDuration, parseMinutes, parseRoundedHours } from "../hours";
 import { setRegion } from "../locale";
-import { formatMoney, parseAmount, parseRate, typedAmount, typedRate } from "../money";
+import { currencySigns, formatMoney, parseAmount, parseRate, typedAmount, typedRate } from "../money";
 
 const goTo = (locale) => setRegion({ locale, uses24hourClock: true });
 const plainSpaces = (text) => text.replace(/\s/g, " ");
 
-afterEach(() => goTo("en-US"));
+afterEach(() => {
+  jest.restoreAllMocks();
+  goTo("en-US");
+});
 
 test.each([
   ["en-US", "Jun 1 – 7, 2026", "May 31 – Jun 6, 2026", "€1,395.75"],
@@ -33,6 +36,17 @@ test("days, months and hours follow the region", () => {
 test.each(["th-TH", "fa-IR", "ar-EG"])("%s keeps the Gregorian year and plain digits", (locale) => {
   goTo(locale);
   expect(formatDate("2026-06-01")).toContain("2026");
+});
+
+test.each(["th-TH", "fa-IR", "ar-EG", "bn-BD"])("%s keeps them where Intl ignores the request", (locale) => {
+  for (const name of ["NumberFormat", "DateTimeFormat"]) {
+    const Formatter = Intl[name];
+    jest.spyOn(Intl, name).mockImplementation((tag, options) => new Formatter(tag.split("-u-")[0], options));
+  }
+  goTo(locale);
+  expect(formatRange({ start: "2026-06-01", end: "2026-06-07" })).toBe("1 – 7 Jun 2026");
+  expect(formatMoney(139575, "EUR")).toBe("€1,395.75");
+  expect(currencySigns("EUR")).toEqual({ before: "€", after: "" });
 });
 
 const LOCALES = [
