@@ -52,7 +52,8 @@ module.exports = {
     "@react-native-community/datetimepicker",
     "expo-asset",
     "expo-font",
-    "expo-localization",
+    // The app is in English, and it places things by `left`, which a right-to-left layout would mirror.
+    ["expo-localization", { supportsRTL: false }],
     "expo-sqlite",
     // notifee ships its Android core inside the package. Gradle resolves this path from android/app.
     [
@@ -80,6 +81,7 @@ module.exports = {
     ["expo-mlkit-ocr", { iosEngine: "vision" }],
     ["expo-splash-screen", { image: "./assets/splash-mark.png", imageWidth: 128, backgroundColor: NAVY }],
     "./plugins/withNotificationIcon",
+    "./plugins/withThemedNavigationBar",
     "./plugins/withoutDeviceTransfer",
     "./plugins/withoutICloudBackup",
   ],

@@ -97,6 +97,33 @@ describe("the default build, a release", () => {
     assert.ok(fs.existsSync(inProject(ANDROID_MAIN, "res/drawable-xxxhdpi/notification_icon.png")));
   });
 
+  test("android: dialogs and the navigation bar follow the theme, without a restart", () => {
+    assert.match(read(ANDROID_MAIN, "res/values/styles.xml"), /name="AppTheme" parent="[\w.]+DayNight/);
+    assert.match(read(ANDROID_MAIN, "AndroidManifest.xml"), /configChanges="[^"]*uiMode/);
+    const activity = read(ANDROID_MAIN, "java/app/hourtally/MainActivity.kt");
+    assert.match(activity, /class MainActivity.*onConfigurationChanged.*isAppearanceLightNavigationBars/s);
+    assert.equal(activity.match(/fun onConfigurationChanged/g).length, 1);
+  });
+
+  test("both: the splash screen and the window behind it are navy, so nothing flashes white", () => {
+    for (const name of ["splashscreen_background", "activityBackground"]) {
+      assert.match(read(ANDROID_MAIN, "res/values/colors.xml"), new RegExp(`"${name}">#0B2253<`));
+    }
+    assert.match(
+      read("ios/Hourtally/Info.plist"),
+      new RegExp(`BackgroundColor</key>\\s*<integer>${0xff0b2253}<`),
+    );
+    assert.match(
+      read("ios/Hourtally/SplashScreen.storyboard"),
+      /key="backgroundColor" name="SplashScreenBackground"/,
+    );
+  });
+
+  test("both: the layout is never mirrored", () => {
+    assert.match(read(ANDROID_MAIN, "res/values/strings.xml"), /supportsRTL"[^>]*>false</);
+    assert.match(read("ios/Hourtally/Info.plist"), /supportsRTL<\/key>\s*<false/);
+  });
+
   test("ios: only the camera and photos are asked for, each with the app's own reason", () => {
     const reasons = [...read("ios/Hourtally/Info.plist").matchAll(/NS(\w+)UsageDescription<\/key>\s*(.*)/g)];
     assert.deepEqual(reasons.map(([, subject]) => subject).sort(), ["Camera", "PhotoLibrary"]);
