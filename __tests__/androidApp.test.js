@@ -1,10 +1,12 @@
-import { USER_FOLDER, phone, willPickFile, willPickFolder } from "../test/phone/nativeModules";
+import { USER_FOLDER, codedError, phone, willPickFile, willPickFolder } from "../test/phone/nativeModules";
 import { eventually, expectNoText, expectText, launchWithJob, tap, type } from "../test/phone/app";
 import { testSharedFlows } from "../test/phone/sharedFlows";
 
-import { act } from "@testing-library/react-native";
+import { readFileSync } from "node:fs";
+
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, Modal } from "react-native";
 
 import { filesUnder } from "../test/memoryFiles";
 
@@ -24,6 +26,11 @@ test("a backup is saved to a folder beside an earlier one, and restoring leaves 
     await eventually(() => expect(filesUnder(Paths.cache)).toEqual([]));
   }
   await saveToFolder(false);
+  jest
+    .spyOn(File.prototype, "copy")
+    .mockRejectedValueOnce(codedError("ERR_ILLEGAL_STATE", "Failed to create file"));
+  await saveToFolder(true);
+  await expectText(/^The file couldn't be saved in that folder/);
   await expectText("No backup has been saved from this device.");
   await saveToFolder(true);
   await saveToFolder(true);
@@ -36,6 +43,17 @@ test("a backup is saved to a folder beside an earlier one, and restoring leaves 
   await tap("Restore backup");
   await expectText("Backup restored.");
   expect(userFiles()).toEqual(names);
+});
+
+test("a backup that a cloud app streams is restored", async () => {
+  await launchWithJob();
+  await tap("Settings");
+  willPickFile({ name: "backup.zip", bytes: readFileSync("test/fixtures/format-1.zip"), isStreamed: true });
+  await tap("Restore a backup");
+  await expectText(/holds 3 jobs, 6 shifts and 3 paystubs/);
+  await tap("Restore backup");
+  await expectText("Backup restored.");
+  expect(filesUnder(Paths.cache)).toEqual([]);
 });
 
 test("the date dialog runs in UTC; dismissing it changes nothing, and a failure says so", async () => {
@@ -64,4 +82,17 @@ test("Back asks before a form is lost, cancels the question, and then leaves", a
   await pressBack();
   await tap("Discard");
   await expectNoText("New shift");
+});
+
+test("Back closes a sheet and stays on its screen", async () => {
+  await launchWithJob();
+  await tap("Settings");
+  await tap(/^Currency/);
+  await screen.findByLabelText("Search");
+  // Android gives Back to the topmost window, which is the sheet's.
+  await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), "requestClose"));
+  expect(screen.queryByLabelText("Search")).toBeNull();
+  await expectText("Delete all data");
+  await pressBack();
+  await expectNoText("Delete all data");
 });

@@ -12,7 +12,10 @@ import { putCachedFile } from "./memoryFiles";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-print", () => ({}));
-jest.mock("expo-sharing", () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({
+  isAvailableAsync: async () => true,
+  shareAsync: jest.fn(async () => {}),
+}));
 
 export const fixture = (name) => Uint8Array.from(readFileSync(`test/fixtures/${name}`));
 

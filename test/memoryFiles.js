@@ -23,11 +23,20 @@ export function filesUnder(folder) {
     .sort();
 }
 
-/** The next `File.write` stores the start of its contents and then fails, as on a full disk. */
+/** The next write stores only the start of its contents. It then fails, unless it is Android's `File.write` of bytes. */
 export function fillDiskOnNextWrite() {
-  const spy = jest.spyOn(File.prototype, "write").mockImplementation(function (contents) {
-    spy.mockRestore();
-    this.write(contents.slice(0, 1));
-    throw new Error("No space left on device");
-  });
+  const { write, open } = File.prototype;
+  function fail(file, contents, isSilent) {
+    spies.forEach((spy) => spy.mockRestore());
+    write.call(file, contents.slice(0, 1));
+    if (!isSilent) throw new Error("write failed: ENOSPC (No space left on device)");
+  }
+  const spies = [
+    jest.spyOn(File.prototype, "write").mockImplementation(function (contents) {
+      fail(this, contents, typeof contents !== "string");
+    }),
+    jest.spyOn(File.prototype, "open").mockImplementation(function (mode) {
+      return Object.assign(open.call(this, mode), { writeBytes: (bytes) => fail(this, bytes, false) });
+    }),
+  ];
 }

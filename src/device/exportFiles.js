@@ -1,11 +1,11 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import { isStorageFull } from "../utils/errors";
+import { failAs } from "../utils/errors";
 import { EXPORT_FOLDER } from "./cacheFolders";
-import { deleteIfPresent, writeWholeFile } from "./wholeFile";
+import { deleteIfPresent, writeBytes, writeWholeFile } from "./wholeFile";
 
 // A file name may carry a job's name, and a path or a file URI cannot hold these.
 const UNSAFE_IN_NAME = /[\\/:*?"<>|%#^`[\]{}]/g;
@@ -15,21 +15,15 @@ const PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 /** The share sheet on iOS has "Save to Files" of its own. */
 export const canSaveToFolder = Platform.OS === "android";
 
+const NO_PDF = "The PDF could not be made. Try fewer dates, or a CSV.";
+const NOT_SHARED = "The file couldn't be shared. Try again.";
+const NOT_SAVED = "The file couldn't be saved in that folder. Choose another, or share it.";
+
 async function fill(file, { text, html, produce }) {
+  if (produce) return writeBytes(file, produce);
   if (text !== undefined) return file.write(text);
-  if (html !== undefined) {
-    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS }).catch((error) => {
-      throw isStorageFull(error) ? error : new Error("The PDF could not be made. Try fewer dates, or a CSV.");
-    });
-    return new File(uri).move(file);
-  }
-  file.create();
-  const handle = file.open(FileMode.WriteOnly);
-  try {
-    await produce(async (bytes) => handle.writeBytes(bytes));
-  } finally {
-    handle.close();
-  }
+  const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS }).catch(failAs(NO_PDF));
+  return new File(uri).move(file);
 }
 
 /** Never replaces a file: a name that is taken gets a number. */
@@ -58,7 +52,7 @@ export async function prepareFile({ fileName, mimeType, ...contents }) {
       if (!(await isAvailableAsync())) {
         throw new Error(`Sharing isn't available on this device. ${name} was kept in the app's storage.`);
       }
-      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+      await shareAsync(file.uri, { mimeType, dialogTitle: name }).catch(failAs(NOT_SHARED));
     },
 
     /** Resolves to whether a folder was chosen. */
@@ -67,8 +61,7 @@ export async function prepareFile({ fileName, mimeType, ...contents }) {
         await copyInto(await Directory.pickDirectoryAsync(), file, name);
         return true;
       } catch (error) {
-        if (error.code !== "ERR_PICKER_CANCELLED") throw error;
-        return false;
+        return error.code === "ERR_PICKER_CANCELLED" ? false : failAs(NOT_SAVED)(error);
       } finally {
         deleteIfPresent(file);
       }

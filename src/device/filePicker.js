@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 
+import { NOT_FETCHED, failAs } from "../utils/errors";
 import { openPickedFile } from "./pickedFile";
 
 export { ownCopy } from "./pickedFile";
@@ -17,6 +18,9 @@ export async function pickDocument({ type = "*/*" } = {}) {
  * apps label the same file in many ways.
  */
 export async function pickFile() {
-  const asset = await pickDocument();
-  return asset && { name: asset.name, ...(await openPickedFile(asset)) };
+  const fail = failAs(NOT_FETCHED);
+  const asset = await pickDocument().catch(fail);
+  if (!asset) return null;
+  const { size, read, close } = await openPickedFile(asset).catch(fail);
+  return { name: asset.name, size, read: (offset, length) => read(offset, length).catch(fail), close };
 }

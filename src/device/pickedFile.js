@@ -2,16 +2,23 @@ import { File, FileMode, Paths } from "expo-file-system";
 
 import { PICKED_FOLDER } from "./cacheFolders";
 import { newId } from "./ids";
-import { deleteIfPresent, writeWholeFile } from "./wholeFile";
+import { deleteIfPresent, writeBytes, writeWholeFile } from "./wholeFile";
 
 // Android points at the user's own file. iOS hands over a copy, in a folder that nothing would clear.
 const isOriginal = (uri) => uri.startsWith("content:");
+
+async function copyOriginal(picked, copy) {
+  await picked.copy(copy);
+  // A cloud app may stream its file through a pipe. That has no size, so `copy` succeeds with nothing.
+  if (copy.size === 0)
+    await writeWholeFile(copy, () => writeBytes(copy, (write) => picked.bytes().then(write)));
+}
 
 /** Resolves to the URI of a picked file's one copy, in the cache, which is the caller's to delete. */
 export async function ownCopy({ uri, name }) {
   const copy = new File(Paths.cache, PICKED_FOLDER, `${newId()}${name.match(/\.\w+$/)?.[0] ?? ""}`);
   const picked = new File(uri);
-  await writeWholeFile(copy, () => (isOriginal(uri) ? picked.copy(copy) : picked.move(copy)));
+  await writeWholeFile(copy, () => (isOriginal(uri) ? copyOriginal(picked, copy) : picked.move(copy)));
   return copy.uri;
 }
 

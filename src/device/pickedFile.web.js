@@ -1,6 +1,6 @@
 export const ownCopy = async ({ uri }) => uri;
 
-export function openPickedFile({ uri, file }) {
+export async function openPickedFile({ uri, file }) {
   return {
     size: file.size,
     async read(offset, length) {

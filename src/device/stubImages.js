@@ -1,23 +1,24 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import { failAs } from "../utils/errors";
 import { IMAGE_FOLDER, imageName, newImageName } from "./imageNames";
-import { deleteIfPresent, writeWholeFile } from "./wholeFile";
+import { deleteIfPresent, writeBytes, writeWholeFile } from "./wholeFile";
 
 const imageFolder = () => new Directory(Paths.document, IMAGE_FOLDER);
 
 // Only the last part of a name counts, so no name can reach the database next door.
 const imageFile = (name) => new File(imageFolder(), Paths.basename(name));
 
-async function addImage(write) {
+async function addImage(fill) {
   const name = newImageName();
-  await writeWholeFile(imageFile(name), write);
+  await writeWholeFile(imageFile(name), fill).catch(failAs("The paystub's picture couldn't be saved."));
   return name;
 }
 
 /** Keeps a copy and resolves to its name. The temporary file stays the caller's to remove. */
 export const storeImage = (tempUri) => addImage((file) => new File(tempUri).copy(file));
 
-export const storeImageBytes = (bytes) => addImage((file) => file.write(bytes));
+export const storeImageBytes = (bytes) => addImage((file) => writeBytes(file, (write) => write(bytes)));
 
 /** Rejects if the image is gone. Call `release` once it is off the screen. */
 export async function openImage(name) {

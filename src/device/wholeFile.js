@@ -1,3 +1,5 @@
+import { FileMode } from "expo-file-system";
+
 export function deleteIfPresent(fileOrFolder) {
   if (fileOrFolder.exists) fileOrFolder.delete();
 }
@@ -11,5 +13,19 @@ export async function writeWholeFile(file, write) {
   } catch (error) {
     deleteIfPresent(file);
     throw error;
+  }
+}
+
+/**
+ * Fills a new file with all that `produce` hands to its `write(bytes)`. On a full disk this throws, where
+ * Android's `File.write` would keep what fits of some bytes and say nothing.
+ */
+export async function writeBytes(file, produce) {
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    await produce(async (bytes) => handle.writeBytes(bytes));
+  } finally {
+    handle.close();
   }
 }

@@ -15,7 +15,13 @@ export const NO_FLAGS = {
   unsavedSince: null,
 };
 
-export const readFlags = async () => ({ ...NO_FLAGS, ...JSON.parse(await AsyncStorage.getItem(KEY)) });
+/** Flags that are damaged must not keep the records from opening. */
+export const readFlags = async () => ({
+  ...NO_FLAGS,
+  ...(await AsyncStorage.getItem(KEY)
+    .then(JSON.parse)
+    .catch(() => null)),
+});
 
 export const writeFlags = (flags) => AsyncStorage.setItem(KEY, JSON.stringify(flags));
 

@@ -31,6 +31,7 @@ jest.mock("expo-localization", () => ({
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-print/build/ExponentPrint", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-system-ui/build/ExpoSystemUI", () => ({ setBackgroundColorAsync: jest.fn() }));
 jest.mock("expo-document-picker/build/ExpoDocumentPicker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("react-native/Libraries/TurboModule/TurboModuleRegistry", () => {
   const registry = jest.requireActual("react-native/Libraries/TurboModule/TurboModuleRegistry");
@@ -55,6 +56,9 @@ export const phone = {
   /** What went to the share sheet, as `{ name, mimeType, bytes }`. */
   shared: [],
   print: require("expo-print/build/ExponentPrint").printToFileAsync,
+  share: require("expo-sharing/build/SharingNativeModule").shareAsync,
+  pickDocument: require("expo-document-picker/build/ExpoDocumentPicker").getDocumentAsync,
+  paintWindow: require("expo-system-ui/build/ExpoSystemUI").setBackgroundColorAsync,
   /** Android's date and time dialogs. */
   openDialog: require("react-native").TurboModuleRegistry.getEnforcing("RNCDatePicker").open,
   /** notifee keeps the module that it first saw, so this one is refilled and never replaced. */
@@ -69,18 +73,22 @@ export function willAnswerNotifications(isAllowed) {
   );
 }
 
-/** The next use of the file picker chooses this file, or with null is cancelled. */
+/** Android's originals that come through a pipe, of which `copy` takes nothing. */
+const streamed = new Set();
+
+/** The next use of the file picker chooses this file, or with null is cancelled. A cloud app may give no size. */
 export function willPickFile(picked) {
-  const { getDocumentAsync } = require("expo-document-picker/build/ExpoDocumentPicker");
-  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+  phone.pickDocument.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
     if (copyToCacheDirectory)
       throw new Error("This would hold Android's UI thread, and leave iOS two copies.");
     if (!picked) return { canceled: true, assets: null };
-    const { name, bytes, mimeType } = picked;
+    const { name, bytes, mimeType, isStreamed } = picked;
     const file = new File(isAndroid ? USER_FOLDER : INBOX, name);
     file.create({ overwrite: true });
     file.write(bytes);
-    return { canceled: false, assets: [{ uri: file.uri, name, mimeType, size: bytes.length }] };
+    if (isStreamed) streamed.add(file.uri);
+    const size = isStreamed ? null : bytes.length;
+    return { canceled: false, assets: [{ uri: file.uri, name, mimeType, size }] };
   });
 }
 
@@ -94,9 +102,10 @@ export function willPickFolder(isChosen) {
 
 // The disk that expo-file-system ships for tests throws without the native modules' codes.
 const { copySync } = Object.getPrototypeOf(File.prototype);
-File.prototype.copySync = function (...details) {
+File.prototype.copySync = function (target, options) {
+  if (streamed.has(this.uri)) return target.create();
   try {
-    copySync.apply(this, details);
+    copySync.call(this, target, options);
   } catch (error) {
     throw /already exists/.test(error.message)
       ? codedError("ERR_DESTINATION_ALREADY_EXISTS", error.message)
@@ -107,6 +116,7 @@ File.prototype.copySync = function (...details) {
 /** A phone on which the app has just been installed, or was last left with the database file `bytes`. */
 export async function resetPhone(bytes) {
   resetFiles();
+  streamed.clear();
   for (const folder of [USER_FOLDER, INBOX].map((uri) => new Directory(uri))) {
     if (folder.exists) folder.delete();
     folder.create({ intermediates: true });
@@ -120,14 +130,13 @@ export async function resetPhone(bytes) {
     uri: putCachedFile("Print/printed.pdf", `%PDF ${html}`),
     numberOfPages: 1,
   }));
+  phone.openDialog.mockReset();
   phone.shared = [];
   // Both sheets resolve alike whether or not the user picks an app.
-  require("expo-sharing/build/SharingNativeModule").shareAsync.mockImplementation(
-    async (uri, { mimeType }) => {
-      if (!uri.startsWith(Paths.cache.uri))
-        throw codedError("ERR_SHARING_INVALID_ARGS", "Not allowed to read file.");
-      const file = new File(uri);
-      phone.shared.push({ name: file.name, mimeType, bytes: await file.bytes() });
-    },
-  );
+  phone.share.mockImplementation(async (uri, { mimeType }) => {
+    if (!uri.startsWith(Paths.cache.uri))
+      throw codedError("ERR_SHARING_INVALID_ARGS", "Not allowed to read file.");
+    const file = new File(uri);
+    phone.shared.push({ name: file.name, mimeType, bytes: await file.bytes() });
+  });
 }

@@ -17,8 +17,12 @@ import {
 
 import { readFileSync } from "node:fs";
 
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { screen } from "@testing-library/react-native";
 import { Directory, Paths } from "expo-file-system";
+import { Appearance, StatusBar, processColor } from "react-native";
 
+import { THEMES } from "../../src/constants/tokens";
 import { HOUR_MS } from "../../src/utils/calendar";
 import { filesUnder } from "../memoryFiles";
 
@@ -64,6 +68,66 @@ export function testSharedFlows() {
     await tap("Back");
     await tap("Home", "tab");
     await expectText("$160.00");
+  });
+
+  test("a share sheet or a file picker that fails says so in plain words, and counts as no backup", async () => {
+    await launchWithJob();
+    await tap("Settings");
+    phone.share.mockRejectedValueOnce(codedError("ERR_SHARING_IN_PROGRESS", "Call to function rejected"));
+    await tap("Save a backup");
+    if (isAndroid) await tap("Share with an app");
+    await expectText(/^The file couldn't be shared/);
+    await expectText("No backup has been saved from this device.");
+    phone.pickDocument.mockRejectedValueOnce(
+      codedError("ERR_FAILED_TO_READ_DOCUMENT", "java.io.IOException"),
+    );
+    await tap("Restore a backup");
+    await expectText(/^This file couldn't be fetched/);
+  });
+
+  test("the screens keep one native parent while a question covers them", async () => {
+    await launchWithJob();
+    await tap("Settings");
+    await tap("Delete all data");
+    await expectText("Delete all data?");
+    expect(screen.UNSAFE_getByProps({ inert: true }).props).toMatchObject({ collapsable: false });
+  });
+
+  test("the theme chosen in Settings reaches the system's dialogs, status bar and window", async () => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+    await launchWithJob();
+    await tap("Settings");
+    await tap("Dark", "radio");
+    expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe("light-content");
+    expect(phone.paintWindow).toHaveBeenLastCalledWith(processColor(THEMES.dark.palette.page));
+    await tap("System", "radio");
+    expect(setColorScheme).toHaveBeenLastCalledWith("unspecified");
+  });
+
+  test("an empty date opens on the phone's today, and hours get a keyboard with a colon", async () => {
+    await launchWithJob();
+    await logUsualShift();
+    await tap(/\$160\.00/);
+    await tap("Add paystub");
+    await tap(/^Enter/);
+    // 5pm in Los Angeles, when it is already tomorrow in UTC.
+    Date.now.mockReturnValue(Date.parse("2026-06-17T17:00-07:00"));
+    const offset = jest.spyOn(Date.prototype, "getTimezoneOffset").mockReturnValue(420);
+    phone.openDialog.mockResolvedValueOnce({ action: "dismissedAction" });
+    await tap(/^Pay date/);
+    offset.mockRestore();
+    const { value } = isAndroid
+      ? phone.openDialog.mock.lastCall[0]
+      : screen.UNSAFE_getByType(DateTimePicker).props;
+    expect(new Date(value)).toEqual(new Date("2026-06-17T12:00Z"));
+    if (!isAndroid) await tap("Close");
+
+    const { keyboardType, inputMode } = screen.getByLabelText("Regular hours").props;
+    expect([keyboardType, inputMode]).toEqual([
+      isAndroid ? "visible-password" : "numbers-and-punctuation",
+      undefined,
+    ]);
   });
 
   test("the first release's database opens, with its clock still running", async () => {

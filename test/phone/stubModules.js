@@ -2,7 +2,7 @@
 // each behaving as its Kotlin or Swift source does. A picture is a file that describes itself in JSON:
 // `{ width, height, text, turn, isTransparent }`. A PDF is `{ pages: [text] }`.
 
-import { codedError } from "./nativeModules";
+import { codedError, phone } from "./nativeModules";
 
 import { randomUUID } from "node:crypto";
 
@@ -35,7 +35,7 @@ export const native = {
   permissions: require("expo-camera/build/ExpoCameraManager"),
   takePicture: jest.fn(),
   pickPhoto: require("expo-image-picker/src/ExponentImagePicker").launchImageLibraryAsync,
-  pickDocument: require("expo-document-picker/build/ExpoDocumentPicker").getDocumentAsync,
+  pickDocument: phone.pickDocument,
   manipulate: require("expo-image-manipulator/src/NativeImageManipulatorModule").manipulate,
   recognizeText: require("expo-mlkit-ocr/build/ExpoMlkitOcrModule").recognizeText,
   isCameraBusy: false,

@@ -8,7 +8,7 @@ import { clearCachedFiles, sweepCachedFiles } from "../cachedFiles";
 import { prepareFile } from "../exportFiles";
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn(async () => {}) }));
 
 const CSV = { fileName: "march.csv", text: "\uFEFFJob,Gross\r\nCafé,220.00\r\n" };
 const ZIP = { fileName: "backup.zip", mimeType: "application/zip" };

@@ -1,4 +1,4 @@
-import { isStorageFull } from "../../utils/errors";
+import { NOT_FETCHED, isStorageFull } from "../../utils/errors";
 
 const MAX_MEGABYTES = 25;
 export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
@@ -11,7 +11,7 @@ const MESSAGES = {
   tooLarge: `This file is over the ${MAX_MEGABYTES} MB limit. Choose a smaller file or take a photo of the stub.`,
   tooManyPages: `This PDF is over the ${MAX_PAGES}-page limit. Import only the stub's page, or a photo of it.`,
   tooManyPixels: `This picture is over the ${MAX_MEGAPIXELS}-megapixel limit. Choose a smaller one, or a screenshot of it.`,
-  notFetched: "This file couldn't be fetched. If it is in the cloud, download it first and try again.",
+  notFetched: NOT_FETCHED,
   noCamera: "The camera won't start. Close other apps that use it, or import a photo.",
   noPhoto: "The camera couldn't take the picture. Try again, or import a photo.",
   storageFull: "Storage is full, so the stub can't be read. Free some space and try again.",

@@ -35,6 +35,7 @@ export async function openZip(file) {
   const byName = new Map(entries.map((entry) => [entry.name.replaceAll("\\", "/"), entry]));
   const marker = [...byName.keys()].find((name) => `/${name}`.endsWith(`/${MARKER}`));
   if (marker === undefined) throw head.endsWith(MARKER) ? cutShort() : foreign();
+  if (entries.reduce((sum, { size }) => sum + size, 0) > BACKUP_LIMITS.fileBytes) throw tooLarge();
   const entryOf = (name) => byName.get(marker.slice(0, -MARKER.length) + name);
 
   return {

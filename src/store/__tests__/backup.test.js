@@ -5,7 +5,7 @@ import { Paths } from "expo-file-system";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
 import { FIXTURE_TIME, FORMAT_1_RECORDS, IMAGE_NAME } from "../../../test/fixtures/format1Records";
-import { filesUnder } from "../../../test/memoryFiles";
+import { filesUnder, fillDiskOnNextWrite } from "../../../test/memoryFiles";
 import { createMemoryRepository } from "../../../test/memoryRepository";
 import { pending } from "../../../test/remindersStandIn";
 import { addJob, addShift, linkStub } from "../../../test/storeRecords";
@@ -185,6 +185,25 @@ test("a file past the size limit is refused unread", async () => {
   const read = jest.fn();
   await expect(openBackup({ size: 5 * 2 ** 30, read }, FIXTURE_TIME)).rejects.toThrow("at most 2 GB");
   expect(read).not.toHaveBeenCalled();
+});
+
+test("a small zip that would unpack past the size limit is refused", async () => {
+  const names = Array.from({ length: 45 }, (_, index) => `paystubs/${index}.jpg`);
+  const zip = Buffer.from(repacked((entries) => names.forEach((name) => (entries[name] = Uint8Array.of(0)))));
+  // A directory entry has the unpacked size 22 bytes before its name, and the method 36.
+  for (const name of names) {
+    zip.writeUInt32LE(49 * 2 ** 20, zip.lastIndexOf(name) - 22);
+    zip.writeUInt16LE(8, zip.lastIndexOf(name) - 36);
+  }
+  await expect(openBackup(asFile(zip), FIXTURE_TIME)).rejects.toThrow("at most 2 GB");
+});
+
+test("a disk that fills while a picture is written stops the restore, and changes nothing", async () => {
+  const before = await everything();
+  const restoring = restore(BACKUP, "yes");
+  fillDiskOnNextWrite();
+  await expect(restoring).rejects.toThrow("No space");
+  expect(await everything()).toEqual(before);
 });
 
 test("cancelling and a full disk each change nothing", async () => {

@@ -4,15 +4,18 @@ import { fixture, restore } from "../../../test/backups";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { FIXTURE_TIME } from "../../../test/fixtures/format1Records";
+import { previewText } from "../../../test/shiftFiles";
 import { openSqlJsDatabase } from "../../../test/sqlJsDatabase";
 import { addJob, addShift, linkStub, shiftOn } from "../../../test/storeRecords";
 import { listImages, storeImageBytes } from "../../device/stubImages";
 import { createSqlRepository } from "../../storage/sql/sqlRepository";
 import { addDays } from "../../utils/calendar";
 import { deleteAllData } from "../actions/erase";
+import { saveImport } from "../actions/imports";
 import { deleteJob } from "../actions/jobs";
 import { deleteStub } from "../actions/paystubs";
 import { deleteShift, saveShifts } from "../actions/shifts";
+import { appState } from "../appStore";
 import { tidyUp } from "../session";
 
 const agreeToAll = () => answerEach(({ choices }) => choices[0].key);
@@ -52,10 +55,12 @@ describe("a full disk", () => {
     }
   });
 
-  const batch = (job) => Array.from({ length: 500 }, (_, day) => shiftOn(job, addDays("2025-02-01", day)));
+  const dates = Array.from({ length: 500 }, (_, day) => addDays("2025-02-01", day));
+  const sheet = ["Date,In,Out", ...dates.map((date) => `${date},09:00,17:00`)].join("\n");
 
   test.each([
-    ["a batch of shifts, as a rota or an import saves it,", (job) => saveShifts(batch(job))],
+    ["a batch of shifts", (job) => saveShifts(dates.map((date) => shiftOn(job, date)))],
+    ["an import", async (job) => saveImport(await previewText(sheet, job))],
     ["a restore", () => restore(fixture("format-1.zip"))],
   ])("at any point of %s leaves the old records", async (_, work) => {
     const first = await openStore({ now: "2026-06-01 12:00" });
@@ -113,4 +118,12 @@ test("an image that a kill left behind goes at the next launch", async () => {
   await relaunch();
   await tidyUp();
   expect(await listImages()).toEqual([imageName]);
+});
+
+test("damaged flags do not keep the records from opening", async () => {
+  await openStore();
+  await addJob();
+  for (const key of await AsyncStorage.getAllKeys()) await AsyncStorage.setItem(key, '{"theme":"da');
+  await relaunch();
+  expect(appState()).toMatchObject({ failure: null, jobs: [{ name: "Cafe" }] });
 });

@@ -2,9 +2,22 @@ import { clearCachedFiles } from "../../device/cachedFiles";
 import { cancelAll } from "../../device/reminders";
 import { NO_FLAGS, clearFlags } from "../../storage/flags";
 import { useAppStore } from "../appStore";
+import { whileBusy } from "../busy";
 import { withImageChanges } from "../images";
 import { confirm } from "../questions";
 import { reloadRecords, repository } from "../records";
+
+async function erase() {
+  // Files go before the flags, which on a full disk need the room that this makes.
+  await clearCachedFiles();
+  await withImageChanges(() => repository().deleteAll());
+  try {
+    await Promise.all([clearFlags(), cancelAll()]);
+  } finally {
+    useAppStore.setState({ flags: NO_FLAGS, draft: null });
+    await reloadRecords();
+  }
+}
 
 export async function deleteAllData() {
   const agreed = await confirm({
@@ -16,12 +29,6 @@ export async function deleteAllData() {
   });
   if (!agreed) return false;
 
-  // Files go before the flags, which on a full disk need the room that this makes.
-  await clearCachedFiles();
-  await withImageChanges(() => repository().deleteAll());
-  useAppStore.setState({ flags: NO_FLAGS, draft: null });
-  await reloadRecords();
-  await cancelAll();
-  await clearFlags();
+  await whileBusy("Deleting everything…", erase);
   return true;
 }
