@@ -1,6 +1,6 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 
-import { strFromU8, unzipSync } from "fflate";
+import { strFromU8, unzipSync, zipSync } from "fflate";
 
 import {
   hangInCommitAtLaunch,
@@ -15,10 +15,13 @@ import { expect, test } from "./support/test";
 const BACKUP = readFileSync("test/fixtures/format-1.zip");
 const NOW = "2026-06-17T12:00:00-04:00";
 
-async function pickBackup(app, buffer) {
-  const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.tap("Restore a backup")]);
-  await chooser.setFiles({ name: "backup.zip", mimeType: "application/zip", buffer });
+async function pickFile(app, button, file) {
+  const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.tap(button)]);
+  await chooser.setFiles(file);
 }
+
+const pickBackup = (app, buffer) =>
+  pickFile(app, "Restore a backup", { name: "backup.zip", mimeType: "application/zip", buffer });
 
 async function restore(app, buffer) {
   await app.tap("Settings");
@@ -90,6 +93,44 @@ test("a file that can't be restored is refused with its reason", async ({ app })
   await expectUnchanged(app);
 });
 
+test("a file past the size limit is refused without being read", async ({ app }, testInfo) => {
+  const path = testInfo.outputPath("huge.zip");
+  writeFileSync(path, BACKUP);
+  // A sparse file, which takes no room.
+  truncateSync(path, 5 * 2 ** 30);
+  await app.tap("Settings");
+  await pickFile(app, "Restore a backup", path);
+  await expect(app.dialog).toContainText("at most 2 GB");
+  rmSync(path);
+});
+
+test("a backup that was zipped again without its picture names that, and restores every record", async ({
+  app,
+}) => {
+  const kept = Object.entries(unzipSync(BACKUP)).filter(([name]) => !name.endsWith(".jpg"));
+  await app.tap("Settings");
+  await pickBackup(app, Buffer.from(zipSync({ "My backup": Object.fromEntries(kept) })));
+  await expect(app.dialog).toContainText(/3 jobs, 6 shifts and 3 paystubs.*missing or damaged for:.*Café/s);
+  await app.answer("Restore backup");
+  await expect(app.text("Backup restored.")).toBeVisible();
+  await expect.poll(() => countStoredImages(app)).toBe(0);
+});
+
+test("Home asks for a backup once a change is a month old, and the browser is asked to keep the records", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.isAsked = true)));
+  await app.addShift("2026-06-15T09:00", "2026-06-15T12:00");
+  await app.relaunchAt("2026-07-16T12:00:00-04:00");
+  await expect.poll(() => page.evaluate(() => window.isAsked)).toBe(true);
+  await expect(app.button(/^Save a backup/)).toHaveCount(0);
+  await app.relaunchAt("2026-07-18T12:00:00-04:00");
+  await expect(app.button(/^Save a backup/)).toContainText("Last backup: Jun 17, 2026.");
+  await Promise.all([page.waitForEvent("download"), app.tap(/^Save a backup/)]);
+  await expect(app.button(/^Save a backup/)).toHaveCount(0);
+});
+
 // Each goes as far as its last tap, and returns that tap.
 const INTERRUPTED = {
   "a save": async (app) => {
@@ -100,6 +141,20 @@ const INTERRUPTED = {
     await app.editJob("Café");
     await app.tap("Delete job");
     return () => app.answer("Delete job");
+  },
+  "a rota": async (app) => {
+    await app.openTab("Shifts");
+    await app.tap("Repeat shifts");
+    await app.choose("6 weeks");
+    return () => app.tap("Add shifts");
+  },
+  "an import": async (app) => {
+    const rows = Array.from({ length: 28 }, (_, day) => `2026-07-${day + 1},09:00,17:00`);
+    const buffer = Buffer.from(["Date,In,Out", ...rows].join("\n"));
+    await app.tap("Settings");
+    await app.tap(/^Import shifts/);
+    await pickFile(app, "Choose a file", { name: "hours.csv", mimeType: "text/csv", buffer });
+    return () => app.tap("Import 28 shifts");
   },
   "a restore": async (app) => {
     await app.tap("Settings");

@@ -7,8 +7,9 @@ export { ownCopy } from "./pickedFile";
 
 /** Resolves to null when cancelled, or to `{ uri, name, size, mimeType }`. Pass that to `ownCopy` to read it. */
 export async function pickDocument({ type = "*/*" } = {}) {
-  // The picker's own copy would hold Android's UI thread, and be a second one on iOS.
-  const { canceled, assets } = await getDocumentAsync({ type, copyToCacheDirectory: false });
+  // The picker's own copy would hold Android's UI thread, and be a second one on iOS. In the browser it
+  // would read a whole file into base64 before its size could be refused.
+  const { canceled, assets } = await getDocumentAsync({ type, copyToCacheDirectory: false, base64: false });
   return canceled ? null : assets[0];
 }
 
