@@ -1,3 +1,4 @@
+import { headingFinder } from "./headingFinder";
 import { gapBetween, phraseAbove } from "./labels";
 import { boxOfMatch } from "./page";
 
@@ -12,7 +13,7 @@ const HEADINGS = {
   times: "multiple|multiplier|mult|factor",
   rate: "((hourly|pay|current|unit|calc\\.?|base) )?(rate|price)( ?/ ?[a-z]+| of pay| per hour)?",
   hours:
-    "((current|total|paid|no\\.?|no\\.? of) ?|days ?/ ?)?(hours|hrs|units|qty|quantity)( ?/ ?[a-z]+| worked| paid)?|" +
+    "((current|total|paid|no\\.?|no\\.? of) ?|days ?/ ?)?(hours|hrs|units|qty|quantity)( ?/ ?[a-z]+| or [a-z]+| worked| paid)?|" +
     "paid/due",
   current:
     "(current|curr?\\.?|th[il][sa] ?(pay period|period|pay|check|cheque|week|month))" +
@@ -23,6 +24,7 @@ const ANY_HEADING = new RegExp(`\\b(?:${Object.values(HEADINGS).join("|")})(?![a
 const WHOLE_HEADINGS = ROLES.map((role) => new RegExp(`^(?:${HEADINGS[role]})$`));
 // These name the money column after hours and rate, and the table itself anywhere else.
 const MONEY_OR_TITLE = /^(gross |total )?(earnings|earned|pay|paid|payments?|wages|gross|period|cash)$/;
+const OVER_LABELS = /^(type|description|code)$/;
 const HOURS_BEFORE_RATE = /^(time|number|no\.?|worked)$/;
 
 const roleOfPhrase = (text) => ROLES[WHOLE_HEADINGS.findIndex((pattern) => pattern.test(text))] ?? null;
@@ -56,6 +58,7 @@ const isOverLabel = (page, heading) =>
 
 /** A heading's role, where the line above completes or overrules it. */
 function roleInTier(page, heading, before, next) {
+  if (OVER_LABELS.test(heading.text)) return null;
   const above = phraseAbove(page, heading)?.text ?? "";
   if (YEAR_TO_DATE.test(above) && !THIS_PERIOD.test(above) && (heading.role || heading.text === "date")) {
     return "yearToDate";
@@ -108,16 +111,14 @@ function readHeadings(page, cells) {
   });
 }
 
-/** Gives each figure a `heading`: the nearest column heading above it, if there is one. */
+/** Gives each figure a `heading`: that of its column in the nearest row of headings above, if there is one. */
 export function assignColumns(page) {
   const headingRows = page.rows.map((cells) => readHeadings(page, cells));
+  const finders = headingRows.map((_, row) => headingFinder(page, headingRows, row));
   const findHeading = (figure) => {
     for (let row = figure.row - 1; row >= Math.max(0, figure.row - 40); row--) {
-      const count = headingRows[row].filter((heading) => heading.role).length;
-      if (count === 0) continue;
-      const [nearest] = [...headingRows[row]].sort((a, b) => gapBetween(a, figure) - gapBetween(b, figure));
-      const reach = count > 1 ? 3 * page.lineHeight : 0;
-      if (gapBetween(nearest, figure) < reach && (nearest.role || count > 1)) return nearest;
+      const heading = finders[row](figure);
+      if (heading) return heading;
     }
     return null;
   };

@@ -25,6 +25,8 @@ const KINDS = Object.entries({
 /** What an earnings row's label says it pays for, or "unknown". */
 export const kindOfLabel = (label) => KINDS.find(([, pattern]) => pattern.test(label))?.[0] ?? "unknown";
 
+export const isCalledRegular = (label) => /regular|\breg\b|ordinary/.test(label);
+
 /** Whether rows of this kind are pay, rather than totals, deductions or notes. */
 export const isPayKind = (kind) => !["total", "hoursTotal", "deduction", "memo"].includes(kind);
 

@@ -131,7 +131,11 @@ export function readEarningsTable(page) {
   const anchor = findAnchor(entries);
   const table = anchor ? readAround(page, anchor, entries) : { lines: [] };
   const isSound = (line) =>
-    line.hours && line.amount && line.isStated && line.kind !== "unknown" && !/^hours:?$/.test(line.label);
+    line.hours &&
+    line.amount &&
+    line.isStated &&
+    line.kind !== "unknown" &&
+    !/^(hours|rate):?$/.test(line.label);
   const scattered = table.lines.some(isSound) ? [] : readScatteredLines(page, table.lines);
   return scattered.length > 0
     ? withLines({ anchor: scattered[0] }, scattered)

@@ -37,7 +37,5 @@ export function settleFactorOrder(lines, anchor) {
   if (asHours > asRate && (!stated || (isContradicted && !anchor.columns.hours.isExact)))
     inColumns.forEach(swap);
   const isProven = countRelated(overtime, anchor, "rate") > 0 && asRate !== asHours;
-  inColumns.forEach(
-    (line) => (line.isStated = stated ? !isContradicted || line.columns.hours.isExact : isProven),
-  );
+  inColumns.forEach((line) => (line.isStated = stated ? !isContradicted : isProven));
 }

@@ -6,7 +6,7 @@ import { findLabels, gapBetween, valuesBelow, valuesBeside } from "./labels";
 const CLEAR = 3;
 const LABELS = [
   [
-    /\b(total )?gross( ?(pay(ments?)?|earnings|income|amount|total|salary))?\b|\bbrutto\w*|\b(salaire|total) brut\b/,
+    /\b(total )?gross( ?(pay(ments?)?|earnings|income|amount|amt|total|salary))?\b|\bbrutto\w*|\b(salaire|total) brut\b/,
     CLEAR,
   ],
   [/\btotal (earnings|payments?|compensation|remuneration)\b|\bearnings total\b/, CLEAR],

@@ -21,8 +21,21 @@ export function valuesBeside(page, label, type) {
   return label.endsCell ? leadingRun(cellsAfter(page, label), type, FILLER) : [];
 }
 
+/** In a row of labels over a row of as many figures, each has the one in its place, however they are aligned. */
+function figureInPlace(page, label) {
+  const [labels, below = []] = page.rows.slice(label.row, label.row + 2);
+  const isStrip =
+    labels.length > 1 &&
+    labels.length === below.length &&
+    labels.every(({ type }) => type === "text") &&
+    below.every(({ type, y }) => type === "figure" && y - label.y < 3 * page.lineHeight);
+  return isStrip ? below[label.place] : null;
+}
+
 /** The values that start under a label, on the first row below that has anything there. */
 export function valuesBelow(page, label, type) {
+  const inPlace = type === "figure" && figureInPlace(page, label);
+  if (inPlace) return [inPlace];
   const neighbours = page.rows[label.row].filter((cell) => cell.place !== label.place);
   for (const row of page.rows.slice(label.row + 1, label.row + 5)) {
     const under = row.filter(

@@ -1,5 +1,5 @@
 import { CONFIDENCE, finding } from "./confidence";
-import { isTimedKind } from "./earningKinds";
+import { isCalledRegular, isTimedKind } from "./earningKinds";
 import { MOST_HOURS } from "./earningRow";
 import { roundHours, sumOf } from "./figures";
 import {
@@ -30,6 +30,9 @@ function sortLines({ lines, anchor }) {
   }
   const baseRate = regular.length > 0 ? rateOf(regular[0]) : null;
   const isTopUp = (line) => rateOf(line) < 0.7 * baseRate;
+  // "Night Regular" is regular time at another rate.
+  const isRegularShift = (line) => line.kind === "shift" && isCalledRegular(line.label) && !isTopUp(line);
+  if (anchor?.kind === "regular") regular.push(...timed.filter(isRegularShift));
   const ofKind = (...kinds) => timed.filter((line) => kinds.includes(line.kind));
   const others = ofKind("shift", "unknown", "holidayWork").filter(
     (line) => !regular.some(({ figures }) => figures === line.figures),
@@ -60,9 +63,10 @@ export function findPaidHours(page, table, gross) {
   const counted = [...regular, ...overtime, ...leave, ...uncertain];
   const addsUp = (lines) => printedTotal !== null && Math.abs(hoursOf(lines) - printedTotal.value) < slack;
 
-  // A row that recognition missed leaves the lines short of the gross.
+  // A row that recognition missed leaves the lines short of the gross, and a misread table far over it.
   const isGrossPrinted = gross && !gross.isWorkedOut;
-  const isComplete = addsUp(counted) || (isGrossPrinted && table.sum > gross.value - 0.02);
+  const isComplete =
+    addsUp(counted) || (isGrossPrinted && table.sum > gross.value - 0.02 && table.sum < gross.value * 1.15);
   const isSound = (line) =>
     line.isStated && !line.isUnnamed && (line.pinsHours || page.exactText || addsUp(counted));
   const listsHoursApart = table.lines.some((line) => line.hours && line.amount === null && !line.rate);
@@ -92,7 +96,9 @@ export function findPaidHours(page, table, gross) {
   // An unrecognised row at a full rate may be more regular hours, or another overtime tier.
   const baseRate = regular.length > 0 ? rateOf(regular[0]) : 0;
   const mayBeOvertime = uncertain.some((line) => line.kind === "unknown" && rateOf(line) > 1.4 * baseRate);
-  const mayBeRegular = uncertain.some((line) => line.kind === "unknown" && !(rateOf(line) > 1.4 * baseRate));
+  const mayBeRegular = uncertain.some(
+    (line) => line.kind !== "holidayWork" && !(rateOf(line) > 1.4 * baseRate),
+  );
   const regularHours = doubt(
     addLines(regular, ["regular"]) ?? findLabelledHours(page, REGULAR_LABEL),
     mayBeRegular || (overtimeTopUps.length > 0 && overtime.length === 0),

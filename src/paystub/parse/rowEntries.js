@@ -13,7 +13,11 @@ function splitRow(cells) {
     if (cell.type === "date") continue;
     // A number that runs on into more words, as in "first 2 hours", is part of the label.
     const isInLabel =
-      open?.figures.length === 1 && cell.isJoined && open.figures[0].isJoined && !open.figures[0].decimals;
+      open?.labels.length > 0 &&
+      open.figures.length === 1 &&
+      cell.isJoined &&
+      open.figures[0].isJoined &&
+      !open.figures[0].decimals;
     if (cell.type === "figure") {
       if (!open) entries.push((open = { labels: [], figures: [] }));
       open.figures.push(cell);

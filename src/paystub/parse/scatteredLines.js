@@ -21,6 +21,15 @@ function kindIn(text) {
     : null;
 }
 
+/** A row with a figure for every kind of pay is read in order, however its columns are aligned. */
+function figureUnder(page, cell, row) {
+  const figures = row.filter(({ type }) => type === "figure");
+  const heads = page.rows[cell.row].filter(({ left }) => left > row[0].right);
+  const kindCount = heads.findIndex(({ text }) => !kindIn(text));
+  const isFull = figures.length > 1 && [heads.length, kindCount].includes(figures.length);
+  return isFull ? figures[heads.indexOf(cell)] : figures.find((one) => gapBetween(one, cell) < 0);
+}
+
 /** The figures under a kind of pay, each with the role that the start of its row gives it. */
 function factsUnder(page, cell) {
   return page.rows.slice(cell.row + 1, cell.row + 5).flatMap((row) => {
@@ -28,7 +37,7 @@ function factsUnder(page, cell) {
       row[0].type === "text" &&
       !kindIn(row[0].text.replace(/^(hourly |pay )?rate/, "")) &&
       roleIn(row[0].text);
-    const figure = row.find((one) => one.type === "figure" && gapBetween(one, cell) < 0);
+    const figure = figureUnder(page, cell, row);
     return role && figure && !YEAR_TO_DATE.test(row[0].text) ? [{ ...figure, role }] : [];
   });
 }
@@ -51,14 +60,16 @@ export function readScatteredLines(page, listed) {
   for (const cell of page.rows.flat()) {
     const kind = cell.type === "text" && cell.text.length < 32 && kindIn(cell.text);
     for (const figure of kind ? factsOf(page, cell) : []) {
-      const facts = kinds.get(kind) ?? {};
+      // Double time is a line of its own beside other overtime.
+      const key = `${kind} ${/double|\bdt\b/.test(cell.text)}`;
+      const facts = kinds.get(key) ?? { kind };
       facts[figure.role] ??= { cell, figure: { ...figure, heading: null } };
-      kinds.set(kind, facts);
+      kinds.set(key, facts);
     }
   }
-  const lines = [...kinds]
-    .filter(([, { hours, rate, current }]) => hours?.figure.value && (current ?? rate)?.figure.value)
-    .map(([kind, { hours, rate, current }]) => ({
+  const lines = [...kinds.values()]
+    .filter(({ hours, rate, current }) => hours?.figure.value && (current ?? rate)?.figure.value)
+    .map(({ kind, hours, rate, current }) => ({
       ...toLine(
         [(current ?? hours).cell],
         [hours, rate, current].flatMap((fact) => fact?.figure ?? []),

@@ -38,7 +38,7 @@ function rateLine(page, line, addsUp) {
   const isListed =
     addsUp &&
     !line.isProven &&
-    !(line.hours && line.rate) &&
+    !(line.rate && (line.hours || isTimedKind(line.kind))) &&
     (page.exactText || (!(hours || rate) && !isTimedKind(line.kind)));
   const isSure =
     isNamed && current && !line.isGuessed && (isMultiplied || (isListed && (!line.hours || line.isStated)));
