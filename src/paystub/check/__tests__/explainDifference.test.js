@@ -158,6 +158,14 @@ test("one cause comes before two, and no pair holds a cause that fits alone", ()
   expect(first.shiftIds[0]).not.toBe(second.shiftIds[0]);
 });
 
+test("a break off every shift reaches into the last period, when payroll's week starts there", () => {
+  const details = { ...LONG_WEEK, shifts: [shiftOn(12, "08:00-12:00"), ...LONG_WEEK.shifts] };
+  expect(causesOf(details, totals(37, 8, 98000))).toContainEqual([
+    expect.objectContaining({ kind: "breakTaken", minutes: 60, all: true }),
+    { kind: "weekStart", weekdays: [6] },
+  ]);
+});
+
 describe("earnings lines", () => {
   // Nights and Weekends each pay 16.00 here.
   const details = { rules: [NIGHTS, WEEKENDS], shifts: [shiftOn(14, "22:00-06:00"), shiftOn(19)] };

@@ -28,8 +28,11 @@ const prepare = (input) => ({
 
 const keyOf = ({ cause, member }) => JSON.stringify([cause, member]);
 
+// Two readings that agree alone can still differ beside another week start, if one edits more shifts.
 const isRepeat = (trial, earlier) =>
-  trial.key === earlier.key && JSON.stringify(trial.effect.total) === JSON.stringify(earlier.effect.total);
+  trial.key === earlier.key &&
+  trial.shiftCount === earlier.shiftCount &&
+  JSON.stringify(trial.effect.total) === JSON.stringify(earlier.effect.total);
 
 // A change to the overtime terms can show only together with a change in hours. Others show alone or never.
 const canMatter = ({ effect, moves, cause }) =>

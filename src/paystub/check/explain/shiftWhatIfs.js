@@ -49,6 +49,7 @@ function breaksTaken(minutes, { input, base }, own) {
     .map(([named, changed = named]) => ({
       cause: { kind: "breakTaken", minutes, all: true, shiftIds: named.map(({ id }) => id) },
       moves: "time",
+      shiftCount: changed.length,
       apply: takeOff(changed),
     }));
   return [...each, ...all];
