@@ -1,3 +1,5 @@
+import { writeFileSync } from "node:fs";
+
 import { AxeBuilder } from "@axe-core/playwright";
 
 import config from "../playwright.config";
@@ -174,14 +176,17 @@ test("a camera picture that is no paystub leaves every field blank", async ({ ap
 test("bad files are refused with the reason, and a cancelled reading keeps nothing", async ({
   app,
   browser,
-}) => {
+}, testInfo) => {
   const manyPages = stubPage('<p style="break-after: page">Page</p>'.repeat(22));
+  // Given by its path, as a buffer of this size takes long to reach the browser.
+  const tooLarge = testInfo.outputPath("large.pdf");
+  writeFileSync(tooLarge, Buffer.alloc(26 * 1024 * 1024));
   await app.tap("Add paystub");
   for (const [file, reason] of [
     [fileOf("pdf", Buffer.from("%PDF-1.7 cut short")), "This PDF is damaged"],
     [fileOf("pdf", Buffer.from(LOCKED_PDF)), "protected by a password"],
     [fileOf("png", Buffer.from("no picture")), "can't be opened as a picture"],
-    [fileOf("pdf", Buffer.alloc(26 * 1024 * 1024)), "over the 25 MB limit"],
+    [tooLarge, "over the 25 MB limit"],
     [await drawn(browser, "pdf", manyPages), "over the 20-page limit"],
   ]) {
     await importStub(app, IMPORT_FILE, file);
@@ -253,8 +258,8 @@ test("a stub goes to the period of its dates, whose cash tips are left out", asy
   await app.fill({ "Cash tips": "30" });
   await app.saveShift();
   await app.openPeriod();
-  await addStubByHand(app, { "Gross pay": "100", "Period end": "2026-05-31" });
-  await expect(app.text("May 24 – 30, 2026")).toBeVisible();
+  await addStubByHand(app, { "Gross pay": "100", "Period end": "2026-05-30" });
+  await expect(app.button("Open the pay period May 24 – 30, 2026")).toBeVisible();
   await expect(line(app, "gross")).toContainText("Match");
   await expect(app.text(/leaves out \$30\.00 of cash tips/)).toBeVisible();
 });

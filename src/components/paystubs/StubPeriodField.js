@@ -1,7 +1,7 @@
 import { otherDatesOf } from "../../paystub/check/linking";
 import { loadStubPeriods } from "../../store/queries/stubPeriods";
 import { useQuery } from "../../store/queries/useQuery";
-import { formatRange } from "../../utils/dates";
+import { formatDate, formatRange } from "../../utils/dates";
 import { noPeriodReason } from "../../words/stubWords";
 import SelectField from "../forms/SelectField";
 import { useField, useFormState } from "../forms/useForm";
@@ -19,6 +19,9 @@ function hintFor(link, { fit, basis }, hasOtherDates) {
   return hasOtherDates ? "The closest period." : (FIT_REASONS[basis] ?? "The period that you came from.");
 }
 
+// A choice made near the stub's earlier dates stays on the list after they are changed.
+const unlistedOption = (value) => ({ value, label: value ? `From ${formatDate(value)}` : "Choose a period" });
+
 /** The period to link to. It follows the stub's dates until the user chooses. */
 export default function StubPeriodField({ form, job, openedOn = null }) {
   const { value: link, error, onChange } = useField(form, "link");
@@ -34,18 +37,17 @@ export default function StubPeriodField({ form, job, openedOn = null }) {
   const value = link ?? fit?.start ?? null;
   const options = periods.map((period) => ({ value: period.start, label: formatRange(period) }));
   const isOffered = value === UNLINKED || options.some((option) => option.value === value);
-  // A choice made near the stub's earlier dates stays on the list after they are changed.
-  const current = {
-    value,
-    label: value ? `From ${formatRange({ start: value, end: value })}` : "Choose a period",
-  };
   const otherDates = !isStale && basis === "dates" && suggested && otherDatesOf([printed], suggested);
   return (
     <Panel>
       <SelectField
         label="Pay period"
         hint={hintFor(link, data, Boolean(otherDates))}
-        options={[...(isOffered ? [] : [current]), { value: UNLINKED, label: "Leave unlinked" }, ...options]}
+        options={[
+          ...(isOffered ? [] : [unlistedOption(value)]),
+          { value: UNLINKED, label: "Leave unlinked" },
+          ...options,
+        ]}
         value={value}
         error={error}
         onChange={onChange}
