@@ -38,15 +38,10 @@ export default function PayrollQueryScreen({ navigation, route }) {
   const share = () => run(() => shareText({ title: query.title, message }));
   const markAsked = () => run(() => markDifference(jobId, date, "asked").then(() => navigation.goBack()));
   const footer = query && (
-    <>
-      <Columns minWidth={100}>
-        <ActionButton title="Copy" icon="copy-outline" onPress={copy} />
-        {canShareText() && <ActionButton title="Share" icon="share-outline" onPress={share} />}
-      </Columns>
-      {comparison.state !== "asked" && (
-        <ActionButton title="Mark as asked about" variant="outline" compact onPress={markAsked} />
-      )}
-    </>
+    <Columns minWidth={100}>
+      <ActionButton title="Copy" icon="copy-outline" onPress={copy} />
+      {canShareText() && <ActionButton title="Share" icon="share-outline" onPress={share} />}
+    </Columns>
   );
 
   return (
@@ -81,6 +76,9 @@ export default function PayrollQueryScreen({ navigation, route }) {
             />
           )}
           <Txt variant="small">Your notes are not in it. Nothing is sent unless you send it.</Txt>
+          {comparison.state !== "asked" && (
+            <ActionButton title="Mark as asked about" variant="outline" compact onPress={markAsked} />
+          )}
         </>
       )}
     </Page>

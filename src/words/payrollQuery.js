@@ -37,6 +37,13 @@ function differences({ lines, paidOut, receivedMinor, openMinor }, currency) {
   ].filter(Boolean);
 }
 
+/** What is recorded and is in none of the figures, so that payroll can follow the sums. */
+const leftOut = ({ apartSeconds, hasPlans }) =>
+  [
+    apartSeconds > 0 && `My hours leave out ${formatExactHours(apartSeconds)} on call or banked.`,
+    hasPlans && "Planned shifts that I have not confirmed are left out.",
+  ].filter(Boolean);
+
 /** The shifts that the explanation is about, or with none, all of them. */
 function shiftLines({ shifts, job }, causes) {
   const named = causes?.flatMap((cause) => cause.shifts) ?? shifts.map(({ shift }) => shift);
@@ -88,7 +95,7 @@ export function payrollQuery(statement, causes) {
         causes ? "The shifts concerned, as I recorded them:" : "The shifts that I recorded:",
         ...shifts,
       ],
-      ["My records add up as follows:", ...arithmetic(worked)],
+      ["My records add up as follows:", ...arithmetic(worked), ...leftOut(comparison)],
       ["Could you check this and let me know? Thank you."],
     ].filter(Boolean),
   };

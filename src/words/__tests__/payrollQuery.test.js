@@ -90,6 +90,17 @@ test("with no explanation the query lists every shift, and never a note", () => 
   expect(text).not.toMatch("Manager");
 });
 
+test("the query says what its figures leave out", () => {
+  const shifts = [
+    shiftOn(14),
+    shiftOn(15, "09:00-12:00", { kind: "standby" }),
+    shiftOn(16, "09:00-17:00", { status: "planned" }),
+  ];
+  const text = queryText(payrollQuery(statementOf({ shifts, stubs: [{ grossMinor: 12345 }] }), null));
+  expect(text).toMatch(/Total: \$160.00\nMy hours leave out 3.00 h on call or banked.\nPlanned shifts/);
+  expect(text).not.toMatch("Dec 16");
+});
+
 test("a stub that matches has no query", () => {
   expect(payrollQuery(statementOf({ ...SATURDAY, stubs: [{ grossMinor: 33600 }] }), null)).toBeNull();
 });
