@@ -68,7 +68,12 @@ export default function ComparisonScreen({ navigation, route }) {
           {isSound && hasDifference(comparison) && (
             <Explanations statement={statement} gaps={comparison.gaps} />
           )}
-          <Notice tone={toneOf(comparison)}>{words.verdict}</Notice>
+          {!isSound && (
+            <Notice tone="warning">Answer this first. A difference below may only be that work.</Notice>
+          )}
+          {isSound && comparison.state !== "otherDates" && (
+            <Notice tone={toneOf(comparison)}>{words.verdict}</Notice>
+          )}
           {comparison.otherDates && (
             <ComparisonDates
               statement={statement}

@@ -1,4 +1,5 @@
 import { TOLERANCE_HOURS } from "../paystub/check/comparison";
+import { groupsOf, sumOf } from "../paystub/check/printings";
 import { formatDate, formatRange } from "../utils/dates";
 import { formatHours, secondsOf } from "../utils/hours";
 import { formatMoney, formatMoneyChange, minorPerUnit } from "../utils/money";
@@ -42,7 +43,10 @@ function openVerdict({ lines, receivedMinor, openMinor }, money) {
 }
 
 const VERDICTS = {
-  match: () => "Every figure entered matches your records.",
+  match: ({ lines }) =>
+    lines.some(({ status }) => status === "match")
+      ? "Every figure entered matches your records."
+      : "No figure here can be compared with this period's records yet.",
   open: openVerdict,
   asked: (comparison, money) =>
     `${openVerdict(comparison, money)} You asked about it on ${formatDate(comparison.followUp.on)}.`,
@@ -86,15 +90,15 @@ export function describeComparison(comparison, currency) {
   };
 }
 
-/** Home's line, of `{ open, unlinked }`. Amounts in different currencies stay apart. */
+/** Home's line, of `{ open, unlinked }`. Currencies stay apart, and what is over never hides what is short. */
 export function describeOpenItems({ open, unlinked }) {
-  const sums = new Map();
-  for (const { currency, openMinor } of open.filter(({ state }) => state !== "otherDates")) {
-    sums.set(currency, (sums.get(currency) ?? 0) + openMinor);
-  }
-  const amounts = [...sums]
-    .filter(([, sum]) => sum !== 0)
-    .map(([currency, sum]) => formatMoneyChange(sum, currency));
+  const sized = open.filter(({ state, openMinor }) => state !== "otherDates" && openMinor);
+  const amounts = groupsOf(sized, ({ currency, openMinor }) => `${currency} ${openMinor < 0}`).map(
+    (alike) => {
+      const sum = sumOf(alike, ({ openMinor }) => openMinor);
+      return `${formatMoney(Math.abs(sum), alike[0].currency)} ${sum < 0 ? "short" : "over"}`;
+    },
+  );
   const differences = `${plural(open.length, "paystub difference")} open`;
   return [
     open.length > 0 && (amounts.length > 0 ? `${differences}: ${listInWords(amounts)}` : differences),

@@ -1,6 +1,7 @@
 import { formatDate, formatRange } from "../utils/dates";
 import { formatHours, secondsOf } from "../utils/hours";
 import { formatMoney } from "../utils/money";
+import { listInWords } from "../utils/numbers";
 import { FREQUENCY_NAMES } from "./jobWords";
 
 export const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
@@ -39,6 +40,15 @@ export function twinQuestion(twin, currency) {
     title: "Save the same paystub twice?",
     message: `This job already has one like it (${title}: ${figures}). Paystubs in one period are added up.`,
     action: "Save anyway",
+  };
+}
+
+export function lostBackPayQuestion(parts, currency) {
+  const amounts = parts.map((part) => `${formatMoney(part.amountMinor, currency)} for ${formatRange(part)}`);
+  return {
+    title: "Remove its back pay?",
+    message: `A paystub can only repay periods before its own, so its back pay (${listInWords(amounts)}) will no longer be set apart.`,
+    action: "Move paystub",
   };
 }
 

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { spareOf } from "../../paystub/check/backPay";
-import { isOpen } from "../../paystub/check/comparison";
 import { formatRange } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
 import ListRow from "../ui/ListRow";
@@ -11,7 +10,7 @@ import Panel from "../ui/Panel";
 export default function BackPayList({ statement, comparison }) {
   const navigation = useNavigation();
   const { job, start } = statement;
-  const canAdd = isOpen(comparison) && spareOf(statement, comparison) !== null;
+  const canAdd = comparison.state !== "match" && spareOf(statement, comparison) !== null;
   if (!canAdd && comparison.paidOut.length === 0) return null;
   const edit = (tie) => () => navigation.navigate("BackPay", { jobId: job.id, date: start, tie });
   return (

@@ -12,7 +12,7 @@ import Stack from "../ui/Stack";
 import { themedStyles } from "../ui/themedStyles";
 import { doubtfulFields, typedTotal } from "./stubForm";
 
-const WORKED_OUT = "Not printed, so it is added up from the other figures.";
+const WORKED_OUT = "Follows the other figures, until you type your own.";
 
 /** One of a stub's totals or dates. It is marked while the reader doubts it, or its parts give another sum. */
 export default function StubField({ form, name, label, hint, currency, reading }) {

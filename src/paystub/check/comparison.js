@@ -4,7 +4,7 @@ import { HOUR_SECONDS } from "../../utils/hours";
 import { minorPerUnit } from "../../utils/money";
 import { otherDatesOf } from "./linking";
 import { sumOf } from "./printings";
-import { backPayOf, inHundredths, stubsTotal } from "./stubSide";
+import { backPayOf, inHundredths, payingStubs, stubsTotal } from "./stubSide";
 
 export const TOLERANCE_HOURS = 0.05;
 
@@ -29,11 +29,11 @@ const LINES = [
   { key: "gross", label: "Gross pay", unit: "money", field: "grossMinor", track: paycheckGross },
 ];
 
-function compareLine({ track, ...line }, { stubs, job }, worked) {
+function compareLine({ track, ...line }, stubs, worked) {
   const tracked = track(worked);
   const { value: stub, isSure } = stubsTotal(stubs, line.field);
   const diff = inHundredths(stub - tracked);
-  const isMatch = isWithinTolerance(diff, line.unit, job.currency);
+  const isMatch = isWithinTolerance(diff, line.unit, worked.job.currency);
   // A sum that may lack a part is known to be whole only when it accounts for everything tracked.
   if (stub !== null && (isSure || isMatch)) {
     return { ...line, tracked, stub, diff, status: isMatch ? "match" : "mismatch" };
@@ -59,7 +59,8 @@ export function compareWithStubs(statement) {
   const { stubs, job } = statement;
   if (stubs.length === 0) return null;
   const worked = workedOf(statement);
-  const lines = LINES.map((line) => compareLine(line, statement, worked));
+  const paying = payingStubs(stubs);
+  const lines = LINES.map((line) => compareLine(line, paying, worked));
   const gaps = Object.fromEntries(lines.map(({ field, diff }) => [field, diff]));
 
   const received = backPayOf(statement.repayingStubs ?? [], statement);
@@ -67,7 +68,7 @@ export function compareWithStubs(statement) {
   const openMinor = gaps.grossMinor === null ? null : gaps.grossMinor + receivedMinor;
   const isRepaid =
     receivedMinor > 0 && openMinor !== null && isWithinTolerance(openMinor, "money", job.currency);
-  const otherDates = otherDatesOf(stubs, statement);
+  const otherDates = otherDatesOf(paying, statement);
   const followUp = followUpOf(stubs, gaps);
 
   const differs = lines.some(({ status }) => status === "mismatch") || (receivedMinor > 0 && !isRepaid);

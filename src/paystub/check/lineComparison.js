@@ -8,7 +8,7 @@ import { addLines, hasFigures } from "./earningsLines";
 import { linesTest } from "./explain/linesFit";
 import { BACK_PAY, IGNORED, labelKey, meaningOfRule, meaningsOf } from "./labels";
 import { groupsOf, piecesOf, printingOf, printingsOf, printsAs } from "./printings";
-import { stubsLines } from "./stubSide";
+import { backPayOf, payingStubs, stubsLines } from "./stubSide";
 
 // These change time or the rate, and have no line of their own.
 const UNPAID_RULES = ["punchRounding", "lengthRounding", "autoBreak", "roleRate"];
@@ -48,7 +48,7 @@ export function compareLines(statement, comparison) {
   const hasUnknown = all.some(({ meaning }) => !meaning);
 
   const worked = workedOf(statement);
-  const backPay = comparison.paidOut.map(({ part }) => ({
+  const backPay = backPayOf(payingStubs(statement.stubs)).map(({ part }) => ({
     group: BACK_PAY,
     seconds: 0,
     pay: part.amountMinor,

@@ -20,19 +20,24 @@ function hoursOf(stub, name) {
   return { hours, isSure: regularHours != null && otHours != null };
 }
 
+/** The stubs that pay anything for their own period, which a cheque of back pay alone does not. */
+export const payingStubs = (stubs) =>
+  stubs.filter((stub) => stub.backPay.length === 0 || stub.grossMinor > backPayIn(stub, "grossMinor"));
+
 /**
  * `{ value, isSure }` for one of the four totals, without back pay for other periods. `value` is null
  * if a stub lacks its part. A stub with no hours at all, such as a bonus, has no part in the hours.
  */
 export function stubsTotal(stubs, name) {
   const unknown = { value: null, isSure: true };
+  if (stubs.every((stub) => stub[name] == null)) return unknown;
   const backPay = sumOf(stubs, (stub) => (stub[name] == null ? 0 : backPayIn(stub, name)));
   if (name === "grossMinor") {
     if (stubs.some(({ grossMinor }) => grossMinor == null)) return unknown;
     return { value: sumOf(stubs, ({ grossMinor }) => grossMinor) - backPay, isSure: true };
   }
   const shares = stubs.filter(hasHours).map((stub) => hoursOf(stub, name));
-  if (shares.includes(null) || stubs.every((stub) => stub[name] == null)) return unknown;
+  if (shares.includes(null)) return unknown;
   const value = inHundredths(sumOf(shares, ({ hours }) => hours) - backPay);
   return { value, isSure: shares.every(({ isSure }) => isSure) };
 }
@@ -48,7 +53,7 @@ function linesOf({ lines, backPay }, terms) {
 
 /** The earnings lines of all the stubs; null unless they are the whole of what was paid. */
 export function stubsLines({ stubs, job, rules }) {
-  const lists = stubs.map((stub) => linesOf(stub, { job, rules }));
+  const lists = payingStubs(stubs).map((stub) => linesOf(stub, { job, rules }));
   return lists.every((lines) => lines?.length > 0) ? lists.flat() : null;
 }
 

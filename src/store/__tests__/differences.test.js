@@ -51,9 +51,9 @@ describe("a period that is one shift short", () => {
       lines.push(await homeLine());
     }
     expect(lines).toEqual([
-      "1 paystub difference open: −$160.00",
+      "1 paystub difference open: $160.00 short",
       "",
-      "1 paystub difference open: −$160.00",
+      "1 paystub difference open: $160.00 short",
       "",
     ]);
   });
@@ -73,7 +73,7 @@ describe("a period that is one shift short", () => {
     await saveStub({ ...stub, payDate: "2026-06-19" }, { date: SECOND });
     expect(await states()).toEqual(["repaid", "match"]);
     await deleteStub(stub);
-    expect(await homeLine()).toBe("1 paystub difference open: −$160.00");
+    expect(await homeLine()).toBe("1 paystub difference open: $160.00 short");
   });
 
   test("can be repaid in part, but by no more than the stub has", async () => {
@@ -85,7 +85,7 @@ describe("a period that is one shift short", () => {
     await saveBackPay(stub, part);
     expect([await states(), await homeLine()]).toEqual([
       ["open", "match"],
-      "1 paystub difference open: −$60.00",
+      "1 paystub difference open: $60.00 short",
     ]);
     expect((await loadPayrollQuery(job.id, FIRST)).paragraphs.flat()).toContain(
       "$100.00 has been paid since, which leaves a difference of −$60.00.",
@@ -97,6 +97,58 @@ describe("a period that is one shift short", () => {
     );
     await saveBackPay(stub, null, part);
     expect(await states()).toEqual(["open", "open"]);
+  });
+
+  test("is settled by a cheque of back pay alone, which says nothing of its own period", async () => {
+    const lines = [{ label: "Retro", amountMinor: 16000 }];
+    const cheque = await addStub(SECOND, { grossMinor: 16000, periodEnd: FIRST_WEEK.end, lines });
+    await saveBackPay(cheque, { ...FIRST_WEEK, amountMinor: 16000 });
+    expect([await states(), await homeLine()]).toEqual([["repaid", "match"], ""]);
+    expect((await compareOn(SECOND)).gaps.grossMinor).toBeNull();
+
+    await addStub(SECOND, { totalHours: 8, grossMinor: 15000 });
+    expect(await homeLine()).toBe("1 paystub difference open: $10.00 short");
+  });
+
+  describe("and was repaid long ago", () => {
+    let repaying;
+
+    beforeEach(async () => {
+      repaying = await addStub(SECOND, { grossMinor: 32000 });
+      await saveBackPay(repaying, { ...FIRST_WEEK, amountMinor: 16000 });
+      for (let week = 1; week <= 7; week += 1) {
+        await addStub(addDays(SECOND, week * 7), { grossMinor: 0, createdAt: Date.now() + week });
+      }
+    });
+
+    test.each([
+      ["is deleted", () => deleteStub(repaying), "1 paystub difference open: $160.00 short"],
+      [
+        "is unlinked",
+        () => saveStub(repaying, { date: null }),
+        "1 paystub difference open: $160.00 short · 1 unlinked paystub",
+      ],
+      [
+        "moves before it",
+        () => saveStub(repaying, { date: "2026-05-25" }),
+        "2 paystub differences open: $160.00 short and $320.00 over",
+      ],
+      [
+        "moves to a later period",
+        () => saveStub(repaying, { date: "2026-08-03" }),
+        "1 paystub difference open: $160.00 over",
+      ],
+    ])("shows on Home as it then stands when the repaying stub %s", async (_, change, expected) => {
+      expect(await homeLine()).toBe("");
+      await change();
+      expect(await homeLine()).toBe(expected);
+    });
+
+    test("stays repaid if the user won't have the back pay removed", async () => {
+      answerEach(() => null);
+      expect(await saveStub(repaying, { date: FIRST })).toBe(false);
+      expect(await states()).toEqual(["repaid", "match"]);
+    });
   });
 
   test("is explained in slices, between which other work runs", async () => {
@@ -119,11 +171,21 @@ test("Home finds an old open difference without reading the settled periods sinc
     await addStub(date, { grossMinor: index === 0 ? 15000 : 16000, createdAt: index });
   }
   const list = jest.spyOn(repository(), "list");
-  expect(await homeLine()).toBe("1 paystub difference open: −$10.00");
+  expect(await homeLine()).toBe("1 paystub difference open: $10.00 short");
   const rows = await Promise.all(list.mock.results.map(({ value }) => value));
   const shiftsRead = rows.filter((_, index) => list.mock.calls[index][0] === "shifts").flat();
   expect(shiftsRead.length).toBeGreaterThan(0);
   expect(shiftsRead.length).toBeLessThan(15);
+});
+
+test("an old period is on Home again once one of its two stubs is deleted", async () => {
+  await logShifts(job, ["2026-06-02"]);
+  const correction = await addStub(FIRST, { grossMinor: 1000, createdAt: 0 });
+  await addStub(FIRST, { totalHours: 8, grossMinor: 15000, createdAt: 0 });
+  for (let week = 0; week < 7; week += 1) await addStub(addDays(SECOND, week * 7), { grossMinor: 0 });
+  expect(await homeLine()).toBe("");
+  await deleteStub(correction);
+  expect(await homeLine()).toBe("1 paystub difference open: $10.00 short");
 });
 
 test("the job can be changed to round as the stub does", async () => {
@@ -158,4 +220,18 @@ test("a label's meaning is kept with the job, however it is spelled", async () =
   await setLabelMeaning(job.id, "nsd", "differential");
   await relaunch();
   expect(jobById(job.id).stubLabels).toEqual({ nsd: "differential" });
+});
+
+test("a label's meaning puts its hours in the totals of the next stub that is read", async () => {
+  const reading = {
+    fields: { regularHours: 8, otHours: null, totalHours: 10 },
+    workedOut: ["totalHours"],
+    lines: [
+      { label: "Regular", hours: 8, countsIn: "regularHours" },
+      { label: "XTR", hours: 2, countsIn: "totalHours" },
+    ],
+  };
+  expect(draftStub(job.id, reading)).toMatchObject({ regularHours: 8, otHours: null, totalHours: 10 });
+  await setLabelMeaning(job.id, "XTR", "overtime");
+  expect(draftStub(job.id, reading)).toMatchObject({ regularHours: 8, otHours: 2, totalHours: 10 });
 });

@@ -16,17 +16,24 @@ const editStubs = (stubs, edit) =>
     await tx.putAll("paystubs", stored.map(edit));
   });
 
-/** Watches the stubs of periods that have an open difference, and no others. A later save makes up for a failure. */
-export async function updateWatched(jobId) {
+/**
+ * Watches the stubs of periods that have an open difference, and no others. The periods around `dates`
+ * are looked at too, however long ago they were settled.
+ */
+export async function updateWatched(jobId, dates) {
   try {
-    const periods = await loadWatchedPeriods(jobId);
-    const wrong = periods.flatMap(({ statement, comparison }) =>
-      statement.stubs.filter(({ isWatched }) => isWatched !== isOpen(comparison)),
-    );
+    const statements = [
+      ...(await loadWatchedPeriods(jobId)).map(({ statement }) => statement),
+      ...(await Promise.all(dates.map((date) => loadStatement(jobId, date)))),
+    ];
+    const wrong = statements.flatMap((statement) => {
+      const shouldWatch = isOpen(compareWithStubs(statement));
+      return statement.stubs.filter(({ isWatched }) => isWatched !== shouldWatch);
+    });
     const watch = new Map(wrong.map(({ id, isWatched }) => [id, !isWatched]));
     if (wrong.length > 0) await editStubs(wrong, (stub) => ({ ...stub, isWatched: watch.get(stub.id) }));
   } catch {
-    // The stub itself is saved, which is all that the user asked for.
+    // The user's change itself is saved, so this is no failure of theirs.
   }
 }
 
@@ -61,14 +68,8 @@ export async function saveBackPay(stub, part, replaced) {
     });
     return next;
   };
-  // The periods on both sides may be open again, however long ago they were settled.
-  const repaid = await Promise.all(
-    [part, replaced].filter(Boolean).map((tie) => loadStatement(stub.jobId, middleOf(tie))),
-  );
-  await editStubs([stub, ...repaid.flatMap(({ stubs }) => stubs)], (stored) => ({
-    ...(stored.id === stub.id ? withPart(stored) : stored),
-    isWatched: true,
-  }));
+  await editStubs([stub], (stored) => ({ ...withPart(stored), isWatched: true }));
+  await updateWatched(stub.jobId, [part, replaced].filter(Boolean).map(middleOf));
 }
 
 /** Remembers what a label means on this job's stubs. */

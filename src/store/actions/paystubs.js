@@ -2,11 +2,11 @@ import { newId } from "../../device/ids";
 import { storeImage } from "../../device/stubImages";
 import { middleOf } from "../../paystub/check/stubSide";
 import { isSameStub } from "../../paystub/check/twins";
+import { followingLines } from "../../paystub/check/workedOut";
 import { FIELD_NAMES } from "../../paystub/parse/reading";
 import { MOST_LINES, PAYSTUB, validateStub, withBackPay } from "../../records/paystub";
-import { isWithin } from "../../utils/calendar";
-import { deleteStubQuestion, twinQuestion } from "../../words/stubWords";
-import { jobById } from "../appStore";
+import { deleteStubQuestion, lostBackPayQuestion, twinQuestion } from "../../words/stubWords";
+import { jobById, rulesOf } from "../appStore";
 import { withImageChanges } from "../images";
 import { periodRowAt } from "../queries/ledgers";
 import { assertValid, repository } from "../records";
@@ -14,8 +14,8 @@ import { carryOut } from "./carryOut";
 import { updateWatched } from "./differences";
 
 /** A stub that is not saved yet, holding what the reader found, if it was scanned. */
-export const draftStub = (jobId, reading) =>
-  PAYSTUB.blank({
+export function draftStub(jobId, reading) {
+  const read = PAYSTUB.blank({
     id: newId(),
     jobId,
     ...reading?.fields,
@@ -25,6 +25,8 @@ export const draftStub = (jobId, reading) =>
     confidence: reading?.confidence ?? {},
     createdAt: Date.now(),
   });
+  return followingLines(read, { job: jobById(jobId), rules: rulesOf(jobId) });
+}
 
 async function findTwin(stub) {
   const { jobId, periodId, grossMinor, rawText } = stub;
@@ -41,13 +43,23 @@ async function findTwin(stub) {
 async function questionsAbout(old, stub, currency) {
   const twin = await findTwin(stub);
   const wasAccepted = twin && old?.periodId === stub.periodId && isSameStub(old, twin);
-  return twin && !wasAccepted ? [twinQuestion(twin, currency)] : [];
+  const lost = (old?.backPay ?? []).filter((part) => !stub.backPay.includes(part));
+  return [
+    twin && !wasAccepted && twinQuestion(twin, currency),
+    lost.length > 0 && lostBackPayQuestion(lost, currency),
+  ].filter(Boolean);
 }
 
-/** What the comparison keeps on a stub is taken as stored. A stub can't repay its own period. */
+/** A date in each period whose comparison counts this stub: its own, and those that it repays. */
+async function datesCounting(stub) {
+  const period = stub?.periodId && (await repository().get("periods", stub.periodId));
+  return period ? [period, ...stub.backPay].map(middleOf) : [];
+}
+
+/** What the comparison keeps on a stub is taken as stored. A stub repays only periods before its own. */
 function placed(edited, old, period) {
   const periodId = period?.id ?? null;
-  const backPay = (old?.backPay ?? []).filter((part) => !period || !isWithin(middleOf(part), period));
+  const backPay = (old?.backPay ?? []).filter((part) => period && middleOf(part) < period.start);
   const followUp = old?.periodId === periodId ? old.followUp : null;
   return { ...withBackPay(edited, backPay), periodId, followUp, isWatched: periodId !== null };
 }
@@ -68,6 +80,7 @@ export async function saveStub(edited, { date, imageUri, opened, currency }) {
   assertValid(validateStub(stub, job.currency));
 
   const questions = await questionsAbout(old, stub, job.currency);
+  const datesBefore = await datesCounting(old);
   const seen = {
     paystubs: opened ? [figuresOf(opened)] : [],
     jobs: [{ id: job.id, currency: currency ?? job.currency }],
@@ -80,7 +93,7 @@ export async function saveStub(edited, { date, imageUri, opened, currency }) {
     ? withImageChanges(async () => write(await storeImage(imageUri)))
     : write(stub.imageName);
   if (!(await saving)) return false;
-  await updateWatched(job.id);
+  await updateWatched(job.id, datesBefore);
   return true;
 }
 
@@ -88,5 +101,8 @@ export async function deleteStub({ id }) {
   const stub = await repository().get("paystubs", id);
   if (!stub) return true;
   const change = { kind: "records", remove: { paystubs: [stub] }, questions: [deleteStubQuestion(stub)] };
-  return (await withImageChanges(() => carryOut(change))) !== false;
+  const datesBefore = await datesCounting(stub);
+  if (!(await withImageChanges(() => carryOut(change)))) return false;
+  await updateWatched(stub.jobId, datesBefore);
+  return true;
 }

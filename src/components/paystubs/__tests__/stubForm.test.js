@@ -1,4 +1,4 @@
-import { wrongSum } from "../../../paystub/check/workedOut";
+import { followingLines, wrongSum } from "../../../paystub/check/workedOut";
 import { PAYSTUB } from "../../../records/paystub";
 import { doubtfulFields, lineField, lineValues, readStubValues, toStubValues } from "../stubForm";
 
@@ -45,6 +45,15 @@ test("totals that were added from the lines follow a line that is corrected, add
     ...lineValues(2, { label: "Vacation", hours: 4, amountMinor: 8000 }, "USD"),
   };
   expect(read(stub, typed).record).toMatchObject({ regularHours: 7, totalHours: 13, grossMinor: 24000 });
+});
+
+test("hours that were read from one line follow it, and the total follows them", () => {
+  const stub = followingLines(PAYSTUB.blank({ ...FIELDS, lines: LINES, workedOut: ["totalHours"] }), {
+    job: {},
+    rules: [],
+  });
+  const { record } = read(stub, { [lineField(0, "hours")]: "7" });
+  expect(record).toMatchObject({ regularHours: 7, otHours: 2, totalHours: 9, grossMinor: 22000 });
 });
 
 test("lines that don't multiply out or add up are flagged, and still saved", () => {
