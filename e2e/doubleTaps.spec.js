@@ -5,16 +5,19 @@ import { expect, test } from "./support/test";
 async function doubleTap({ page }, button, whatFollows) {
   await button.click({ trial: true });
   const { x, y, width, height } = await button.boundingBox();
-  const browser = await page.context().newCDPSession(page);
-  const began = Date.now() / 1000;
-  const tapAt = async (timestamp) => {
-    const spot = { x: x + width / 2, y: y + height / 2, button: "left", clickCount: 1, timestamp };
-    for (const type of ["mousePressed", "mouseReleased"])
-      await browser.send("Input.dispatchMouseEvent", { type, ...spot });
+  const began = await page.evaluate(() => performance.now());
+  const tapAt = async (time) => {
+    // The page's clock stamps an event when it is handled, where a phone stamps the touch.
+    await page.evaluate(
+      (stamp) =>
+        void Object.defineProperty(Event.prototype, "timeStamp", { configurable: true, get: () => stamp }),
+      time,
+    );
+    await page.mouse.click(x + width / 2, y + height / 2);
   };
   await tapAt(began);
   await expect(whatFollows).toBeVisible();
-  await tapAt(began + 0.2);
+  await tapAt(began + 200);
 }
 
 test.beforeEach(async ({ app }) => {
