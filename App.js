@@ -4,7 +4,7 @@ import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import Ionicons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import FailureNotice from "./src/components/ui/FailureNotice";
 import { ICON_FONT } from "./src/constants/tokens";
@@ -13,6 +13,7 @@ import MainStack from "./src/navigation/MainStack";
 import ThemeRoot from "./src/navigation/ThemeRoot";
 import FirstRunScreen from "./src/screens/FirstRunScreen";
 import { useAppStore } from "./src/store/appStore";
+import { prefetchHome } from "./src/store/queries/homeFigures";
 import { openApp } from "./src/store/session";
 
 const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, [ICON_FONT]: Ionicons };
@@ -24,9 +25,14 @@ export default function App() {
   const failure = useAppStore((state) => state.failure);
   const isOpen = useAppStore((state) => state.settings !== null);
   const hasAccepted = useAppStore((state) => state.flags.disclaimerAcceptedAt !== null);
-  const isReady = Boolean((hasFonts || fontError) && (isOpen || failure));
+  const [hasFigures, setHasFigures] = useState(false);
+  const isReady = Boolean((hasFonts || fontError) && (hasFigures || failure));
 
-  useEffect(() => void openApp(), []);
+  useEffect(() => {
+    // With its figures read, Home is drawn once and whole.
+    if (isOpen) prefetchHome().then(() => setHasFigures(true));
+    else openApp();
+  }, [isOpen]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

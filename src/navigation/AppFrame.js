@@ -5,6 +5,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import BusyCover from "../components/ui/BusyCover";
 import CrashGuard from "../components/ui/CrashGuard";
 import { KeyboardProvider } from "../components/ui/keyboard";
+import Later from "../components/ui/Later";
 import QuestionDialog from "../components/ui/QuestionDialog";
 import TapShield from "../components/ui/TapShield";
 import { themedStyles } from "../components/ui/themedStyles";
@@ -12,6 +13,7 @@ import ToastHost from "../components/ui/ToastHost";
 import { showError } from "../components/ui/toasts";
 import { APP_WIDTH } from "../constants/tokens";
 import { useAppStore } from "../store/appStore";
+import { syncReminder } from "../store/reminder";
 import { resume, tick, tidyUp } from "../store/session";
 import { MINUTE_MS } from "../utils/calendar";
 
@@ -27,9 +29,11 @@ function useCurrentTime() {
   }, [now]);
 
   useEffect(() => {
-    const wake = () => resume().catch(showError);
-    wake();
-    const listener = AppState.addEventListener("change", (state) => state === "active" && wake());
+    syncReminder().catch(showError);
+    const listener = AppState.addEventListener(
+      "change",
+      (state) => state === "active" && resume().catch(showError),
+    );
     return () => listener.remove();
   }, []);
 }
@@ -55,7 +59,9 @@ export default function AppFrame({ children }) {
           </View>
           {busy && <BusyCover message={busy} />}
           {question && <QuestionDialog key={question.title} question={question} />}
-          <ToastHost />
+          <Later>
+            <ToastHost />
+          </Later>
         </KeyboardProvider>
       </SafeAreaProvider>
       <TapShield />

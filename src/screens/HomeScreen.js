@@ -7,6 +7,7 @@ import JobEstimate from "../components/periods/JobEstimate";
 import OtherJobEstimate from "../components/periods/OtherJobEstimate";
 import BackupReminder from "../components/settings/BackupReminder";
 import DuePlans from "../components/shifts/DuePlans";
+import Later from "../components/ui/Later";
 import Page from "../components/ui/Page";
 import { APP_NAME } from "../constants/disclaimer";
 import { usualJobId, useAppStore } from "../store/appStore";
@@ -35,8 +36,10 @@ export default function HomeScreen() {
       ) : (
         <NoJobsYet />
       )}
-      <OpenDifferences />
-      <BackupReminder />
+      <Later>
+        <OpenDifferences />
+        <BackupReminder />
+      </Later>
     </Page>
   );
 }

@@ -1,5 +1,3 @@
-import { useDeferredValue } from "react";
-
 import PeriodStubs from "../components/paystubs/PeriodStubs";
 import NoOvertimeNotice from "../components/periods/NoOvertimeNotice";
 import PayBreakdown from "../components/periods/PayBreakdown";
@@ -7,6 +5,7 @@ import PeriodActions from "../components/periods/PeriodActions";
 import PeriodShifts from "../components/periods/PeriodShifts";
 import PeriodTotal from "../components/periods/PeriodTotal";
 import WeekByWeek from "../components/periods/WeekByWeek";
+import Later from "../components/ui/Later";
 import Page from "../components/ui/Page";
 import Skeleton from "../components/ui/Skeleton";
 import Stepper from "../components/ui/Stepper";
@@ -19,21 +18,17 @@ import { formatRange } from "../utils/dates";
 
 function PeriodPanels({ statement, today }) {
   const status = statusOf(statement, today);
-  // The panels below the first screenful are most of the drawing, so they wait until it is up.
-  const showsAll = useDeferredValue(true, false);
   return (
     <>
       <PeriodTotal statement={statement} status={status} today={today} />
       <NoOvertimeNotice statement={statement} />
       <PeriodStubs statement={statement} />
       <PayBreakdown statement={statement} />
-      {showsAll && (
-        <>
-          {statement.shifts.length > 0 && <WeekByWeek statement={statement} />}
-          <PeriodShifts statement={statement} today={today} />
-          <PeriodActions statement={statement} status={status} />
-        </>
-      )}
+      <Later>
+        {statement.shifts.length > 0 && <WeekByWeek statement={statement} />}
+        <PeriodShifts statement={statement} today={today} />
+        <PeriodActions statement={statement} status={status} />
+      </Later>
     </>
   );
 }

@@ -1,31 +1,34 @@
 import { useEffect, useState } from "react";
 
+import { openShift } from "../components/shifts/openShift";
 import ShiftEditor from "../components/shifts/ShiftEditor";
 import Notice from "../components/ui/Notice";
 import Page from "../components/ui/Page";
-import { loadShiftToEdit } from "../store/queries/shiftToEdit";
+import WhenSlow from "../components/ui/WhenSlow";
 
-/** Opens `shiftId` (with `isWorked`, a plan to be recorded as worked), or a new shift at `jobId`, perhaps on `date`. */
-export default function ShiftEditorScreen({ route }) {
-  const { shiftId, jobId, date, isWorked } = route.params;
-  const [{ opened, error }, setRead] = useState({});
+/** Its params are as for `openShift`. */
+export default function ShiftEditorScreen({ route: { params } }) {
+  const [{ editing, error }, setRead] = useState({});
+
   // Read once: from here on the form holds the shift, whatever happens to the record.
   useEffect(() => {
-    if (opened || error) return;
-    loadShiftToEdit(shiftId, jobId).then(
-      (loaded) => setRead({ opened: { ...loaded, openedAt: Date.now() } }),
+    if (editing || error) return;
+    openShift(params).then(
+      (loaded) => setRead({ editing: loaded }),
       (failure) => setRead({ error: failure }),
     );
-  }, [shiftId, jobId, opened, error]);
+  }, [params, editing, error]);
 
-  if (opened) return <ShiftEditor {...opened} date={date} isWorked={isWorked} />;
+  if (editing) return <ShiftEditor {...editing} />;
   return (
-    <Page tag="Shifts" title="Shift">
-      {error && (
-        <Notice tone="danger" action={{ title: "Try again", onPress: () => setRead({}) }}>
-          {`This shift couldn't be read. ${error.message}`}
-        </Notice>
-      )}
-    </Page>
+    <WhenSlow>
+      <Page tag="Shifts" title="Shift">
+        {error && (
+          <Notice tone="danger" action={{ title: "Try again", onPress: () => setRead({}) }}>
+            {`This shift couldn't be read. ${error.message}`}
+          </Notice>
+        )}
+      </Page>
+    </WhenSlow>
   );
 }

@@ -6,6 +6,7 @@ import NoJobsYet from "../components/jobs/NoJobsYet";
 import ShiftCalendar from "../components/shifts/ShiftCalendar";
 import ShiftList from "../components/shifts/ShiftList";
 import ActionButton from "../components/ui/ActionButton";
+import { useAfterFrame } from "../components/ui/afterFrame";
 import BlankSlate from "../components/ui/BlankSlate";
 import Inline from "../components/ui/Inline";
 import Page from "../components/ui/Page";
@@ -23,7 +24,9 @@ export default function ShiftsScreen({ navigation }) {
   const jobs = useAppStore((state) => state.jobs);
   const usualId = useAppStore(usualJobId);
   const [chosenId, setChosenId] = useState(null);
-  const [view, setView] = useState("list");
+  const [view, setView] = useState("list"); // Mounted ahead of its first visit, the list is drawn in slices that a tap can interrupt.
+  const hasList = useAfterFrame(true, navigation.isFocused());
+
   const onlyId = jobs.some(({ id }) => id === chosenId) ? chosenId : null;
   const jobIds = onlyId ? [onlyId] : jobs.map(({ id }) => id);
   const jobId = onlyId ?? usualId;
@@ -89,7 +92,7 @@ export default function ShiftsScreen({ navigation }) {
       {view === "calendar" && jobs.length > 0 ? (
         <ShiftCalendar jobIds={jobIds} today={today} onAdd={jobId ? add : null} />
       ) : (
-        <ShiftList key={String(jobIds)} jobIds={jobIds} today={today} whenEmpty={whenEmpty} />
+        hasList && <ShiftList key={String(jobIds)} jobIds={jobIds} today={today} whenEmpty={whenEmpty} />
       )}
     </Page>
   );

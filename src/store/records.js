@@ -4,10 +4,10 @@ import { deviceRegion } from "../device/region";
 import { SETTINGS } from "../records/settings";
 import { hasErrors } from "../records/validation";
 import { writeFlags } from "../storage/flags";
+import { dropSeconds } from "../utils/calendar";
 import { isCurrency } from "../utils/money";
 import { appState, useAppStore } from "./appStore";
 import { invalidateAll, invalidateWritten } from "./queries/queryCache";
-import { withWritesLogged } from "./writeLog";
 
 /** A refused record. `fields` has a message for each field at fault. */
 export class InputError extends Error {
@@ -50,7 +50,9 @@ function publish(held) {
   const changed = Object.entries(held)
     .map(([name, value]) => [name, replaceEqualDeep(state[name], value)])
     .filter(([name, value]) => value !== state[name]);
-  useAppStore.setState({ ...Object.fromEntries(changed), now: Date.now() });
+  // Screens go by the minute, and a new `now` has every preview worked out again.
+  if (changed.length > 0 || dropSeconds(Date.now()) !== dropSeconds(state.now))
+    useAppStore.setState({ ...Object.fromEntries(changed), now: Date.now() });
   return changed.map(([name]) => name);
 }
 
@@ -61,12 +63,11 @@ export async function reloadRecords() {
 
 /** Runs one user action's writes as one transaction, then shows the result everywhere. */
 export async function commit(write) {
-  const written = {};
-  const held = await repository().transaction(async (tx) => {
-    await write(withWritesLogged(tx, written));
+  const { held, written } = await repository().transaction(async (tx, written) => {
+    await write(tx);
     const mayDiffer = (name) =>
       name in written || (name === "clock" && "shifts" in written && appState().clock);
-    return readHeld(tx, Object.keys(HELD).filter(mayDiffer));
+    return { held: await readHeld(tx, Object.keys(HELD).filter(mayDiffer)), written };
   });
   if (publish(held).some((name) => name !== "rules")) invalidateAll();
   else invalidateWritten(written);

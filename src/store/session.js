@@ -9,6 +9,7 @@ import { NewerFormatError } from "../storage/sql/migrate";
 import { appState, useAppStore } from "./appStore";
 import { settleImages } from "./images";
 import { forgetUnseen, invalidateWritten, withReadsLogged } from "./queries/queryCache";
+import { withRowsCached } from "./queries/rowCache";
 import { commit, reloadRecords, setFlags } from "./records";
 import { syncReminder } from "./reminder";
 
@@ -28,17 +29,22 @@ const wontOpen = (error) => ({
   message: `Nothing has been changed or deleted. Free some storage or restart the device, then try again. (${error.message})`,
 });
 
-export async function openApp() {
+async function open() {
   useAppStore.setState({ failure: null });
   try {
     if (!(await claimRecords())) return useAppStore.setState({ failure: OTHER_TAB });
     setRegion(deviceRegion());
-    useAppStore.setState({ repository: withReadsLogged(await openRepository()), flags: await readFlags() });
+    const [opened, flags] = await Promise.all([openRepository(), readFlags()]);
+    useAppStore.setState({ repository: withReadsLogged(withRowsCached(opened)), flags });
     await reloadRecords();
   } catch (error) {
     useAppStore.setState({ failure: error instanceof NewerFormatError ? NEWER_FORMAT : wontOpen(error) });
   }
 }
+
+let opening = null;
+
+export const openApp = () => (opening ??= open().finally(() => (opening = null)));
 
 /** What can wait until the first screen is up. Whatever fails is tried again at the next launch. */
 export const tidyUp = () => Promise.allSettled([settleImages(), sweepCachedFiles(Date.now()), keepStorage()]);
@@ -54,7 +60,7 @@ export function tick() {
   useAppStore.setState({ now: Date.now() });
   forgetUnseen();
   // A running shift has grown.
-  if (clock) invalidateWritten({ shifts: [clock.shift] });
+  if (clock) invalidateWritten({ shifts: [{ after: clock.shift }] });
 }
 
 /** The date, and the permission to remind, may have changed while the app was away. */

@@ -41,18 +41,6 @@ export function useField(form, name, errorName = name) {
   return { value, error, onChange: (next) => form.update({ [name]: next }) };
 }
 
-/** A form whose owner is redrawn on every change. */
-export function useWholeForm(...args) {
-  const form = useForm(...args);
-  const state = useFormState(form, (whole) => whole);
-  const field = (name) => ({
-    value: state.values[name],
-    error: state.shown[name],
-    onChange: (value) => form.update({ [name]: value }),
-  });
-  return { ...form, ...state, field };
-}
-
 /** Runs a parser on each named text. A text that does not parse has an error, and no value. */
 export function parseFields(values, parsers) {
   const parsed = {};

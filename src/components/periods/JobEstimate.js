@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
-import { useFailedReads } from "../../store/queries/useQuery";
+import { loadStatement } from "../../store/queries/ledgers";
+import { prefetch, useFailedReads } from "../../store/queries/useQuery";
 import { formatMoney } from "../../utils/money";
 import {
   CLOCK_IN_ENDED_PERIOD,
@@ -12,6 +14,7 @@ import {
   paydayTitle,
   splitText,
 } from "../../words/homeWords";
+import { afterFrame } from "../ui/afterFrame";
 import HeroPanel from "../ui/HeroPanel";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
@@ -33,6 +36,10 @@ export default function JobEstimate({ job, children }) {
   const navigation = useNavigation();
   const figures = useHomeFigures(job);
   const { error } = useFailedReads();
+  // The card's own period is the likeliest next tap.
+  useEffect(() => {
+    if (figures) return afterFrame(() => prefetch(loadStatement, job.id, figures.statement.start));
+  }, [figures, job.id]);
   const open = ({ start }) => navigation.navigate("PeriodDetail", { jobId: job.id, date: start });
 
   function card({ ledger, statement, payday, today }) {

@@ -1,7 +1,8 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useEffect, useMemo } from "react";
 
-import { usePlan } from "../../store/queries/usePlan";
+import { prefetchPlan, usePlan } from "../../store/queries/usePlan";
 import { useFormPreview } from "../forms/useForm";
+import { afterFrame } from "../ui/afterFrame";
 
 const OutcomeContext = createContext(null);
 const AnswersContext = createContext(null);
@@ -18,18 +19,33 @@ function mainEffect(plan, date) {
   return effects.findLast(({ start }) => start <= date) ?? effects[0];
 }
 
-/** Plans the form's change as it is typed. With `only`, the change keeps to the dates of the version opened. */
-export default function RulePlan({ form, jobId, today, period, only, children }) {
-  const rules = useFormPreview(form, ({ isValid, record }) => (isValid ? record : null));
-  const change = { kind: "rules", jobId, period, only };
+const validRules = ({ isValid, record }) => (isValid ? record : null);
+
+function PlannedRules({ rules, change, date, children }) {
   const preview = usePlan(rules && { ...change, put: rules });
   const { complete, isChanged: hasAnswered } = preview;
 
   return (
     <AnswersContext value={{ changeOf: (put) => complete({ ...change, put }), hasAnswered }}>
-      <OutcomeContext value={{ rules, preview, effect: mainEffect(preview.plan, period ?? today) }}>
+      <OutcomeContext value={{ rules, preview, effect: mainEffect(preview.plan, date) }}>
         {children}
       </OutcomeContext>
     </AnswersContext>
+  );
+}
+
+/** Plans the form's change as it is typed. With `only`, the change keeps to the dates of the version opened. */
+export default function RulePlan({ form, jobId, today, period, only, children }) {
+  const rules = useFormPreview(form, validRules);
+  const change = useMemo(() => ({ kind: "rules", jobId, period, only }), [jobId, period, only]);
+  useEffect(() => {
+    // Any edit to the pay needs the records that switching the rules would.
+    const put = validRules(form.getState())?.map((rule) => ({ ...rule, enabled: !rule.enabled }));
+    if (put && !change.only) return afterFrame(() => prefetchPlan({ ...change, put }));
+  }, [form, change]);
+  return (
+    <PlannedRules rules={rules} change={change} date={period ?? today}>
+      {children}
+    </PlannedRules>
   );
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { dequal } from "dequal";
-import { useState } from "react";
 
 import { isPlanned } from "../../pay/planned";
 import { discardRun, resumeRun, undoClockOut } from "../../store/actions/clock";
 import { deleteFromSeries, saveEditedShift } from "../../store/actions/series";
-import { useAppStore } from "../../store/appStore";
 import { useLastClockOut } from "../../store/lastClockOut";
 import { DISCARDED_MESSAGE } from "../../words/clockWords";
 import { jobTimeText } from "../../words/shiftRows";
@@ -23,35 +21,16 @@ import { offerUndo } from "../ui/toasts";
 import ShiftAddition from "./ShiftAddition";
 import ShiftEstimate from "./ShiftEstimate";
 import ShiftFields from "./ShiftFields";
-import { readShiftValues, toShiftValues } from "./shiftForm";
+import { readShiftValues } from "./shiftForm";
 import ShiftPreview from "./ShiftPreview";
 import ShiftZone from "./ShiftZone";
-import { usualTimes } from "./timeValues";
 import WorkedToggle from "./WorkedToggle";
 
-/** Edits what `loadShiftToEdit` gave. A new shift may come with a `date`, and a plan with `isWorked`. */
-export default function ShiftEditor({
-  shift,
-  stored,
-  timezone,
-  lastShifts,
-  runProblem,
-  date,
-  isWorked,
-  openedAt,
-}) {
+/** Edits what `openShift` gave. */
+export default function ShiftEditor({ opened, stored, timezone, jobs, usualAt, runProblem }) {
   const navigation = useNavigation();
-  const [jobs] = useState(useAppStore((state) => state.jobs));
+  const { shift } = opened;
   const jobOf = (jobId) => jobs.find(({ id }) => id === jobId);
-  const usualFor = (jobId) => usualTimes(lastShifts[jobId], jobOf(jobId).timezone, openedAt, date);
-  const [opened] = useState(() => ({
-    shift,
-    values: toShiftValues(
-      shift,
-      { ...jobOf(shift.jobId), timezone },
-      { times: stored ? null : usualFor(shift.jobId), isWorked },
-    ),
-  }));
   const form = useForm(
     () => opened.values,
     (values) => readShiftValues(values, opened, jobOf(values.jobId)),
@@ -66,8 +45,8 @@ export default function ShiftEditor({
 
   const changeJob = (jobId) => {
     const { values } = form.getState();
-    const isUntouched = !stored && dequal(values, { ...values, ...usualFor(job.id) });
-    form.update({ jobId, timezone: jobOf(jobId).timezone, ...(isUntouched && usualFor(jobId)) });
+    const isUntouched = !stored && dequal(values, { ...values, ...usualAt(job) });
+    form.update({ jobId, timezone: jobOf(jobId).timezone, ...(isUntouched && usualAt(jobOf(jobId))) });
   };
   const saveRecord = async (record) => {
     const seen = { shifts: stored ? [stored] : [], jobs: [{ id: job.id, currency: job.currency }] };

@@ -1,15 +1,13 @@
 import { knockOnSentence, periodSentence, planSentences } from "../../words/previewWords";
 import PlanEffects from "../forms/PlanEffects";
+import { useAfterFrame } from "../ui/afterFrame";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
 import ShiftStory from "../ui/ShiftStory";
 import Txt from "../ui/Txt";
 import { useShiftPreview } from "./ShiftPreview";
 
-/** The edited shift's real share of its period, and what saving it does to the records around it. */
-export default function ShiftEstimate() {
-  const { review, preview } = useShiftPreview();
-  if (!preview) return null;
+function Explanation({ review, preview }) {
   const { statement, totals, knockOns, elsewhere } = preview;
   const remarks = [...planSentences(review, statement.job), ...knockOns.map(knockOnSentence)];
   return (
@@ -22,4 +20,11 @@ export default function ShiftEstimate() {
       {elsewhere.length > 0 && <PlanEffects effects={elsewhere} />}
     </Panel>
   );
+}
+
+/** The edited shift's real share of its period, and what saving it does to the records around it. */
+export default function ShiftEstimate() {
+  // The keyboard covers this, so the footer goes first.
+  const shown = useAfterFrame(useShiftPreview());
+  return shown.preview && <Explanation {...shown} />;
 }

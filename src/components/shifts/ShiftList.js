@@ -33,8 +33,8 @@ export default function ShiftList({ jobIds, today, whenEmpty }) {
       ListEmptyComponent={data ? whenEmpty : <Skeleton />}
       onEndReached={() => data?.nextFrom && setFrom(data.nextFrom)}
       onEndReachedThreshold={1}
-      initialNumToRender={8}
-      windowSize={5}
+      initialNumToRender={7}
+      windowSize={3}
       contentContainerStyle={styles.content}
     />
   );

@@ -5,10 +5,10 @@ import { reviewBatch, writesOf } from "../../pay/shifts/clashes";
 import { previewShift } from "../../pay/shifts/preview";
 import { useAppStore } from "../../store/appStore";
 import { loadShiftsOnDates } from "../../store/queries/shiftLookups";
-import { usePlan } from "../../store/queries/usePlan";
-import { useQuery } from "../../store/queries/useQuery";
+import { prefetchPlan, usePlan } from "../../store/queries/usePlan";
+import { prefetch, useQuery } from "../../store/queries/useQuery";
 import { dateOf, DAY_MS } from "../../utils/calendar";
-import { useFormState } from "../forms/useForm";
+import { useFormPreview } from "../forms/useForm";
 
 const PreviewContext = createContext({});
 
@@ -24,17 +24,19 @@ function changeOf(shift, review) {
   return { kind: "records", put: { shifts: put }, remove: { shifts: remove } };
 }
 
-/** Plans the form's shift as it would be saved, once for all the parts that show the result. */
-export default function ShiftPreview({ form, children }) {
+const lastDateOf = (shift) => dateOf(Math.floor(shift.end / DAY_MS));
+
+export const prefetchShiftPreview = (shift) =>
+  Promise.all([
+    prefetch(loadShiftsOnDates, shift.periodDate, lastDateOf(shift)),
+    prefetchPlan(changeOf(shift, null)),
+  ]);
+
+function PlannedShift({ typed, children }) {
   const jobs = useAppStore((state) => state.jobs);
   const now = useAppStore((state) => state.now);
-  const typed = useFormState(form, pricedShift);
   const shift = typed && withSavedStatus(typed, now);
-  const near = useQuery(
-    loadShiftsOnDates,
-    shift?.periodDate,
-    shift && dateOf(Math.floor(shift.end / DAY_MS)),
-  );
+  const near = useQuery(loadShiftsOnDates, shift?.periodDate, shift && lastDateOf(shift));
   const review = shift && !near.isStale ? reviewBatch([shift], near.data, jobs) : null;
   const change = changeOf(shift, review);
   const { plan } = usePlan(change);
@@ -42,4 +44,9 @@ export default function ShiftPreview({ form, children }) {
   const preview = shiftId && plan ? previewShift(plan, shiftId) : null;
 
   return <PreviewContext value={{ review, preview }}>{children}</PreviewContext>;
+}
+
+/** Plans the form's shift as it would be saved, once for all the parts that show the result. */
+export default function ShiftPreview({ form, children }) {
+  return <PlannedShift typed={useFormPreview(form, pricedShift)}>{children}</PlannedShift>;
 }

@@ -1,94 +1,55 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
-import { View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { dequal } from "dequal";
+import { memo, useRef } from "react";
+import { StyleSheet } from "react-native";
 
 import { space } from "../../constants/tokens";
 import { deleteShift } from "../../store/actions/shifts";
 import { deletedMessage } from "../../words/rotaWords";
 import { shiftRowText } from "../../words/shiftRows";
-import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
-import { offerUndo } from "../ui/toasts";
-import Txt from "../ui/Txt";
-import { useAction } from "../ui/useAction";
 import ShiftMarks from "../ui/ShiftMarks";
-import { themedStyles } from "../ui/themedStyles";
+import { offerUndo } from "../ui/toasts";
+import { useAction } from "../ui/useAction";
+import SwipeToDelete from "./SwipeToDelete";
 
-const ACTION_WIDTH = 110;
 const SCREEN_READER_ACTIONS = [{ name: "delete", label: "Delete shift" }];
 
-function DeleteAction() {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={styles.delete}>
-      <Icon name="trash-outline" color="onDark" />
-      <Txt variant="caption" color="onDark">
-        Delete
-      </Txt>
-    </View>
-  );
-}
-
-const renderDelete = () => <DeleteAction />;
-
 /** A row of the Shifts list. A tap edits the shift; a swipe to the left deletes it, with undo. */
-export default function SwipeShiftRow({ totals, job }) {
-  const styles = useStyles();
+function SwipeShiftRow({ totals, job }) {
   const navigation = useNavigation();
   const run = useAction();
-  const swipeable = useRef(null);
   // In the browser, letting go of a drag also counts as a click.
   const isDragging = useRef(false);
 
   const { shift } = totals;
-  const row = { divided: true, testID: "shift row", ...shiftRowText(totals, job) };
+  const look = { divided: true, testID: "shift row", style: styles.row, ...shiftRowText(totals, job) };
 
   // The running shift is stopped or discarded from its clock.
   if (shift.status === "open") {
     return (
-      <View style={styles.row}>
-        <ListRow {...row} onPress={() => navigation.navigate("Home")}>
-          <ShiftMarks totals={totals} />
-        </ListRow>
-      </View>
+      <ListRow {...look} onPress={() => navigation.navigate("Home")}>
+        <ShiftMarks totals={totals} />
+      </ListRow>
     );
   }
 
-  const remove = async () => {
-    await run(async () => offerUndo(deletedMessage([shift], job), await deleteShift(shift)));
-    swipeable.current?.close();
-  };
-
+  const remove = () => run(async () => offerUndo(deletedMessage([shift], job), await deleteShift(shift)));
   return (
-    <Swipeable
-      ref={swipeable}
-      renderRightActions={renderDelete}
-      rightThreshold={ACTION_WIDTH * 0.8}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isDragging.current = true)}
-      onSwipeableClose={() => (isDragging.current = false)}
-      onSwipeableOpen={remove}
-      childrenContainerStyle={styles.row}
-    >
+    <SwipeToDelete onDelete={remove} onDragChange={(isOn) => (isDragging.current = isOn)}>
       <ListRow
-        {...row}
+        {...look}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={remove}
         onPress={() => isDragging.current || navigation.navigate("ShiftEditor", { shiftId: shift.id })}
       >
         <ShiftMarks totals={totals} />
       </ListRow>
-    </Swipeable>
+    </SwipeToDelete>
   );
 }
 
-const useStyles = themedStyles(({ palette }) => ({
-  row: { paddingHorizontal: space.lg, backgroundColor: palette.card },
-  delete: {
-    width: ACTION_WIDTH,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: palette.redFill,
-  },
-}));
+// A save figures the whole list again, and changes few of its rows.
+export default memo(SwipeShiftRow, dequal);
+
+const styles = StyleSheet.create({ row: { marginHorizontal: space.lg } });

@@ -22,6 +22,7 @@ export default function ListRow({
   expanded,
   divided = false,
   onPress,
+  style,
   children,
   ...props
 }) {
@@ -33,7 +34,7 @@ export default function ListRow({
     <Row
       {...props}
       {...(onPress && { onPress, "aria-expanded": expanded })}
-      style={[styles.row, divided && styles.divided]}
+      style={[styles.row, divided && styles.divided, style]}
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
       <Stack grow gap={2}>

@@ -1,4 +1,4 @@
-import { openStore } from "../../../test/storeHarness";
+import { openStore, relaunch } from "../../../test/storeHarness";
 
 import { NavigationContext } from "@react-navigation/native";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
@@ -101,6 +101,7 @@ test("a load that a write overtakes starts again", async () => {
 });
 
 test("a failed read throws nothing, and can be tried again", async () => {
+  await relaunch();
   jest.spyOn(database, "getAllAsync").mockRejectedValueOnce(new Error("disk I/O error"));
   const { result } = renderHook(() => ({ ...useQuery(load, cafe.id, "2026-06-15"), ...useFailedReads() }));
   await waitFor(() => expect(result.current.error?.message).toBe("disk I/O error"));

@@ -1,8 +1,10 @@
 import { nextPayday, paidRange } from "../../pay/payday";
 import { statementsOf } from "../../pay/statements";
 import { earlier, isWithin, later } from "../../utils/calendar";
-import { jobById } from "../appStore";
+import { localDate } from "../../utils/zones";
+import { appState, jobById } from "../appStore";
 import { loadLedger } from "./ledgers";
+import { prefetch } from "./useQuery";
 
 /** The job's period around `date`, with its `ledger` and the next `payday` from `today` on; null if the job is gone. */
 export async function loadHomeFigures(jobId, date, today) {
@@ -17,4 +19,16 @@ export async function loadHomeFigures(jobId, date, today) {
     statement: statements.find((statement) => isWithin(date, statement)),
     payday: nextPayday(ledger.job, statements, today),
   };
+}
+
+/** `[date, today]` for a job: Home shows its current period, or the one that its running shift began in. */
+export function homeDates({ clock, now }, job) {
+  const today = localDate(now, job.timezone);
+  return [clock?.stoppedAt === null && clock.shift.jobId === job.id ? clock.shift.periodDate : today, today];
+}
+
+export function prefetchHome() {
+  const state = appState();
+  const jobs = state.jobs.filter(({ archived }) => !archived);
+  return Promise.all(jobs.map((job) => prefetch(loadHomeFigures, job.id, ...homeDates(state, job))));
 }

@@ -3,7 +3,7 @@
 
 import { QueryClient } from "@tanstack/react-query";
 
-import { matchesQuery } from "../../storage/matchesQuery";
+import { isSeenBy } from "../writeLog";
 
 // A load that takes longer than this is computing, not reading, and holds up the next no further.
 const LONGEST_TURN_MS = 100;
@@ -70,23 +70,25 @@ function invalidate(isAffected) {
   writeCount += 1;
   const predicate = ({ state }) => !state.data || isAffected(state.data.reads);
   queryClient.removeQueries({ predicate, type: "inactive" });
-  queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+  queryClient.invalidateQueries({ predicate, refetchType: "none" });
+  const affected = queryClient.getQueryCache().findAll({ predicate });
+  const stillShown = { type: "active", stale: true, predicate: (query) => affected.includes(query) };
+  // The screen that saved is usually about to be left, and by then needs nothing.
+  setTimeout(() => queryClient.refetchQueries(stillShown, { cancelRefetch: false }));
 }
 
 export const invalidateAll = () => invalidate(() => true);
 
-/** `written` has, for each table, its records both before and after; or null, for any record. */
+/** `written` is as `withWritesLogged` notes it. */
 export function invalidateWritten({ rules = [], ...written }) {
   const seesRule = ({ where }) =>
-    !where?.jobId || (rules?.some((rule) => matchesQuery(rule, { where: { jobId: where.jobId } })) ?? true);
-  const seesRecord = (table, query) =>
-    table in written && (written[table]?.some((record) => matchesQuery(record, query)) ?? true);
+    !where?.jobId || isSeenBy({ table: "rules", query: { where: { jobId: where.jobId } } }, { rules });
   const hasRules = rules?.length !== 0;
   // Loaders take a job's rules from the store, and are known by their reads of its other records.
   invalidate(
     (reads) =>
       (hasRules && (reads.length === 0 || reads.some(({ query }) => seesRule(query)))) ||
-      reads.some(({ table, query }) => seesRecord(table, query)),
+      reads.some((read) => isSeenBy(read, written)),
   );
 }
 

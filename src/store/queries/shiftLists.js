@@ -2,9 +2,11 @@ import { paidRange } from "../../pay/payday";
 import { entriesOf } from "../../pay/planned";
 import { statementsOf } from "../../pay/statements";
 import { LAST_DATE, addDays, daysBetween, earlier, later } from "../../utils/calendar";
-import { jobById } from "../appStore";
+import { localDate } from "../../utils/zones";
+import { appState, jobById, usualJobId } from "../appStore";
 import { repository } from "../records";
 import { loadEdgeDate, loadLedger } from "./ledgers";
+import { prefetch } from "./useQuery";
 
 const FIRST_PAGE_DAYS = 14;
 
@@ -63,6 +65,19 @@ export async function loadShiftList(jobIds, today, showsAll, from) {
   const rowCount = cards.reduce((count, { entries }) => count + 1 + entries.length, 0);
   if (nextFrom && rowCount < SCREENFUL_ROWS) return loadShiftList(jobIds, today, showsAll, nextFrom);
   return { cards: cards.sort(newestFirst), laterCount, nextFrom };
+}
+
+/** Reads the list as it first opens. */
+export function prefetchShiftList() {
+  const { jobs, now } = appState();
+  const today = localDate(now, (jobById(usualJobId()) ?? jobs[0])?.timezone ?? "UTC");
+  return prefetch(
+    loadShiftList,
+    jobs.map(({ id }) => id),
+    today,
+    false,
+    null,
+  );
 }
 
 /** For each job, `{ job, statements }`: the periods that touch a month ("YYYY-MM") or are paid in it. */

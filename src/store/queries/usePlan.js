@@ -4,8 +4,8 @@ import { useShallow } from "zustand/react/shallow";
 import { firstDaysOf, needsOf, planChange } from "../../pay/plan/planChange";
 import { weekStartOffer } from "../../pay/plan/weekStart";
 import { useAppStore } from "../appStore";
-import { answered, askedIn, loadNeeds, probeNeeds, termsOf, unasked, withDates } from "./plans";
-import { useQuery } from "./useQuery";
+import { answered, askedIn, currentTerms, loadNeeds, probeNeeds, termsOf, unasked, withDates } from "./plans";
+import { prefetch, useQuery } from "./useQuery";
 
 const NOTHING = { reach: [] };
 const NOTHING_READ = { stored: {}, ledgers: [] };
@@ -17,10 +17,12 @@ export const usePlanTerms = () => {
   return useMemo(() => termsOf(held, held.now), [held]);
 };
 
+const isSomething = (needs) => needs.reach?.length !== 0 || Boolean(needs.ids);
+
 /** What is read depends on dates alone, so typing an amount reads nothing anew. Null while it loads. */
 function useNeeds(needs) {
-  const { data, isStale } = useQuery(loadNeeds, needs);
-  if (needs.reach?.length === 0 && !needs.ids) return NOTHING_READ;
+  const { data, isStale } = useQuery(isSomething(needs) ? loadNeeds : null, needs);
+  if (!isSomething(needs)) return NOTHING_READ;
   return isStale ? null : data;
 }
 
@@ -28,6 +30,19 @@ function useNeeds(needs) {
 function useProbe(change, offers, terms, isRecent) {
   const read = useNeeds(offers ? probeNeeds(change, unasked(offers), isRecent) : NOTHING);
   return useMemo(() => offers && read && askedIn(offers, terms, read.ledgers), [offers, terms, read]);
+}
+
+/** Reads ahead what the preview of a change like this one usually needs. */
+export function prefetchPlan(change) {
+  const terms = currentTerms();
+  const offers = firstDaysOf(change, terms);
+  const from = Object.fromEntries(Object.entries(offers).map(([term, { usual }]) => [term, usual]));
+  const isFromTheStart = Object.values(from).some((date) => !date);
+  const reads = [
+    probeNeeds(change, unasked(offers), true),
+    isFromTheStart ? NOTHING : needsOf({ ...change, from }, terms),
+  ];
+  return Promise.all(reads.filter(isSomething).map((needs) => prefetch(loadNeeds, needs)));
 }
 
 function previewIds() {

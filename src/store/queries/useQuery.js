@@ -33,12 +33,12 @@ function useIsShown() {
  * The result of `load(...args)`, read again after a write that could change it; on a hidden screen, once
  * that is shown. `load` must be declared outside the component, and `args` must survive JSON. `data` is
  * undefined until the first read, and is the previous result (with `isStale`) while new `args` load.
- * After a failed read it is undefined too, and `useFailedReads` offers the retry.
+ * After a failed read it is undefined too, and `useFailedReads` offers the retry. A null `load` reads nothing.
  */
 export function useQuery(load, ...args) {
-  const options = optionsFor(load, args);
+  const options = optionsFor(load, load ? args : []);
   const { data: result, isError } = useCachedQuery(
-    { ...options, subscribed: useIsShown(), placeholderData: keepPreviousData },
+    { ...options, enabled: load !== null, subscribed: useIsShown(), placeholderData: keepPreviousData },
     queryClient,
   );
   return {
