@@ -124,6 +124,7 @@ export function planDialog({ questions, effects }, own = []) {
 }
 
 const NOTES = {
+  wholePeriods: ({ date }) => `This holds for whole pay periods, so it starts on ${formatDate(date)}.`,
   replaces: ({ date }) => `This also replaces the change from ${formatDate(date)}.`,
   renames: ({ was, becomes, keepsOld }) =>
     keepsOld

@@ -12,10 +12,15 @@ import { useRuleOutcome } from "./RulePlan";
 
 const gross = ({ grossEstimate, job }) => formatMoney(grossEstimate, job.currency);
 
+function firstDayIn({ plan, dates }) {
+  if (!plan || plan.refusal) return null;
+  return plan.notes.find(({ kind }) => kind === "wholePeriods")?.date ?? dates.rules?.from;
+}
+
 /** Stays in view while the first day and the preview are scrolled away, or under the keyboard. */
 function Amounts() {
   const { effect, preview } = useRuleOutcome();
-  const from = preview.plan && !preview.plan.refusal && preview.dates.rules?.from;
+  const from = firstDayIn(preview);
   if (!effect && !from) return null;
   return (
     <Txt variant="small" figures center>

@@ -17,7 +17,15 @@ import {
 import { LONGEST_PERIOD_DAYS, periodContaining } from "../periods";
 import { relabelNeeds, relabelWrites } from "./currencyChanges";
 import { redrawWrites, zoneWrites } from "./redraw";
-import { chosenDay, currentStart, earliestOf, jobIn, periodStartOn, todayIn } from "./terms";
+import {
+  chosenDay,
+  currentStart,
+  earliestOf,
+  jobIn,
+  periodStartOn,
+  todayIn,
+  wholePeriodNotes,
+} from "./terms";
 import { joinWrites, ledgerAfter } from "./writes";
 
 const pick = (set, fields) =>
@@ -156,6 +164,11 @@ export const JOB_CHANGES = {
       if (job.timezone !== saved.timezone) parts.push(zoneWrites(saved.timezone, job.timezone, ledger));
       if ("schedule" in days) parts.push(redrawWrites(job, days.schedule, ledger, world.newId));
     }
-    return [...parts, { put: { jobs: [job] }, notes: laterChanges(saved, change, days, today) }];
+    const { options } = partsOf(change);
+    const notes = [
+      ...laterChanges(saved, change, days, today),
+      ...wholePeriodNotes(change, "options", options && periodStartOn(job, change.from?.options)),
+    ];
+    return [...parts, { put: { jobs: [job] }, notes }];
   },
 };

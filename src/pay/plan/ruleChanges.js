@@ -5,7 +5,7 @@
 import { withOptionsFrom } from "../history";
 import { renameWrites } from "./renames";
 import { editsOf, firstDayInPlace, needsFirstDay, usualFirstDay } from "./ruleEdits";
-import { chosenDay, currentStart, earliestOf, jobIn, periodStartOn } from "./terms";
+import { chosenDay, currentStart, earliestOf, jobIn, periodStartOn, wholePeriodNotes } from "./terms";
 import { versionsAfter } from "./versionsAfter";
 
 function firstDayOf(edit, change, job) {
@@ -28,13 +28,15 @@ function reachOf(edit, change, job) {
 
 function planEdit(edit, change, job, newId) {
   const { versions, opened } = edit;
-  const { after = [], refusal } = versionsAfter(edit, firstDayOf(edit, change, job), change.only, newId);
+  const from = firstDayOf(edit, change, job);
+  const { after = [], refusal } = versionsAfter(edit, from, change.only, newId);
   const isReplaced = (version) =>
     version.from > (opened.from ?? "") && !after.some(({ id }) => id === version.id);
   return {
     put: { rules: after },
     remove: { rules: versions },
     notes: [
+      ...wholePeriodNotes(change, "rules", from),
       ...(change.only ? [] : versions)
         .filter(isReplaced)
         .map((version) => ({ kind: "replaces", term: "rules", date: version.from })),

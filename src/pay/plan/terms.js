@@ -19,3 +19,9 @@ export const earliestOf = (dates) => (dates.includes(null) ? null : [...dates].s
 /** The date chosen for a term, or `otherwise` if none was. */
 export const chosenDay = (change, term, otherwise) =>
   change.from?.[term] === undefined ? otherwise : change.from[term];
+
+/** A note for the form where a term starts on its period's first day, and not on the date chosen. */
+export function wholePeriodNotes(change, term, date) {
+  const chosen = chosenDay(change, term, date);
+  return date && chosen > date ? [{ kind: "wholePeriods", term, date }] : [];
+}

@@ -136,6 +136,14 @@ describe("options", () => {
     expect(await weeks(job)).toEqual([22000, 21000, 21500]);
   });
 
+  test("say when they start before the date chosen", async () => {
+    const { id: jobId } = await longDays();
+    const notesFrom = async (options) =>
+      (await loadPlan({ kind: "job", jobId, set: { leaveCounts: true }, from: { options } })).notes;
+    expect(await notesFrom("2026-06-10")).toMatchObject([{ kind: "wholePeriods", date: "2026-06-07" }]);
+    expect([await notesFrom("2026-06-07"), await notesFrom(null)]).toEqual([[], []]);
+  });
+
   test("can have their latest change moved or taken back", async () => {
     const job = await longDays();
     answerEach(() => "yes");

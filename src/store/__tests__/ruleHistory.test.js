@@ -256,7 +256,9 @@ describe("the first day offered", () => {
 
   test("is a period's first day for a share of the period's pay", async () => {
     const { job } = await evenings("2026-06-15");
-    await carryOut(addition(job, { type: "percentPay", percent: 10 }, { from: { rules: "2026-06-16" } }));
+    const change = addition(job, { type: "percentPay", percent: 10 }, { from: { rules: "2026-06-16" } });
+    expect((await loadPlan(change)).notes).toMatchObject([{ kind: "wholePeriods", date: "2026-06-14" }]);
+    await carryOut(change);
     expect(rulesOf(job.id).at(-1).from).toBe("2026-06-14");
   });
 });
