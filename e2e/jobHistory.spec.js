@@ -166,7 +166,7 @@ test("a new schedule shows the real periods, and one with a paystub moves only w
 }) => {
   await app.start(JUNE_17);
   await app.addJob();
-  await workEvenings(app, "06-08");
+  await workEvenings(app, "06-08", "06-16");
   await app.openPeriod();
   await app.tap("Earlier period");
   await addStubByHand(app, { "Gross pay": "160" });
@@ -186,7 +186,7 @@ test("a new schedule shows the real periods, and one with a paystub moves only w
   await expect(app.dialog).toContainText("1 paystub will go to the new period");
   await app.answer("Move them");
   await expectPeriods(app, [
-    ["Jun 16 – 30", "$0.00"],
+    ["Jun 16 – 30", "$160.00"],
     ["Jun 1 – 15", "$160.00"],
   ]);
 });

@@ -3,14 +3,15 @@
 import { isClosed } from "../statements";
 import { joinWrites, knownRows, rowsAfter, rowsIn } from "./writes";
 
-const DATE_FIELDS = { shifts: "periodDate", bonuses: "date", periods: "start" };
+const DATE_FIELDS = { shifts: ["periodDate"], bonuses: ["date"], periods: ["start", "end"] };
 
 /** The dates that these tables' rows are on, as `{ jobId: [date] }`. */
 export function datesIn(...tableSets) {
   const dates = {};
   for (const tables of tableSets) {
-    for (const [name, field] of Object.entries(DATE_FIELDS)) {
-      for (const row of rowsIn(tables, name)) (dates[row.jobId] ??= new Set()).add(row[field]);
+    for (const [name, fields] of Object.entries(DATE_FIELDS)) {
+      for (const row of rowsIn(tables, name))
+        for (const field of fields) (dates[row.jobId] ??= new Set()).add(row[field]);
     }
   }
   return Object.fromEntries(Object.entries(dates).map(([jobId, own]) => [jobId, [...own].sort()]));

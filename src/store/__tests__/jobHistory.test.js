@@ -263,6 +263,19 @@ describe("a schedule", () => {
     expect(await periodsOf(job, "2026-06-01", "2026-06-15")).toEqual(["06-01 06-15"]);
   });
 
+  test("names the period after a long one that gives up its dates", async () => {
+    const job = await addJob({ payFrequency: "monthly", anchorDate: "2026-04-01" });
+    await logShifts(job, ["2026-05-01"]);
+    await stubAndClose(job, "2026-04-01");
+    answerEach(() => "yes");
+    await editJob(job, { payFrequency: "weekly", anchorDate: "2026-06-14" }, { schedule: null });
+    await reopenPeriod(job.id, "2026-04-01");
+    await carryOut({ kind: "records", remove: { paystubs: await repository().list("paystubs") } });
+    expect(rowsAsked()).toContainEqual(
+      expect.stringMatching(/^Apr 26\s–\sMay 2, 2026: new period, \$160.00/),
+    );
+  });
+
   test("asks about the week's first day only when weekly overtime is first set apart from it", async () => {
     const job = await addJob({ anchorDate: "2026-06-15" });
     const offerFor = (change) => weekStartOffer({ jobId: job.id, ...change }, currentTerms());
