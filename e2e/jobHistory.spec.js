@@ -12,6 +12,8 @@ async function workEvenings(app, ...dates) {
 
 /** Pages back from the current period, through `[dates, gross]` for each. */
 async function expectPeriods(app, periods) {
+  await app.openTab("Home");
+  await expect(app.byId("estimate of Warehouse")).toContainText(periods[0][0]);
   await app.openPeriod();
   for (const [index, [dates, gross]] of periods.entries()) {
     if (index > 0) await app.tap("Earlier period");

@@ -31,6 +31,12 @@ const faceValue = (statement) => statement && statement.grossEstimate / minorPer
 
 export const changesGross = ({ before, after }) => faceValue(before) !== faceValue(after);
 
+/** Whether a schedule makes or removes this period, and it holds nothing. */
+export function isEmptyRedraw({ before, after }) {
+  const { shifts, bonuses, stubs } = before ?? after;
+  return !(before && after) && shifts.length + bonuses.length + stubs.length === 0;
+}
+
 const STUB_FIGURES =
   "periodId payDate periodStart periodEnd regularHours otHours totalHours grossMinor lines";
 
@@ -49,8 +55,7 @@ export const changesStubs = ({ before, after }) =>
 function isAffected(effect, span) {
   const { before, after, start, end } = effect;
   // A schedule also draws empty periods before the job began and far ahead, which are not worth naming.
-  if (!before || !after)
-    return !span || (start <= span.end && end >= span.start) || (before ?? after).stubs.length > 0;
+  if (!before || !after) return !span || (start <= span.end && end >= span.start) || !isEmptyRedraw(effect);
 
   if (isRelabelled(effect)) return changesGross(effect);
   return effect.holds || changesStubs(effect) || !sameTotals(before, after);

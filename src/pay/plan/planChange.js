@@ -9,6 +9,7 @@ import {
   changesStubs,
   effectKey,
   effectsOf,
+  isEmptyRedraw,
   reopened,
   reversed,
 } from "./effects";
@@ -66,7 +67,9 @@ export function mattersTo({ probe, jobIds }, terms, ledgers) {
 }
 
 function needsConsent(effect, { shown, agreed }) {
-  if (effect.status === "open" || agreed?.has(effectKey(effect))) return false;
+  if (effect.status === "open") return false;
+  // An undo can name empty periods at the edge of the records that its change did not.
+  if (agreed && (agreed.has(effectKey(effect)) || isEmptyRedraw(effect))) return false;
   if (effect.status === "closed") return effect.holds || changesGross(effect) || changesStubs(effect);
   return changesGross(effect) && !(shown && effect.holds && effect.before && effect.after);
 }

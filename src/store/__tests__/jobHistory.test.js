@@ -306,6 +306,14 @@ describe("the time zone", () => {
     ]);
   });
 
+  test("names the new period of a last shift that it moves past a new schedule's seam", async () => {
+    const job = await addJob({ payFrequency: "biweekly" });
+    await logShifts(job, ["2026-06-20"], "15:00-23:00");
+    const set = { timezone: "Pacific/Auckland", payFrequency: "weekly" };
+    const { effects } = await loadPlan({ kind: "job", jobId: job.id, set, from: { schedule: null } });
+    expect(effects.at(-1)).toMatchObject({ start: "2026-06-21", after: { grossEstimate: 16000 } });
+  });
+
   test("of a closed period's shifts stays as it was closed", async () => {
     const job = await addJob();
     await logShifts(job, ["2026-06-08"]);
