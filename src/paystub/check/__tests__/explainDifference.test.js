@@ -166,6 +166,14 @@ test("a break off every shift reaches into the last period, when payroll's week 
   ]);
 });
 
+test("rounding also reaches the part of a night that is cut into the period", () => {
+  const shifts = [shiftOn(12, "22:00-06:07"), shiftOn(15, "09:00-17:03")];
+  expect(causesOf({ shifts }, totals(14, 0, 28000))).toContainEqual([
+    { kind: "cutAtMidnight" },
+    { kind: "punchesRounded", minutes: 15 },
+  ]);
+});
+
 describe("earnings lines", () => {
   // Nights and Weekends each pay 16.00 here.
   const details = { rules: [NIGHTS, WEEKENDS], shifts: [shiftOn(14, "22:00-06:00"), shiftOn(19)] };

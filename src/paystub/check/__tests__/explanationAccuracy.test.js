@@ -13,6 +13,8 @@ jest.mock("../../../pay", () => {
 const CASES = Number(process.env.STUB_CASES ?? 100);
 const FREQUENCIES = ["weekly", "weekly", "biweekly", "biweekly", "biweekly", "semimonthly"];
 
+const report = (figures) => process.env.STUB_CASES && process.stdout.write(`${figures}\n`);
+
 function drawCases(count) {
   const cases = [];
   for (let seed = count * 100_000; cases.length < CASES; seed += 1) {
@@ -38,9 +40,14 @@ test.each([
         isFound: answers.slice(0, 3).some((answer) => namesErrors(answer, errors)),
       };
     });
-    expect(results.filter(({ isFound }) => isFound).length / CASES).toBeGreaterThanOrEqual(share);
-    expect(Math.min(...results.map(({ estimates }) => estimates))).toBeGreaterThan(1);
-    expect(Math.max(...results.map(({ estimates }) => estimates))).toBeLessThanOrEqual(300);
+    const found = results.filter(({ isFound }) => isFound).length;
+    const counts = results.map(({ estimates }) => estimates).sort((a, b) => a - b);
+    report(
+      `${count} errors: ${found}/${CASES}, estimates ${counts[CASES >> 1]} median, ${counts.at(-1)} most`,
+    );
+    expect(found / CASES).toBeGreaterThanOrEqual(share);
+    expect(counts[0]).toBeGreaterThan(1);
+    expect(counts.at(-1)).toBeLessThanOrEqual(300);
   },
 );
 
@@ -52,6 +59,7 @@ test("an arbitrary wrong amount is explained at most 2% of the time", () => {
     const grossMinor = stub.grossMinor + dice.between(101, 20_000) * dice.pick([1, -1, -1]);
     return explainDifference({ ...input, stub: { ...stub, grossMinor } }).length > 0;
   });
+  report(`arbitrary amounts explained: ${explained.filter(Boolean).length}/${CASES}`);
   expect(explained.filter(Boolean).length / CASES).toBeLessThanOrEqual(0.02);
 });
 

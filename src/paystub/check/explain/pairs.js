@@ -39,7 +39,10 @@ export function effectOf(outcome, base) {
 /** The figures that a pair should come near, and the `slack` by which each could be out. */
 function forecast(a, b, base, hourlyMinor) {
   const figures = figuresBy((name) => base.figures[name] + a.effect.total[name] + b.effect.total[name]);
-  let timeSlack = 0;
+  // A cut makes parts of shifts, whose punches and breaks no other trial has seen.
+  const isCut = [a, b].some(({ cause }) => cause.kind === "cutAtMidnight");
+  const cutSlack = isCut && a.moves === b.moves ? 2 * SHARED_SHIFT_HOURS : 0;
+  let timeSlack = cutSlack;
   for (const [id, first] of a.effect.changes) {
     const second = b.effect.changes.get(id);
     if (!second) continue;
@@ -58,17 +61,18 @@ function forecast(a, b, base, hourlyMinor) {
     regularHours: timeSlack + splitSlack,
     otHours: timeSlack + splitSlack,
     totalHours: totalSlack,
-    grossMinor: Math.min(...swings("grossMinor")) + (movedHours * hourlyMinor) / 2,
+    grossMinor: Math.min(...swings("grossMinor")) + (movedHours / 2 + cutSlack) * hourlyMinor,
   };
   return { figures, slack };
 }
 
-/** The pairs of trials that arithmetic can't rule out, the nearest to the stub first. */
-export function likelyPairs(trials, base, stub) {
+/** The pairs of trials that arithmetic can't rule out, the nearest to the stub first. It pauses as the search does. */
+export function* likelyPairs(trials, base, stub) {
   const hourlyMinor = base.figures.grossMinor / Math.max(base.figures.totalHours, 1);
   const printed = FIGURES.filter((name) => stub[name] != null);
   const pairs = [];
-  trials.forEach((a, index) => {
+  for (const [index, a] of trials.entries()) {
+    yield;
     for (const b of trials.slice(index + 1)) {
       if ((a.effect.isNone && b.effect.isNone) || !canCombine(a, b)) continue;
       const { figures, slack } = forecast(a, b, base, hourlyMinor);
@@ -80,6 +84,6 @@ export function likelyPairs(trials, base, stub) {
       );
       pairs.push({ trials: [a, b], distance });
     }
-  });
+  }
   return pairs.sort((a, b) => a.distance - b.distance).map((pair) => pair.trials);
 }

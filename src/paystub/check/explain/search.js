@@ -70,7 +70,7 @@ export function* searchForCauses(given) {
   const others = trials.filter(({ key }) => !singles.some((single) => single.key === key));
   const budget = Math.max(USUAL_ESTIMATES - 1 - whatIfs.length, FEWEST_PAIRS);
   const pairs = [];
-  for (const [a, b] of likelyPairs(others, base, stub).slice(0, budget)) {
+  for (const [a, b] of (yield* likelyPairs(others, base, stub)).slice(0, budget)) {
     yield;
     if (fits(outcomeAfter([a, b]))) pairs.push([a, b]);
   }
