@@ -10,7 +10,8 @@ import Panel from "../ui/Panel";
 export default function BackPayList({ statement, comparison }) {
   const navigation = useNavigation();
   const { job, start } = statement;
-  const canAdd = comparison.state !== "match" && spareOf(statement, comparison) !== null;
+  const canAdd =
+    comparison.state !== "match" && !comparison.isRepaid && spareOf(statement, comparison) !== null;
   if (!canAdd && comparison.paidOut.length === 0) return null;
   const edit = (tie) => () => navigation.navigate("BackPay", { jobId: job.id, date: start, tie });
   return (
