@@ -21,10 +21,8 @@ function findOverflow() {
     .map((text) => text.textContent);
 }
 
-test("no screen has a serious axe finding or overflows, at 320 wide with long names and amounts", async ({
-  app,
-  page,
-}) => {
+async function checkEveryScreen({ app, page }) {
+  test.slow();
   const findings = [];
   const look = async (screen) => {
     const { violations } = await new AxeBuilder({ page }).analyze();
@@ -43,4 +41,14 @@ test("no screen has a serious axe finding or overflows, at 320 wide with long na
   await setUpNightNurse(app, LONG_NAME, "38500", "4250");
   await tourScreens(app, LONG_NAME, look);
   expect(findings).toEqual([]);
-});
+}
+
+for (const colorScheme of ["light", "dark"]) {
+  test.describe(`in the ${colorScheme} theme`, () => {
+    test.use({ colorScheme });
+    test(
+      "no screen has a serious axe finding or overflows, at 320 wide with long names and amounts",
+      checkEveryScreen,
+    );
+  });
+}

@@ -1,5 +1,5 @@
 import { drawStub, simpleStub } from "../../test/drawnStubs/drawStub";
-import { importStub } from "./paystubs";
+import { addStubByHand, importStub } from "./paystubs";
 
 /** Sets up a nurse's job and a fortnight of nights, ending on Home. */
 export async function setUpNightNurse(app, name = "Mercy Hospital", rate = "38.50", extra = "4.25") {
@@ -8,6 +8,7 @@ export async function setUpNightNurse(app, name = "Mercy Hospital", rate = "38.5
     "Hourly rate": rate,
     "Pay frequency": "Every two weeks",
     "First day of a pay period": "2026-05-31",
+    Payday: "Days after the period ends",
   });
   await app.addRule("Over 40 hours a week");
   await app.addRule("Nights", { "Extra per hour": extra });
@@ -55,12 +56,58 @@ async function tourPaystub(app, look) {
   await look("stub-review");
   await app.tap("Save paystub");
   await app.expectScreen("Comparison");
+  await app.text("Looking for an explanation").waitFor({ state: "hidden" });
   await look("comparison");
+  await app.tap("Write a query for payroll");
+  await app.button("Copy").waitFor();
+  await look("payroll-query");
+  await app.tap("Back");
+  await app.tap(/^Add back pay/);
+  await app.button("Save back pay").waitFor();
+  await look("back-pay");
+  await app.tap("Back");
   await app.tap(/^Export/);
   await app.button("Export PDF").waitFor();
   await look("export");
   await app.tap("Back");
   await app.tap("Back");
+}
+
+async function tourPlans(app, look) {
+  await app.tap("Repeat shifts");
+  await app.choose("In a cycle");
+  await app.byId("rota review").waitFor();
+  await look("rota");
+  await app.tap("Add shifts");
+  await app.choose("Calendar");
+  await app.byId("calendar").waitFor();
+  await look("calendar");
+  await app.tap(/^Undo/);
+  await app.choose("List");
+}
+
+async function tourImport(app, look) {
+  await app.tap(/^Import shifts/);
+  await look("import");
+  const sheet = "Date,In,Out,Tips\n4/20/2026,9:00 AM,5:30 PM,12.50\n4/21/2026,OFF,,";
+  const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.tap("Choose a file")]);
+  await chooser.setFiles({ name: "hours.csv", mimeType: "text/csv", buffer: Buffer.from(sheet) });
+  await app.tap(/^Change how it is read/);
+  await look("import-read");
+  await app.tap("Back");
+}
+
+async function tourSecondJob(app, look) {
+  await app.addJob({ "Job name": "Diner" });
+  await app.openPeriod("Diner");
+  await addStubByHand(app, { "Gross pay": "120" });
+  await app.tap("Back");
+  await app.tap("Back");
+  await app.button(/paystub differences open/).waitFor();
+  await look("two-jobs");
+  await app.tap(/paystub differences open/);
+  await app.text("Differences").first().waitFor();
+  await look("still-open");
 }
 
 /** Visits every screen of a job set up as above, and calls `look(name)` on each. */
@@ -77,6 +124,7 @@ export async function tourScreens(app, name, look) {
   await app.tap(/^More options/);
   await look("shift-editor");
   await app.tap("Back");
+  await tourPlans(app, look);
 
   await app.openPeriod(name);
   await app.byId("group overtime").waitFor();
@@ -129,5 +177,7 @@ export async function tourScreens(app, name, look) {
   await app.tap("Delete all data");
   await look("question");
   await app.answer("Cancel");
+  await tourImport(app, look);
   await app.tap("Back");
+  await tourSecondJob(app, look);
 }
