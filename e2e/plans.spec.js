@@ -79,6 +79,7 @@ test("a plan clocked late with two breaks ends as one right shift", async ({ app
     await app.relaunchAt(`2026-06-05T${time}:00-04:00`);
     await app.tap(button);
     await expect(app.button(next)).toBeVisible();
+    if (time === "11:00") await expect(app.text("$50.00 earned · $150.00 planned")).toBeVisible();
   }
   await expect(app.field("Break 1 began at")).toHaveValue("11:00");
   await expect(app.field("Break 2 length")).toHaveValue("30");

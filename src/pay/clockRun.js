@@ -80,13 +80,38 @@ export function runningShift(clock, now) {
   return shift.end - shift.start > shift.breakMinutes * MINUTE_MS && !isLong(shift) ? shift : null;
 }
 
-/** A ledger's shifts as they count at its `now`: the one on its `clock` ends then, and plans give way to it. */
-export function countedShifts({ job, shifts, clock, now }) {
+/** The shift on the clock if it runs to the end of the plan that it took over, with at least that plan's break. */
+function expectedShift(clock, now) {
+  const { plan, shift } = clock;
+  const soFar = runningShift(clock, now);
+  if (!plan || plan.end <= now || clock.stoppedAt !== null) return soFar;
+  const present = shiftAt(clock, now);
+  const breakMinutes = Math.max(present.breakMinutes, plan.breakMinutes);
+  if (isLong(present) || plan.end - present.start <= breakMinutes * MINUTE_MS) return soFar;
+  const timedTags = partsWithin(shift.timedTags, present.start, plan.end);
+  return { ...present, end: plan.end, breakMinutes, timedTags, runsToPlan: true, soFar };
+}
+
+function withRun({ job, shifts, clock, now }, runAt) {
   const open = clock && shifts.find(({ id, status }) => id === clock.shiftId && status === "open");
-  const running = open && runningShift({ ...clock, shift: open }, now);
+  const running = open && runAt({ ...clock, shift: open }, now);
   if (!running) return shifts;
   return shifts.flatMap((shift) => {
     if (shift === open) return running;
     return isPlanned(shift) && shift.kind === "work" ? (giveWay(shift, running, job.timezone) ?? []) : shift;
   });
+}
+
+/** A ledger's shifts as they count at its `now`: the one on its `clock` ends then, and plans give way to it. */
+export const countedShifts = (ledger) => withRun(ledger, runningShift);
+
+/** The same if all goes to plan: a run that took over a plan lasts until its end, and is marked `runsToPlan`. */
+export const expectedShifts = (ledger) => withRun(ledger, expectedShift);
+
+/** What has been worked of `expectedShifts`; null if that is all of them. */
+export function workedSoFar(shifts) {
+  if (!shifts.some((shift) => isPlanned(shift) || shift.runsToPlan)) return null;
+  return shifts
+    .filter((shift) => !isPlanned(shift))
+    .flatMap((shift) => (shift.runsToPlan ? (shift.soFar ?? []) : shift));
 }

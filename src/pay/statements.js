@@ -3,11 +3,10 @@
 // `repayingStubs` may hold back pay for them. A "statement" is a period's estimate with the terms it was
 // figured on.
 
-import { countedShifts } from "./clockRun";
+import { expectedShifts, workedSoFar } from "./clockRun";
 import { estimatePeriods } from "./engine/estimate";
 import { optionsOn } from "./history";
 import { periodsBetween } from "./periods";
-import { isPlanned } from "./planned";
 import { datesNeededFor } from "./rules/reach";
 import { kindOf } from "./rules/ruleTypes";
 import { sameTotals } from "./totals";
@@ -63,14 +62,15 @@ export function statementsOf(ledger, { explain = false } = {}) {
   const savedByStart = new Map(ledger.saved.map((saved) => [saved.start, saved]));
   const savedAt = ({ start }) => savedByStart.get(start) ?? null;
   const runs = runsOf(ledger, periodsBetween(ledger.job, ledger.saved, ledger.from, ledger.to), savedAt);
-  const shiftsWithin = shiftFinder(countedShifts(ledger));
+  const shiftsWithin = shiftFinder(expectedShifts(ledger));
 
   return runs.flatMap(({ terms, periods }) => {
     const shifts = shiftsWithin(
       datesNeededFor({ start: periods[0].start, end: periods.at(-1).end }, terms.rules),
     );
     const estimate = (counted) => estimatePeriods({ ...terms, shifts: counted, bonuses, periods, explain });
-    const unplanned = shifts.some(isPlanned) ? estimate(shifts.filter((shift) => !isPlanned(shift))) : null;
+    const worked = workedSoFar(shifts);
+    const unplanned = worked && estimate(worked);
 
     return estimate(shifts).map((figures, index) => {
       const saved = savedAt(periods[index]);

@@ -34,7 +34,7 @@ const methodRemarks = (statement) =>
       "Times are as recorded. Hours are counted after the job's rounding.",
     statement.settings.rounding === "hundredth" && "Each shift's hours are rounded to the nearest 0.01 h.",
     statement.shifts.some(({ shift }) => shift.status === "open") &&
-      "A shift that is still on the clock is counted up to the time of this report.",
+      "A shift that is still on the clock is earned up to the time of this report. Any rest of its plan is planned.",
   ].filter(Boolean);
 
 /** `hours` writes a number of seconds as the report does. */

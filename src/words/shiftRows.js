@@ -30,6 +30,8 @@ function spanText({ start, end }, { timezone }) {
 /** "10:00pm–6:00am next day", "On call 5:00pm–8:00am on Mon, Jun 8", "Paid leave" */
 export function shiftTimesText(shift, job) {
   if (shift.kind === "leave") return "Paid leave";
+  if (shift.runsToPlan)
+    return `Since ${jobTimeText(shift.start, job)}, planned until ${jobTimeText(shift.end, job)}`;
   if (shift.status === "open") return `Since ${jobTimeText(shift.start, job)}`;
   return shift.kind === "standby" ? `On call ${spanText(shift, job)}` : spanText(shift, job);
 }

@@ -69,6 +69,23 @@ test("Clock In takes over the plan, with its tags and rate", async () => {
   expect(await splitOn("2026-06-15")).toEqual([24500, 0]);
 });
 
+test("the rest of a plan stays planned while its clock runs, and goes at Clock Out", async () => {
+  await addPlan("2026-06-15", "09:00-17:30", { breakMinutes: 30 });
+  setNow("2026-06-15 09:00");
+  await clockIn(job.id);
+  for (const [time, split] of [
+    ["09:00", [0, 16000]],
+    ["12:00", [6000, 10000]],
+    ["18:00", [18000, 0]],
+    ["15:00", [12000, 4000]],
+  ]) {
+    setNow(`2026-06-15 ${time}`);
+    expect(await splitOn("2026-06-15")).toEqual(split);
+  }
+  await clockOut();
+  expect(await splitOn("2026-06-15")).toEqual([12000, 0]);
+});
+
 test.each([
   ["06:59", null],
   ["07:00", "09:00"],
