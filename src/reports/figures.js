@@ -9,6 +9,9 @@ export const hoursOf = (seconds) => Math.round((seconds * 10_000) / HOUR_SECONDS
 
 export const printedHours = (seconds) => `${formatNumber(hoursOf(seconds), 4, 2)} h`;
 
+// A sum may use an exact time, which no decimal gives. Among decimals, 7:20 would pass for 7.20.
+export const withTimesSpelt = (text) => text.replace(/(\d+):(\d\d) h/g, "($1 h $2 min)");
+
 /** A period's lines, each with its `words` and its `plain` numbers. */
 export const linesOf = ({ lines, job: { currency } }) =>
   lines

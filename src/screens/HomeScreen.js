@@ -30,8 +30,8 @@ export default function HomeScreen() {
             .map((job) => (
               <OtherJobEstimate key={job.id} job={job} />
             ))}
-          <DuePlans />
           <ClockPanel jobs={jobs} job={inUse} onChooseJob={(id) => setChoice({ id, usualId })} />
+          <DuePlans />
         </JobEstimate>
       ) : (
         <NoJobsYet />

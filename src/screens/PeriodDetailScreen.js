@@ -9,6 +9,7 @@ import Later from "../components/ui/Later";
 import Page from "../components/ui/Page";
 import Skeleton from "../components/ui/Skeleton";
 import Stepper from "../components/ui/Stepper";
+import { periodAt } from "../pay/periods";
 import { statusOf } from "../pay/statements";
 import { useJob, useToday } from "../store/appStore";
 import { loadStatement } from "../store/queries/ledgers";
@@ -38,8 +39,10 @@ export default function PeriodDetailScreen({ navigation, route }) {
   const { jobId, date } = route.params;
   const job = useJob(jobId);
   const today = useToday(job.timezone);
-  const { data: statement } = useQuery(loadStatement, jobId, date);
-  const stepTo = (edge, days) => () => navigation.setParams({ date: addDays(edge, days) });
+  const { data: statement, isStale } = useQuery(loadStatement, jobId, date);
+  // A quick second tap steps on from the period that is still being read.
+  const stepPast = (edge, days) => () =>
+    navigation.setParams({ date: addDays((isStale ? periodAt(job, [], date) : statement)[edge], days) });
   const pastPeriods = {
     icon: "bar-chart-outline",
     label: "Past periods",
@@ -53,8 +56,8 @@ export default function PeriodDetailScreen({ navigation, route }) {
           <Stepper
             unit="period"
             title={formatRange(statement)}
-            onEarlier={stepTo(statement.start, -1)}
-            onLater={stepTo(statement.end, 1)}
+            onEarlier={stepPast("start", -1)}
+            onLater={stepPast("end", 1)}
           />
           <PeriodPanels key={statement.start} statement={statement} today={today} />
         </>

@@ -4,6 +4,15 @@ const STORAGE_FULL =
 
 export const isStorageFull = (error) => STORAGE_FULL.test(`${error.name} ${error.message}`);
 
+const isForProgrammers = ({ code, name }) =>
+  String(code).startsWith("ERR_") || ["TypeError", "RangeError", "SyntaxError"].includes(name);
+
+/** What to tell the user. The app's own errors are worded for them, and a native module's are not. */
+export function messageOf(error) {
+  if (isStorageFull(error)) return "Storage is full, so nothing was saved. Free some space and try again.";
+  return isForProgrammers(error) ? "That didn't work. Try again, or restart the app." : error.message;
+}
+
 /** A handler that throws a library's error again in words for the user. A full disk has its own words. */
 export const failAs = (message) => (cause) => {
   throw isStorageFull(cause) ? cause : new Error(message, { cause });

@@ -18,7 +18,9 @@ const DISCARD = {
 
 function useLeaveGuard(navigation, progress, isChanged) {
   const onLeave = useEffectEvent(async (event) => {
-    if (progress.isDone || !isChanged()) return;
+    if (progress.isDone) return;
+    if (progress.wasRefused) clearMessage();
+    if (!isChanged()) return;
     event.preventDefault();
     // A save under way will leave by itself.
     if (!progress.isSaving && (await confirm(DISCARD))) navigation.dispatch(event.data.action);
@@ -55,6 +57,7 @@ async function attempt(progress, form, task, leave) {
     form.refuse(error.fields);
     scrollToFirstError();
     showRefusal();
+    progress.wasRefused = true;
   } finally {
     progress.isSaving = false;
   }
@@ -68,7 +71,7 @@ async function attempt(progress, form, task, leave) {
 export function useEditor(form, hasOtherChanges = false) {
   const navigation = useNavigation();
   const run = useAction();
-  const [progress] = useState({ isSaving: false, isDone: false });
+  const [progress] = useState({ isSaving: false, isDone: false, wasRefused: false });
   useLeaveGuard(navigation, progress, () => hasOtherChanges || form.getState().isChanged);
 
   const goBack = () => navigation.goBack();

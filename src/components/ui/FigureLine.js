@@ -13,7 +13,7 @@ export default function FigureLine({ label, value, dot, color, strong = false })
         <Txt variant={strong ? "strong" : "small"} color={color} style={styles.label}>
           {label}
         </Txt>
-        <Txt variant={strong ? "heading" : "strong"} color={color} figures>
+        <Txt variant={strong ? "heading" : "strong"} color={color} figures style={styles.value}>
           {value}
         </Txt>
       </Inline>
@@ -24,4 +24,5 @@ export default function FigureLine({ label, value, dot, color, strong = false })
 const styles = StyleSheet.create({
   figures: { flex: 1 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  value: { marginLeft: "auto" },
 });

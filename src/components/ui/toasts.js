@@ -1,12 +1,14 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
-import { isStorageFull } from "../../utils/errors";
+import { messageOf } from "../../utils/errors";
 
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
+// Each message starts the time again, and offers must not pile up over the screen.
+const LONGEST_UNDO_MS = 20_000;
 
-/** What can still be undone, `{ message, onUndo }`, oldest first. It stays on show under any later message. */
+/** What can still be undone, `{ message, onUndo, offeredAt }`, oldest first. It stays on show under a later message. */
 let undos = [];
 
 export function hideToast() {
@@ -15,6 +17,8 @@ export function hideToast() {
 }
 
 function show({ message, isError = false, isBrief = false, position = "bottom" } = {}) {
+  undos = undos.filter(({ offeredAt }) => Date.now() - offeredAt < LONGEST_UNDO_MS);
+  if (!message && undos.length === 0) return hideToast();
   Toast.show({
     type: "messages",
     position,
@@ -25,20 +29,15 @@ function show({ message, isError = false, isBrief = false, position = "bottom" }
 }
 
 /** Takes down a message, and keeps what can be undone. */
-export const clearMessage = () => (undos.length > 0 ? show() : hideToast());
+export const clearMessage = () => show();
 
 function say(toast) {
   AccessibilityInfo.announceForAccessibility(toast.message);
   show(toast);
 }
 
-export function showError(error) {
-  const message = isStorageFull(error)
-    ? "Storage is full, so nothing was saved. Free some space and try again."
-    : error.message;
-  // At the top, where the keyboard cannot cover it.
-  say({ message, isError: true, position: "top" });
-}
+/** At the top, where the keyboard cannot cover it. */
+export const showError = (error) => say({ message: messageOf(error), isError: true, position: "top" });
 
 /** Brief, and out of the way of the field that the page scrolls to. */
 export function showRefusal(message = "Not saved. Check what is marked in red.") {
@@ -53,6 +52,7 @@ export function offerUndo(message, undo) {
   if (!undo) return false;
   const offer = {
     message,
+    offeredAt: Date.now(),
     onUndo() {
       if (!undos.includes(offer)) return;
       undos = undos.filter((other) => other !== offer);

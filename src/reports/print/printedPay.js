@@ -5,7 +5,7 @@ import { formatNumber } from "../../utils/numbers";
 import { APART_REMARK } from "../../words/reportWords";
 import { GROSS_HEADING } from "../../words/shiftCells";
 import { PERIOD_STATUS_NAMES } from "../../words/periodSummary";
-import { enteredPay, printedHours } from "../figures";
+import { enteredPay, printedHours, withTimesSpelt } from "../figures";
 import { tableBlocks } from "./blocks";
 
 const decimalsIn = (plain) => plain.split(".")[1]?.length ?? 0;
@@ -17,9 +17,6 @@ function productOf({ words, plain, kind }, currency) {
   const extraDigits = decimalsIn(plain.rate) - Math.log10(minorPerUnit(currency));
   return `${hours} h × ${formatMoney(plain.rate * minorPerUnit(currency), currency, extraDigits)}`;
 }
-
-// A working divides by an exact time, which no decimal gives. Among decimals, 7:20 would pass for 7.20.
-const withTimesSpelt = (working) => working.replace(/(\d+):(\d\d) h/g, "($1 h $2 min)");
 
 /** The gross by kind of pay. Given a period's `lines`, each kind opens into its sums. */
 export function payTable({ totals, job: { currency }, earned, planned, hasPlans }, lines = null) {

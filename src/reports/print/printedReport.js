@@ -7,6 +7,7 @@ import { STATUS_NAMES, formatComparisonLine } from "../../words/comparisonWords"
 import { ROUNDED_HOURS, SHARED_ROUNDING, plannedRemark } from "../../words/reportWords";
 import { GROSS_HEADING } from "../../words/shiftCells";
 import { PERIOD_STATUS_NAMES } from "../../words/periodSummary";
+import { withTimesSpelt } from "../figures";
 import { footnote, heading, paragraph, remark, subheading, tableBlocks } from "./blocks";
 import { html, trusted } from "./markup";
 import { PAGE_WIDTH, heightOf, printedPages } from "./pages";
@@ -94,7 +95,7 @@ function bodyOf(report) {
 const printedQuery = ({ title, paragraphs }) => [
   heading("Query for payroll"),
   subheading(title),
-  ...paragraphs.flatMap((lines) => lines.map(paragraph)),
+  ...paragraphs.flatMap((lines) => lines.map(withTimesSpelt).map(paragraph)),
 ];
 
 /** The small print, which never has a page to itself. */

@@ -129,6 +129,11 @@ describe("a period that is one shift short", () => {
         "1 paystub difference open: $160.00 short · 1 unlinked paystub",
       ],
       [
+        "falls short of a shift that is added to its own period",
+        () => logShifts(job, [addDays(SECOND, 1)]),
+        "1 paystub difference open: $160.00 short",
+      ],
+      [
         "moves before it",
         () => saveStub(repaying, { date: "2026-05-25" }),
         "2 paystub differences open: $160.00 short and $320.00 over",

@@ -1,6 +1,7 @@
 import { dequal } from "dequal";
 
 import { rowsIn, rulesAfter, writesNothing } from "../../pay/plan/writes";
+import { compareWithStubs, isOpen } from "../../paystub/check/comparison";
 import { TABLE_NAMES } from "../../records";
 import { planDialog, refusalMessage } from "../../words/planWords";
 import { appState, useAppStore } from "../appStore";
@@ -26,7 +27,22 @@ function writeToDraft(writes) {
   return true;
 }
 
-function write({ put, remove }, verify, plannedAt) {
+/** Home watches the stubs of periods with an open difference, which a change of pay can open or settle. */
+async function watchDifferences(tx, effects) {
+  const isWatched = new Map();
+  for (const { after } of effects.filter((effect) => effect.after?.stubs.length > 0)) {
+    const differs = isOpen(compareWithStubs(after));
+    for (const stub of after.stubs) if (stub.isWatched !== differs) isWatched.set(stub.id, differs);
+  }
+  if (isWatched.size === 0) return;
+  const stubs = await tx.list("paystubs", { where: { id: [...isWatched.keys()] } });
+  await tx.putAll(
+    "paystubs",
+    stubs.map((stub) => ({ ...stub, isWatched: isWatched.get(stub.id) })),
+  );
+}
+
+function write({ writes: { put, remove }, effects }, verify, plannedAt) {
   const run = () =>
     commit(async (tx) => {
       if (writeCount !== plannedAt) throw new Overtaken();
@@ -37,6 +53,7 @@ function write({ put, remove }, verify, plannedAt) {
           name,
           remove[name].map(({ id }) => id),
         );
+      await watchDifferences(tx, effects);
       await verify?.(tx, { shifts: [], ...put });
       writeCount += 1;
     });
@@ -65,7 +82,7 @@ async function attempt(change, agreedTo) {
   if (dialog && !dequal(dialog, agreedTo) && !(await confirm(dialog))) return false;
   try {
     if (!writesNothing(plan.writes) && !writeToDraft(plan.writes)) {
-      await write(plan.writes, change.verify, plannedAt);
+      await write(plan, change.verify, plannedAt);
       writeCount += 1;
     }
   } catch (error) {
