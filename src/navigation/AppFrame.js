@@ -5,7 +5,6 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import BusyCover from "../components/ui/BusyCover";
 import CrashGuard from "../components/ui/CrashGuard";
 import { KeyboardProvider } from "../components/ui/keyboard";
-import Later from "../components/ui/Later";
 import QuestionDialog from "../components/ui/QuestionDialog";
 import TapShield from "../components/ui/TapShield";
 import { themedStyles } from "../components/ui/themedStyles";
@@ -59,9 +58,7 @@ export default function AppFrame({ children }) {
           </View>
           {busy && <BusyCover message={busy} />}
           {question && <QuestionDialog key={question.title} question={question} />}
-          <Later>
-            <ToastHost />
-          </Later>
+          <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
       <TapShield />

@@ -5,6 +5,7 @@ import ShiftEditor from "../components/shifts/ShiftEditor";
 import Notice from "../components/ui/Notice";
 import Page from "../components/ui/Page";
 import WhenSlow from "../components/ui/WhenSlow";
+import { isForProgrammers } from "../utils/errors";
 
 /** Its params are as for `openShift`. */
 export default function ShiftEditorScreen({ route: { params } }) {
@@ -25,7 +26,7 @@ export default function ShiftEditorScreen({ route: { params } }) {
       <Page tag="Shifts" title="Shift">
         {error && (
           <Notice tone="danger" action={{ title: "Try again", onPress: () => setRead({}) }}>
-            {`This shift couldn't be read. ${error.message}`}
+            {`This shift couldn't be read. ${isForProgrammers(error) ? "" : error.message}`}
           </Notice>
         )}
       </Page>

@@ -24,7 +24,8 @@ export default function ShiftsScreen({ navigation }) {
   const jobs = useAppStore((state) => state.jobs);
   const usualId = useAppStore(usualJobId);
   const [chosenId, setChosenId] = useState(null);
-  const [view, setView] = useState("list"); // Mounted ahead of its first visit, the list is drawn in slices that a tap can interrupt.
+  const [view, setView] = useState("list");
+  // Mounted ahead of its first visit, the list is drawn in slices that a tap can interrupt.
   const hasList = useAfterFrame(true, navigation.isFocused());
 
   const onlyId = jobs.some(({ id }) => id === chosenId) ? chosenId : null;

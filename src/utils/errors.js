@@ -4,7 +4,7 @@ const STORAGE_FULL =
 
 export const isStorageFull = (error) => STORAGE_FULL.test(`${error.name} ${error.message}`);
 
-const isForProgrammers = ({ code, name }) =>
+export const isForProgrammers = ({ code, name }) =>
   String(code).startsWith("ERR_") || ["TypeError", "RangeError", "SyntaxError"].includes(name);
 
 /** What to tell the user. The app's own errors are worded for them, and a native module's are not. */

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { corner, space } from "../../constants/tokens";
 import { noteSentences, refusalMessage, sharedWeekRemarks } from "../../words/planWords";
 import ActionButton from "../ui/ActionButton";
+import Later from "../ui/Later";
 import Stack from "../ui/Stack";
 import { themedStyles } from "../ui/themedStyles";
 import Txt from "../ui/Txt";
@@ -81,31 +82,33 @@ export default function FromWhichDate({ preview, term }) {
   if (!isAsked && !asksWeekStart && !error && effects.length + remarks.length === 0) return setDate || null;
 
   return (
-    <Stack testID={`first day of ${term}`} gap={space.md} style={styles.box}>
-      {isAsked && (
-        <FirstDay
-          term={term}
-          offer={offer}
-          from={from}
-          error={error}
-          onChange={(date) => preview.chooseFrom(term, date)}
-        />
-      )}
-      {asksWeekStart && <WeekStartQuestion value={change.weekStart} onChange={preview.chooseWeekStart} />}
-      {error && (!isAsked || from === null) ? (
-        <Txt role="alert" variant="small" color="red">
-          {error}
-        </Txt>
-      ) : null}
-      {effects.length > 0 && <PlanEffects effects={effects} />}
-      {plan && !refusal && effects.length === 0 && <Txt variant="small">No period’s estimate changes.</Txt>}
-      {remarks.map((remark) => (
-        <Txt key={remark} variant="small" color="warning">
-          {remark}
-        </Txt>
-      ))}
-      {setDate}
-    </Stack>
+    <Later>
+      <Stack testID={`first day of ${term}`} gap={space.md} style={styles.box}>
+        {isAsked && (
+          <FirstDay
+            term={term}
+            offer={offer}
+            from={from}
+            error={error}
+            onChange={(date) => preview.chooseFrom(term, date)}
+          />
+        )}
+        {asksWeekStart && <WeekStartQuestion value={change.weekStart} onChange={preview.chooseWeekStart} />}
+        {error && (!isAsked || from === null) ? (
+          <Txt role="alert" variant="small" color="red">
+            {error}
+          </Txt>
+        ) : null}
+        {effects.length > 0 && <PlanEffects effects={effects} />}
+        {plan && !refusal && effects.length === 0 && <Txt variant="small">No period’s estimate changes.</Txt>}
+        {remarks.map((remark) => (
+          <Txt key={remark} variant="small" color="warning">
+            {remark}
+          </Txt>
+        ))}
+        {setDate}
+      </Stack>
+    </Later>
   );
 }
 

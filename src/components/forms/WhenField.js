@@ -15,29 +15,34 @@ export default function WhenField({
   onChange,
   boxStyle,
 }) {
+  const control = (
+    <WhenControl
+      mode={mode}
+      label={label}
+      value={value}
+      invalid={Boolean(error)}
+      boxStyle={boxStyle}
+      onChange={onChange}
+    />
+  );
   return (
     <Field label={label} hint={hint} error={error}>
-      <Inline>
-        <Stack grow>
-          <WhenControl
-            mode={mode}
-            label={label}
-            value={value}
-            invalid={Boolean(error)}
-            boxStyle={boxStyle}
-            onChange={onChange}
-          />
-        </Stack>
-        {optional && value ? (
-          <ActionButton
-            title="Clear"
-            label={`Clear ${label}`}
-            variant="outline"
-            compact
-            onPress={() => onChange(null)}
-          />
-        ) : null}
-      </Inline>
+      {optional ? (
+        <Inline>
+          <Stack grow>{control}</Stack>
+          {value ? (
+            <ActionButton
+              title="Clear"
+              label={`Clear ${label}`}
+              variant="outline"
+              compact
+              onPress={() => onChange(null)}
+            />
+          ) : null}
+        </Inline>
+      ) : (
+        control
+      )}
     </Field>
   );
 }

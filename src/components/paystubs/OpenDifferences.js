@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 
 import { space } from "../../constants/tokens";
@@ -10,12 +9,10 @@ import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
 import Txt from "../ui/Txt";
 
-const loadOnceShown = async (isShown) => (isShown ? loadOpenItems() : null);
-
-/** One quiet line for what is still open, or nothing. It is read after the estimates, which matter more. */
+/** One quiet line for what is still open, or nothing. */
 export default function OpenDifferences() {
   const navigation = useNavigation();
-  const { data } = useQuery(loadOnceShown, useDeferredValue(true, false));
+  const { data } = useQuery(loadOpenItems);
   const text = data && describeOpenItems(data);
   if (!text) return null;
 

@@ -5,6 +5,7 @@ import { formatMoney, formatMoneyChange } from "../../utils/money";
 import { plural } from "../../utils/numbers";
 import { shiftTimesText } from "../../words/shiftRows";
 import FigureLine from "../ui/FigureLine";
+import Later from "../ui/Later";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
 
@@ -21,19 +22,21 @@ export default function ChangedShifts({ effect: { before, after } }) {
         <FigureLine label="Gross before" value={formatMoney(before.grossEstimate, job.currency)} />
         <FigureLine strong label="Gross after" value={formatMoney(after.grossEstimate, job.currency)} />
       </Stack>
-      <Stack gap={space.xs}>
-        <Txt variant="label">Shifts that change</Txt>
-        {changes.slice(0, MOST_SHOWN).map(({ shift, before: was, after: becomes }) => (
-          <FigureLine
-            key={shift.id}
-            label={`${formatDay(shift.periodDate)} · ${shiftTimesText(shift, job)}`}
-            value={formatMoneyChange(becomes.grossEstimate - was.grossEstimate, job.currency)}
-          />
-        ))}
-        {changes.length > MOST_SHOWN ? (
-          <Txt variant="small">{`And ${plural(changes.length - MOST_SHOWN, "more shift")}.`}</Txt>
-        ) : null}
-      </Stack>
+      <Later>
+        <Stack gap={space.xs}>
+          <Txt variant="label">Shifts that change</Txt>
+          {changes.slice(0, MOST_SHOWN).map(({ shift, before: was, after: becomes }) => (
+            <FigureLine
+              key={shift.id}
+              label={`${formatDay(shift.periodDate)} · ${shiftTimesText(shift, job)}`}
+              value={formatMoneyChange(becomes.grossEstimate - was.grossEstimate, job.currency)}
+            />
+          ))}
+          {changes.length > MOST_SHOWN ? (
+            <Txt variant="small">{`And ${plural(changes.length - MOST_SHOWN, "more shift")}.`}</Txt>
+          ) : null}
+        </Stack>
+      </Later>
     </>
   );
 }

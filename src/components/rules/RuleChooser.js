@@ -1,7 +1,6 @@
-import { useDeferredValue } from "react";
-
 import { BARE_KINDS, pointerFor, searchChoices } from "../../words/ruleSearch";
 import { SITUATIONS } from "../../words/ruleSituations";
+import { useAfterFrame } from "../ui/afterFrame";
 import ListRow from "../ui/ListRow";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
@@ -39,7 +38,7 @@ function Choices({ title, choices, onChoose }) {
 
 /** The situations that match a `search`, or all of them and then the bare kinds. `onChoose` gets a title. */
 export default function RuleChooser({ search, onChoose }) {
-  const isWhole = useDeferredValue(true, false);
+  const isWhole = useAfterFrame(true, false);
   const found = search.trim() ? searchChoices(search) : null;
   const remark = pointerFor(search) ?? (found?.length === 0 && NO_MATCH);
   return (

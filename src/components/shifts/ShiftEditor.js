@@ -15,6 +15,7 @@ import { useForm, useFormState } from "../forms/useForm";
 import ActionButton from "../ui/ActionButton";
 import Columns from "../ui/Columns";
 import Inline from "../ui/Inline";
+import Later from "../ui/Later";
 import Notice from "../ui/Notice";
 import Page from "../ui/Page";
 import { offerUndo } from "../ui/toasts";
@@ -99,23 +100,25 @@ export default function ShiftEditor({ opened, stored, timezone, jobs, usualAt, r
         </ShiftFields>
         <ShiftEstimate />
         {stored && (
-          <Columns>
-            {!runProblem && (
+          <Later>
+            <Columns>
+              {!runProblem && (
+                <ActionButton
+                  title="Repeat"
+                  label="Repeat this shift"
+                  icon="repeat"
+                  variant="outline"
+                  onPress={() => navigation.navigate("Rota", { jobId: shift.jobId, shift })}
+                />
+              )}
               <ActionButton
-                title="Repeat"
-                label="Repeat this shift"
-                icon="repeat"
-                variant="outline"
-                onPress={() => navigation.navigate("Rota", { jobId: shift.jobId, shift })}
+                title={runProblem ? "Discard run" : "Delete shift"}
+                icon="trash-outline"
+                variant="dangerOutline"
+                onPress={() => finish(runProblem ? discard : remove)}
               />
-            )}
-            <ActionButton
-              title={runProblem ? "Discard run" : "Delete shift"}
-              icon="trash-outline"
-              variant="dangerOutline"
-              onPress={() => finish(runProblem ? discard : remove)}
-            />
-          </Columns>
+            </Columns>
+          </Later>
         )}
       </Page>
     </ShiftPreview>

@@ -9,6 +9,7 @@ import HoursField from "../forms/HoursField";
 import { useFormState } from "../forms/useForm";
 import WhenField from "../forms/WhenField";
 import Columns from "../ui/Columns";
+import Later from "../ui/Later";
 import Notice from "../ui/Notice";
 import Panel from "../ui/Panel";
 import ShiftBreaks from "./ShiftBreaks";
@@ -85,7 +86,9 @@ export default function ShiftFields({ form, shift, job, children }) {
         <FormField {...amount} name="bonusMinor" label="Bonus" />
         <FormField form={form} name="note" label="Note" multiline hint={`Up to ${LIMITS.note} characters.`} />
       </Panel>
-      <ShiftExtras form={form} job={job} uses={uses} isWork={isWork} />
+      <Later>
+        <ShiftExtras form={form} job={job} uses={uses} isWork={isWork} />
+      </Later>
     </>
   );
 }

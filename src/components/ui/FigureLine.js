@@ -6,17 +6,21 @@ import Txt from "./Txt";
 
 /** A label at the left and its figure at the right, after a dot if it has a pay group's colour. */
 export default function FigureLine({ label, value, dot, color, strong = false }) {
+  const figures = (
+    <Inline spread wrap style={dot && styles.figures}>
+      <Txt variant={strong ? "strong" : "small"} color={color} style={styles.label}>
+        {label}
+      </Txt>
+      <Txt variant={strong ? "heading" : "strong"} color={color} figures style={styles.value}>
+        {value}
+      </Txt>
+    </Inline>
+  );
+  if (!dot) return figures;
   return (
     <Inline>
-      {dot ? <Dot color={dot} /> : null}
-      <Inline spread wrap style={styles.figures}>
-        <Txt variant={strong ? "strong" : "small"} color={color} style={styles.label}>
-          {label}
-        </Txt>
-        <Txt variant={strong ? "heading" : "strong"} color={color} figures style={styles.value}>
-          {value}
-        </Txt>
-      </Inline>
+      <Dot color={dot} />
+      {figures}
     </Inline>
   );
 }

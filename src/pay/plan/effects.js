@@ -24,6 +24,9 @@ export const reopened = oncePerLedger((ledger) =>
     : ledger,
 );
 
+/** Works out the side of a preview that no edit changes, ahead of the first edit. */
+export const figureAhead = (ledger) => [ledger, reopened(ledger)].forEach(savedStatements);
+
 export const altersShifts = (ledger, writes) =>
   changedShifts(savedStatements(ledger), statementsOf(ledgerAfter(ledger, writes))).length > 0;
 

@@ -84,7 +84,12 @@ function undoOf({ writes, undoing, effects }, change, world) {
     kind: "records",
     isUndo: true,
     ...undoing,
-    seen: { ...writes.put, jobs: [...units, ...rowsIn(writes.put, "jobs")] },
+    seen: {
+      ...writes.put,
+      jobs: [...units, ...rowsIn(writes.put, "jobs")],
+      // Whether a stub is watched follows from its period's pay.
+      paystubs: rowsIn(writes.put, "paystubs").map(({ isWatched, ...stub }) => stub),
+    },
     reach: KINDS[change.kind].needs(change, world).reach,
     agreed: new Set(effects.map((effect) => effectKey(reversed(effect)))),
   };

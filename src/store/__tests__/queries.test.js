@@ -90,6 +90,19 @@ test("a hidden screen waits until it is shown, and no other opens on its old fig
   expect(load).toHaveBeenCalledTimes(2);
 });
 
+test("a screen that is left as it saves reads nothing more, and leaves no old figure behind", async () => {
+  const { result, unmount } = renderHook(() => useQuery(load, cafe.id, "2026-06-15"));
+  await expectGross(result, 16_000);
+  await commit((tx) => tx.put("shifts", shiftOn(cafe, "2026-06-16")));
+  unmount();
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(load).toHaveBeenCalledTimes(1);
+
+  const opened = renderHook(() => useQuery(load, cafe.id, "2026-06-15")).result;
+  expect(opened.current.data).toBeUndefined();
+  await expectGross(opened, 32_000);
+});
+
 test("a load that a write overtakes starts again", async () => {
   load.mockImplementationOnce(async (...args) => {
     const overtaken = await loadStatement(...args);

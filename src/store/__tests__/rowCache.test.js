@@ -25,7 +25,9 @@ const id = fc.constantFrom("a", "b", "c", "d");
 const date = fc.constantFrom("2026-06-01", "2026-06-02", "2026-06-03");
 const perhaps = (value) => fc.option(value, { nil: undefined });
 
-const query = fc.record({
+const byId = fc.record({ where: fc.record({ id: fc.tuple(id) }) });
+
+const anyQuery = fc.record({
   where: fc.oneof(fc.record({ jobId }), fc.record({ id: fc.array(id, { minLength: 1 }) })),
   range: perhaps(fc.record({ field: fc.constant("date"), from: perhaps(date), to: perhaps(date) })),
   orderBy: fc.constantFrom("id", "amountMinor"),
@@ -51,7 +53,7 @@ const write = fc.oneof(
 test("whatever is written, a read gives what SQLite would", () =>
   fc.assert(
     fc.asyncProperty(
-      fc.array(query, { minLength: 6 }),
+      fc.array(fc.oneof(anyQuery, anyQuery, byId), { minLength: 8 }),
       fc.array(fc.array(write, { minLength: 1, maxLength: 2 }), { minLength: 25, maxLength: 30 }),
       async (queries, transactions) => {
         const { stored, cached } = await openBoth();
@@ -70,7 +72,7 @@ test("whatever is written, a read gives what SQLite would", () =>
     { seed: 1, numRuns: 25 },
   ));
 
-test("a narrower read, and an edit that moves nothing, do not go to SQLite", async () => {
+test("a narrower read, a read by id, and an edit that moves nothing, do not go to SQLite", async () => {
   const { stored, cached } = await openBoth();
   const bonus = RECORDS.bonuses.blank({ id: "a", jobId: "cafe", date: "2026-06-02", amountMinor: 100 });
   const read = (from, to) =>
@@ -82,5 +84,6 @@ test("a narrower read, and an edit that moves nothing, do not go to SQLite", asy
   await cached.transaction((tx) => tx.put("bonuses", { ...bonus, amountMinor: 200 }));
   expect(await read("2026-06-02", "2026-06-02")).toEqual([{ ...bonus, amountMinor: 200 }]);
   expect(await read("2026-06-03", "2026-06-30")).toEqual([]);
+  expect(await cached.get("bonuses", "a")).toEqual({ ...bonus, amountMinor: 200 });
   expect(list).toHaveBeenCalledTimes(1);
 });

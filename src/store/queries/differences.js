@@ -1,5 +1,5 @@
 // Home can't figure years of periods. It figures those of the latest stubs and of the watched ones: a stub
-// is watched from its save until a later save finds its period settled.
+// is watched from its save, or from a change that makes its period differ, until that period is settled.
 
 import { statementsOf } from "../../pay/statements";
 import { compareWithStubs, isOpen } from "../../paystub/check/comparison";

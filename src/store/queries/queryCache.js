@@ -72,9 +72,12 @@ function invalidate(isAffected) {
   queryClient.removeQueries({ predicate, type: "inactive" });
   queryClient.invalidateQueries({ predicate, refetchType: "none" });
   const affected = queryClient.getQueryCache().findAll({ predicate });
-  const stillShown = { type: "active", stale: true, predicate: (query) => affected.includes(query) };
+  const stillOld = { stale: true, predicate: (query) => affected.includes(query) };
   // The screen that saved is usually about to be left, and by then needs nothing.
-  setTimeout(() => queryClient.refetchQueries(stillShown, { cancelRefetch: false }));
+  setTimeout(() => {
+    queryClient.removeQueries({ ...stillOld, type: "inactive", fetchStatus: "idle" });
+    queryClient.refetchQueries({ ...stillOld, type: "active" }, { cancelRefetch: false });
+  });
 }
 
 export const invalidateAll = () => invalidate(() => true);

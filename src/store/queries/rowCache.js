@@ -19,7 +19,7 @@ function readAfter(read, written) {
     before && after && fields.every((field) => before[field] === after[field]);
   if (!written[table]?.every(staysPut)) return null;
   const edited = (row) => written[table].findLast(({ id }) => id === row.id)?.after ?? row;
-  return query.only ? read : { ...read, rows: read.rows.then((rows) => rows.map(edited)) };
+  return query.only ? read : { ...read, rows: read.rows.map(edited) };
 }
 
 /**
@@ -29,29 +29,40 @@ function readAfter(read, written) {
 export function withRowsCached(repository) {
   let reads = [];
   let writers = 0;
+  let writesBegun = 0;
 
-  function remember(kind, table, query) {
-    const read = { kind, table, query, rows: repository.list(table, query) };
-    const drop = () => void (reads = reads.filter((other) => other !== read));
-    read.rows.then((rows) => rows.length > MOST_ROWS_IN_A_READ && drop(), drop);
-    reads = [read, ...reads.slice(0, MOST_READS - 1)];
-    return read;
+  async function remember(kind, table, query) {
+    const begunBefore = writesBegun;
+    const rows = await repository.list(table, query);
+    if (writesBegun === begunBefore && rows.length <= MOST_ROWS_IN_A_READ)
+      reads = [{ kind, table, query, rows }, ...reads.slice(0, MOST_READS - 1)];
+    return rows;
+  }
+
+  /** For a query by one id alone, its record if any read has it. */
+  function keptById(table, { where = {}, ...others }) {
+    if (where.id?.length !== 1 || Object.keys({ ...where, ...others }).length > 1) return undefined;
+    const rows = reads.flatMap((read) => (read.table === table && !read.query.only ? read.rows : []));
+    return rows.find(({ id }) => id === where.id[0]);
   }
 
   async function list(table, query = {}) {
     // What is asked during a write must wait for it.
     if (writers > 0) return repository.list(table, query);
+    const record = keptById(table, query);
+    if (record) return [record];
+
     const { range, limit, only } = query;
     const canNarrow = range && !limit && !only;
     const kind = JSON.stringify([table, canNarrow ? { ...query, range: range.field } : query]);
-    const read =
-      reads.find((kept) => kept.kind === kind && (!canNarrow || covers(kept.query.range, range))) ??
-      remember(kind, table, query);
-    return (await read.rows).filter((row) => !canNarrow || matchesQuery(row, { range }));
+    const kept = reads.find((read) => read.kind === kind && (!canNarrow || covers(read.query.range, range)));
+    const rows = kept?.rows ?? (await remember(kind, table, query));
+    return rows.filter((row) => !canNarrow || matchesQuery(row, { range }));
   }
 
   async function whileWriting(write, keptAfter) {
     writers += 1;
+    writesBegun += 1;
     try {
       const result = await write();
       reads = reads.map(keptAfter).filter(Boolean);

@@ -6,6 +6,7 @@ import { localDate } from "../../utils/zones";
 import { appState, jobById, usualJobId } from "../appStore";
 import { repository } from "../records";
 import { loadEdgeDate, loadLedger } from "./ledgers";
+import { loadShiftsOnDates } from "./shiftLookups";
 import { prefetch } from "./useQuery";
 
 const FIRST_PAGE_DAYS = 14;
@@ -67,11 +68,12 @@ export async function loadShiftList(jobIds, today, showsAll, from) {
   return { cards: cards.sort(newestFirst), laterCount, nextFrom };
 }
 
-/** Reads the list as it first opens. */
-export function prefetchShiftList() {
+/** Reads the list as it first opens, and what the editor will check its rows against. */
+export async function prefetchShiftList() {
   const { jobs, now } = appState();
   const today = localDate(now, (jobById(usualJobId()) ?? jobs[0])?.timezone ?? "UTC");
-  return prefetch(
+  await loadShiftsOnDates(addDays(today, -FIRST_PAGE_DAYS), addDays(today, 1));
+  await prefetch(
     loadShiftList,
     jobs.map(({ id }) => id),
     today,

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
+import { figureAhead } from "../../pay/plan/effects";
 import { firstDaysOf, needsOf, planChange } from "../../pay/plan/planChange";
 import { weekStartOffer } from "../../pay/plan/weekStart";
 import { useAppStore } from "../appStore";
@@ -33,7 +34,7 @@ function useProbe(change, offers, terms, isRecent) {
 }
 
 /** Reads ahead what the preview of a change like this one usually needs. */
-export function prefetchPlan(change) {
+export async function prefetchPlan(change) {
   const terms = currentTerms();
   const offers = firstDaysOf(change, terms);
   const from = Object.fromEntries(Object.entries(offers).map(([term, { usual }]) => [term, usual]));
@@ -42,7 +43,8 @@ export function prefetchPlan(change) {
     probeNeeds(change, unasked(offers), true),
     isFromTheStart ? NOTHING : needsOf({ ...change, from }, terms),
   ];
-  return Promise.all(reads.filter(isSomething).map((needs) => prefetch(loadNeeds, needs)));
+  for (const needs of reads.filter(isSomething))
+    (await prefetch(loadNeeds, needs))?.ledgers.forEach(figureAhead);
 }
 
 function previewIds() {

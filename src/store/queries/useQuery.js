@@ -47,8 +47,12 @@ export function useQuery(load, ...args) {
   };
 }
 
-/** Starts a read that a screen is about to want. */
-export const prefetch = (load, ...args) => queryClient.prefetchQuery(optionsFor(load, args));
+/** Reads what a screen is about to want. Resolves to undefined on a failure, which that screen will report. */
+export const prefetch = (load, ...args) =>
+  queryClient.fetchQuery(optionsFor(load, args)).then(
+    ({ data }) => data,
+    () => undefined,
+  );
 
 const FAILED = { type: "active", predicate: ({ state }) => state.status === "error" };
 const watchCache = (notify) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(notify));
