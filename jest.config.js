@@ -11,10 +11,12 @@ const project = (platform, options) => ({
     ],
   },
   resolver: "react-native-worklets/jest/resolver.js",
-  // The phones' builds. Jest would take Node's, which don't work beside Expo's TextDecoder.
+  // The builds that Metro takes. Jest would take Node's, which clash with Expo's TextDecoder or lack worklets.
   moduleNameMapper: {
     "^@exodus/bytes/encoding-lite.js$": "<rootDir>/test/phoneDecoder.js",
     "^@exodus/bytes/utf16.js$": "<rootDir>/node_modules/@exodus/bytes/utf16.native.js",
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     "^@exodus/bytes/(utf8|single-byte).js$": "<rootDir>/node_modules/@exodus/bytes/$1.js",
   },
   transformIgnorePatterns: [

@@ -1,6 +1,6 @@
 import { answerEach, openStore, relaunch } from "../../../test/storeHarness";
 
-import { addJob, grossOn, logShifts } from "../../../test/storeRecords";
+import { addJob, addShift, grossOn, logShifts } from "../../../test/storeRecords";
 import { likelyBackPay, spareOf } from "../../paystub/check/backPay";
 import { compareWithStubs } from "../../paystub/check/comparison";
 import { jobChoicesOf } from "../../paystub/check/explain/explanations";
@@ -130,7 +130,7 @@ describe("a period that is one shift short", () => {
       ],
       [
         "falls short of a shift that is added to its own period",
-        () => logShifts(job, [addDays(SECOND, 2)]),
+        () => addShift(job, addDays(SECOND, 2)),
         "1 paystub difference open: $160.00 short",
       ],
       [
