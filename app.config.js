@@ -25,7 +25,7 @@ const androidPermissions = (names) => names.map((name) => `android.permission.${
 module.exports = {
   name: isDevelopment ? "Hourtally Dev" : "Hourtally",
   slug: "hourtally",
-  version: "1.0.0",
+  version: "2.0.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   // The splash screen's colour, until the app has painted its own.

@@ -73,9 +73,6 @@ export function answerEach(answer) {
   answerer = answer;
 }
 
-/** For `answerEach`: leaves each question to the app's own dialog. */
-export const ON_SCREEN = Symbol("on screen");
-
 function replyTo(question) {
   const answer = answerer ? answerer(question) : script.shift();
   if (answer === null) return null;
@@ -88,7 +85,7 @@ function replyTo(question) {
 useAppStore.subscribe(({ question }, previous) => {
   if (!question || question === previous.question) return;
   asked.push(question);
-  if (answerer !== ON_SCREEN) question.answer(replyTo(question));
+  question.answer(replyTo(question));
 });
 
 afterEach(() => {

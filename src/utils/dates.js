@@ -1,5 +1,3 @@
-import moment from "moment";
-
 import { dateWriter, uses24hourClock } from "./locale";
 import { listInWords } from "./numbers";
 import { wallClock } from "./zones";
@@ -11,8 +9,6 @@ const WEEKDAY_LETTERS = { short: 3, narrow: 2 };
 export const weekdayName = (weekday, width = "long") => WEEKDAYS[weekday].slice(0, WEEKDAY_LETTERS[width]);
 
 export const WEEKDAY_NAMES = WEEKDAYS;
-export const formatDateAs = (date, pattern) => moment.utc(date).format(pattern);
-
 // The examples are American. Each region gets its own order, names and punctuation.
 
 /** "Jan 6, 2027" */
@@ -26,9 +22,6 @@ export const formatMonthDay = dateWriter({ month: "short", day: "numeric" });
 
 /** "January 2027", of a date or a "YYYY-MM". */
 export const formatMonth = dateWriter({ year: "numeric", month: "long" });
-
-/** "Jan" */
-export const formatShortMonth = dateWriter({ month: "short" });
 
 const formatLongMonth = dateWriter({ month: "long" });
 
