@@ -3,13 +3,19 @@ import { useState } from "react";
 
 import HomeScreen from "../screens/HomeScreen";
 import { appState } from "../store/appStore";
+import LookAhead from "./LookAhead";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false };
 
-const renderTabBar = (props) => <TabBar {...props} />;
+const renderTabBar = (props) => (
+  <>
+    <TabBar {...props} />
+    <LookAhead tabs={props.navigation} />
+  </>
+);
 
 export default function MainTabs() {
   const [firstTab] = useState(() => (appState().jobs.length > 0 ? "Home" : "Jobs"));

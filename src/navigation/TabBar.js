@@ -5,7 +5,6 @@ import Tappable from "../components/ui/Tappable";
 import { themedStyles } from "../components/ui/themedStyles";
 import Txt from "../components/ui/Txt";
 import { corner, depth, space } from "../constants/tokens";
-import { useLookAhead } from "./useLookAhead";
 
 const ICONS = { Jobs: "briefcase", Home: "home", Shifts: "calendar" };
 
@@ -13,7 +12,6 @@ const RISE = 14;
 
 export default function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
-  useLookAhead(navigation);
   return (
     <View role="tablist" style={[styles.tabs, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       <View style={styles.bar} />
