@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from "../../utils/calendar";
-import { fold, remembering } from "./text";
+import { remembering } from "../../utils/remembering";
+import { fold } from "./text";
 
 const LANGUAGES = "en de de-AT fr es it pt nl sv da nb pl cs ro tr ru uk fi hu id".split(" ");
 // Spreadsheets shorten these in their own way.

@@ -13,15 +13,6 @@ export const isBlank = (cell) => !cell || NOTHING.test(cell);
 /** A spreadsheet writes a number this way when its column is narrow. */
 export const withoutExponent = (text) => (/^\d+(\.\d+)?e[+-]?\d+$/i.test(text) ? String(Number(text)) : text);
 
-/** `read`, run once for each distinct text: a file repeats the same few dates, times and amounts. */
-export function remembering(read) {
-  const known = new Map();
-  return (text = "") => {
-    if (!known.has(text)) known.set(text, read(text));
-    return known.get(text);
-  };
-}
-
 export const shareOf = (items, test) => (items.length > 0 ? items.filter(test).length / items.length : 0);
 
 /** The items for which `score` is highest, in their order. */

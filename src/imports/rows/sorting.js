@@ -92,7 +92,7 @@ export function rowSorter({ headingRow, titles }, file) {
     if (headingRow && filledColumns.every((index) => cells[index] === headingRow.cells[index])) {
       throw new RowProblem("heading");
     }
-    const hasFigure = (index) => /\d|noon|midnight/.test(fold(cells[index] ?? ""));
+    const hasFigure = (index) => read.hasFigure(cells[index]);
     const isDated = read.date(cells[at.date[0]]) || read.time(cells[at.start[0]])?.date;
     const labels = isDated ? [] : timeColumns.some(hasFigure) ? [cells.find(Boolean)] : cells;
     if ([cells[at.date[0]], ...labels].some(isTotal)) throw new RowProblem("total");

@@ -46,6 +46,7 @@ function write({ writes: { put, remove }, effects }, verify, plannedAt) {
   const run = () =>
     commit(async (tx) => {
       if (writeCount !== plannedAt) throw new Overtaken();
+      await verify?.(tx, { put, remove });
       const withRows = (tables) => TABLE_NAMES.filter((name) => rowsIn(tables, name).length > 0);
       for (const name of withRows(put)) await tx.putAll(name, put[name]);
       for (const name of withRows(remove).reverse())
@@ -54,7 +55,6 @@ function write({ writes: { put, remove }, effects }, verify, plannedAt) {
           remove[name].map(({ id }) => id),
         );
       await watchDifferences(tx, effects);
-      await verify?.(tx, { shifts: [], ...put });
       writeCount += 1;
     });
   const isLong = Object.values(put).flat().length > LONG_WRITE_ROWS && !appState().busy;
@@ -94,7 +94,7 @@ async function attempt(change, agreedTo) {
 
 /**
  * The one way to change pay. Plans the change, asks its questions and the caller's own `questions` in one
- * dialog, and writes it in one transaction, in which `verify(tx, put)` may still throw. Resolves to false
+ * dialog, and writes it in one transaction, at whose start `verify(tx, writes)` may still throw. Resolves to false
  * if the user says no, or else to a function that undoes it.
  */
 export const carryOut = (change) => attempt(change, null);

@@ -1,6 +1,7 @@
 // Every way to save or remove shifts. Each resolves to false if the user says no to its question.
 
 import { newId } from "../../device/ids";
+import { rowsAfter, rowsIn } from "../../pay/plan/writes";
 import { withSavedStatus } from "../../pay/planned";
 import { firstClash, reviewBatch, writesOf } from "../../pay/shifts/clashes";
 import { SHIFT } from "../../records/shift";
@@ -24,10 +25,13 @@ export async function reviewShifts(shifts, { remove = [] } = {}) {
   return reviewBatch(batch, stored, appState().jobs);
 }
 
+const hasEnded = ({ end }) => end !== null;
+
 /** Runs inside the transaction, since the records can change while a question or an undo waits. */
-async function refuseClashes(tx, { shifts = [] }) {
-  const ended = shifts.filter(({ end }) => end !== null);
-  const clash = firstClash(ended, await loadShiftsAround(ended, tx));
+async function refuseClashes(tx, writes) {
+  const ended = rowsIn(writes.put, "shifts").filter(hasEnded);
+  const stored = await loadShiftsAround(ended, tx);
+  const clash = firstClash(ended, rowsAfter(stored, writes, "shifts", hasEnded));
   if (clash) throw new InputError(errorsOfSkip(clash));
 }
 
