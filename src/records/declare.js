@@ -1,7 +1,24 @@
 import * as v from "valibot";
 
+import { remembering } from "../utils/remembering";
 import { blanksOf, checksOf, group } from "./fields";
-import { errorsWith } from "./validation";
+
+/** A batch has thousands of records, most of whose fields are as in the one before and need no second look. */
+function fieldChecker(checks) {
+  const fields = Object.entries(checks).map(([name, check]) => ({ name, check, lastSound: {} }));
+  fields.reverse();
+  return (record) => {
+    const errors = {};
+    for (const field of fields) {
+      const value = record[field.name];
+      if (value === field.lastSound) continue;
+      const { issues } = v.safeParse(field.check, value, { abortPipeEarly: true });
+      if (issues) errors[field.name] = issues[0].message;
+      else field.lastSound = value;
+    }
+    return errors;
+  };
+}
 
 /**
  * A kind of record. Its table, its check on a restore, its blank and its validation follow from this.
@@ -14,10 +31,7 @@ import { errorsWith } from "./validation";
  */
 export function declareRecord({ fields, rest = null, indexes = [], upgrades = {}, ...others }) {
   const blanks = blanksOf(fields);
-  // A batch validates thousands of records, and building the schema costs more than running it.
-  const schemas = new Map();
-  const schemaFor = (currency) =>
-    schemas.get(currency) ?? schemas.set(currency, v.object(checksOf(fields, currency))).get(currency);
+  const checkerFor = remembering((currency) => fieldChecker(checksOf(fields, currency)));
 
   const blank = (values) => ({ ...blanks, ...values });
   const names = Object.keys(fields);
@@ -37,6 +51,6 @@ export function declareRecord({ fields, rest = null, indexes = [], upgrades = {}
     /** The record as its table would give it back. */
     asStored,
     /** The errors of each field taken alone. */
-    fieldErrors: (record, currency) => errorsWith(schemaFor(currency), blank(record)),
+    fieldErrors: (record, currency) => checkerFor(currency)(blank(record)),
   };
 }

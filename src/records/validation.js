@@ -17,15 +17,11 @@ export const LIMITS = {
   reminderHours: 24,
 };
 
-export function errorsWith(schema, record) {
-  const { issues = [] } = v.safeParse(schema, record, { abortPipeEarly: true });
-  return Object.fromEntries(issues.reverse().map(({ path, message }) => [path[0].key, message]));
-}
-
 export function errorsOf(rules, record) {
   // Spelling out absent fields gets each its own message, in place of the library's "missing key".
   const input = Object.fromEntries(Object.keys(rules).map((field) => [field, record[field]]));
-  return errorsWith(v.object(rules), input);
+  const { issues = [] } = v.safeParse(v.object(rules), input, { abortPipeEarly: true });
+  return Object.fromEntries(issues.reverse().map(({ path, message }) => [path[0].key, message]));
 }
 
 export const hasErrors = (errors) => Object.keys(errors).length > 0;

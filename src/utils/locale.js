@@ -9,7 +9,7 @@ export function setRegion({ locale, uses24hourClock, timezone = "UTC" }) {
 
 setRegion({ locale: "en-US", uses24hourClock: true });
 
-function once(key, make) {
+export function oncePerRegion(key, make) {
   if (!region.made.has(key)) region.made.set(key, make(region.tag));
   return region.made.get(key);
 }
@@ -20,17 +20,18 @@ export const uses24hourClock = () => region.uses24hourClock;
 
 // On iOS, Hermes formats numbers without the tag's extension, so Arabic or Bengali would get their own digits.
 const numberTag = () =>
-  once("number tag", (tag) => (new Intl.NumberFormat(tag).format(1) === "1" ? tag : "en-US"));
+  oncePerRegion("number tag", (tag) => (new Intl.NumberFormat(tag).format(1) === "1" ? tag : "en-US"));
 
 /** `key` must differ wherever `options` do. */
-export const numberFormat = (key, options) => once(key, () => new Intl.NumberFormat(numberTag(), options));
+export const numberFormat = (key, options) =>
+  oncePerRegion(key, () => new Intl.NumberFormat(numberTag(), options));
 
 export const decimalMark = () =>
-  once("decimal mark", () => (numberFormat("plain").format(1.5).includes(",") ? "," : "."));
+  oncePerRegion("decimal mark", () => (numberFormat("plain").format(1.5).includes(",") ? "," : "."));
 
 // Hermes also asks iOS for the calendar by a name that it does not know.
 const dateTag = () =>
-  once("date tag", (tag) => {
+  oncePerRegion("date tag", (tag) => {
     const year = new Intl.DateTimeFormat(tag, { year: "numeric", timeZone: "UTC" });
     return year.format(Date.UTC(2000, 5)).includes("2000") ? tag : "en-GB";
   });
@@ -42,7 +43,7 @@ export function dateWriter(options) {
     written: new Map(),
   });
   return (date) => {
-    const { formatter, written } = once(options, make);
+    const { formatter, written } = oncePerRegion(options, make);
     if (!written.has(date)) written.set(date, formatter.format(Date.parse(date)));
     return written.get(date);
   };

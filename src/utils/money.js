@@ -1,6 +1,6 @@
 import currencyCodes from "currency-codes";
 
-import { numberFormat } from "./locale";
+import { numberFormat, oncePerRegion } from "./locale";
 import { parseScaled, typedNumber } from "./numbers";
 
 // ISO 4217 as bundled, not the device's Intl data, so a currency's decimals are the same everywhere.
@@ -76,15 +76,21 @@ const SIGN_AT_EITHER_END = new RegExp(
 // "15.50/h", and "150:-" or "15,-" for a whole amount.
 const ENDING = /\s*\/\s*(h|hr|hour)$|[:,.][-–]$/i;
 
+/** The currency's code, or its sign in this region, at either end. */
+const ownSigns = (currency) =>
+  oncePerRegion(`signs of ${currency}`, () => {
+    const { before, after } = currencySigns(currency);
+    const signs = [currency, before || after].map((sign) => sign.replace(/[$.()]/g, "\\$&")).join("|");
+    return new RegExp(`^(?:${signs})|(?:${signs})$`, "i");
+  });
+
 function parseMoney(input, currency, extraDigits, noun) {
   const digits = currencyDigits(currency) + extraDigits;
-  const { before, after } = currencySigns(currency);
-  const signs = [currency, before || after].map((sign) => sign.replace(/[$.()]/g, "\\$&")).join("|");
   const number = input
     .replace(DIRECTION_MARKS, "")
     .trim()
     .replace(ENDING, "")
-    .replace(new RegExp(`^(?:${signs})|(?:${signs})$`, "i"), "")
+    .replace(ownSigns(currency), "")
     .trim()
     .replace(SIGN_AT_EITHER_END, "");
   if (number.trim() === "" && input.trim() !== "") return { error: "Add the amount in digits." };
