@@ -6,6 +6,7 @@ import { blanksOf, checksOf, group } from "./fields";
 /** A batch has thousands of records, most of whose fields are as in the one before and need no second look. */
 function fieldChecker(checks) {
   const fields = Object.entries(checks).map(([name, check]) => ({ name, check, lastSound: {} }));
+  // In the order of `errorsOf`, whose first message is the one that a toast shows.
   fields.reverse();
   return (record) => {
     const errors = {};
