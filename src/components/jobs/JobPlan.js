@@ -1,14 +1,13 @@
-import { createContext, useContext } from "react";
-
 import { usePlan } from "../../store/queries/usePlan";
-import { useFormPreview } from "../forms/useForm";
+import { sharedValue } from "../forms/sharedValue";
+import { useFormState } from "../forms/useForm";
 
-const JobPlanContext = createContext(null);
+const [SharedPlan, useSharedPlan] = sharedValue();
 
-export const useJobPlan = () => useContext(JobPlanContext);
+export const useJobPlan = useSharedPlan;
 
 /** Plans the job editor's change once, for every part that shows or saves it. */
 export default function JobPlan({ form, children }) {
-  const preview = usePlan(useFormPreview(form, ({ change }) => change));
-  return <JobPlanContext value={preview}>{children}</JobPlanContext>;
+  const preview = usePlan(useFormState(form, ({ change }) => change));
+  return <SharedPlan value={preview}>{children}</SharedPlan>;
 }

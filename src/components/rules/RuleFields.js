@@ -31,7 +31,7 @@ export default function RuleFields({ form, place, rule, title, canEnd, terms, to
   return (
     <Panel title={title} style={{ paddingBottom: 0 }}>
       {inView.map(control)}
-      <RuleReadBack form={form} place={place} terms={terms} today={today} />
+      <RuleReadBack place={place} terms={terms} today={today} />
       <Fold divided title="More options" hasError={hasFoldedError}>
         {folded.map(control)}
       </Fold>

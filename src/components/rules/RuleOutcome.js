@@ -1,14 +1,12 @@
 import { loadStatement } from "../../store/queries/ledgers";
 import { useQuery } from "../../store/queries/useQuery";
 import FromWhichDate from "../forms/FromWhichDate";
-import { useFormPreview } from "../forms/useForm";
 import { useRuleOutcome } from "./RulePlan";
 import RulePreview from "./RulePreview";
 
 /** When the edit starts, and what it does. */
-export default function RuleOutcome({ form, job, today }) {
-  const { rules, preview, effect } = useRuleOutcome();
-  const isChanged = useFormPreview(form, (state) => state.isChanged);
+export default function RuleOutcome({ job, today }) {
+  const { rules, isChanged, preview, effect } = useRuleOutcome();
   const { data: statement } = useQuery(loadStatement, job.id, today);
   return (
     <>

@@ -44,7 +44,7 @@ export default function RulePage({ form, job, today, saved, seen, isOtherVersion
       footer={<RuleFooter isNew={!saved} count={count} onSave={save} />}
     >
       {children}
-      <RuleOutcome form={form} job={job} today={today} />
+      <RuleOutcome job={job} today={today} />
       {saved ? (
         <ActionButton
           title={REMOVAL_TITLES[removal]}

@@ -1,14 +1,18 @@
 import { createContext, useContext, useEffect, useMemo } from "react";
 
 import { prefetchPlan, usePlan } from "../../store/queries/usePlan";
-import { useFormPreview } from "../forms/useForm";
+import { sharedValue } from "../forms/sharedValue";
+import { useFormState } from "../forms/useForm";
 import { afterFrame } from "../ui/afterFrame";
 
-const OutcomeContext = createContext(null);
+const [SharedOutcome, useSharedOutcome] = sharedValue();
 const AnswersContext = createContext(null);
 
-/** What changes with each keystroke: the valid `rules` or null, their `preview`, and its main `effect`. */
-export const useRuleOutcome = () => useContext(OutcomeContext);
+/**
+ * What changes with each keystroke: the `rules` if all are valid, each of them that is (`validRules`), whether
+ * the form `isChanged`, their `preview`, and its main `effect`.
+ */
+export const useRuleOutcome = useSharedOutcome;
 
 /** What does not: `changeOf(rules)`, with the answers in it, and whether the user `hasAnswered` anything. */
 export const useRuleAnswers = () => useContext(AnswersContext);
@@ -19,33 +23,29 @@ function mainEffect(plan, date) {
   return effects.findLast(({ start }) => start <= date) ?? effects[0];
 }
 
-const validRules = ({ isValid, record }) => (isValid ? record : null);
+const typedRules = ({ isValid, record, validRules, isChanged }) => ({
+  rules: isValid ? record : null,
+  validRules,
+  isChanged,
+});
 
-function PlannedRules({ rules, change, date, children }) {
-  const preview = usePlan(rules && { ...change, put: rules });
+/** Plans the form's change as it is typed. With `only`, the change keeps to the dates of the version opened. */
+export default function RulePlan({ form, jobId, today, period, only, children }) {
+  const typed = useFormState(form, typedRules);
+  const change = useMemo(() => ({ kind: "rules", jobId, period, only }), [jobId, period, only]);
+  useEffect(() => {
+    // Any edit to the pay needs the records that switching the rules would.
+    const put = typedRules(form.getState()).rules?.map((rule) => ({ ...rule, enabled: !rule.enabled }));
+    if (put && !change.only) return afterFrame(() => prefetchPlan({ ...change, put }));
+  }, [form, change]);
+  const preview = usePlan(typed.rules && { ...change, put: typed.rules });
   const { complete, isChanged: hasAnswered } = preview;
 
   return (
     <AnswersContext value={{ changeOf: (put) => complete({ ...change, put }), hasAnswered }}>
-      <OutcomeContext value={{ rules, preview, effect: mainEffect(preview.plan, date) }}>
+      <SharedOutcome value={{ ...typed, preview, effect: mainEffect(preview.plan, period ?? today) }}>
         {children}
-      </OutcomeContext>
+      </SharedOutcome>
     </AnswersContext>
-  );
-}
-
-/** Plans the form's change as it is typed. With `only`, the change keeps to the dates of the version opened. */
-export default function RulePlan({ form, jobId, today, period, only, children }) {
-  const rules = useFormPreview(form, validRules);
-  const change = useMemo(() => ({ kind: "rules", jobId, period, only }), [jobId, period, only]);
-  useEffect(() => {
-    // Any edit to the pay needs the records that switching the rules would.
-    const put = validRules(form.getState())?.map((rule) => ({ ...rule, enabled: !rule.enabled }));
-    if (put && !change.only) return afterFrame(() => prefetchPlan({ ...change, put }));
-  }, [form, change]);
-  return (
-    <PlannedRules rules={rules} change={change} date={period ?? today}>
-      {children}
-    </PlannedRules>
   );
 }

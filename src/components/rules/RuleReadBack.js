@@ -1,15 +1,14 @@
 import { rateForRule } from "../../pay/engine/terms";
 import { ruleDoubts } from "../../pay/ruleDoubts";
 import { ruleSentence } from "../../words/ruleSentence";
-import { useFormPreview } from "../forms/useForm";
 import Notice from "../ui/Notice";
 import { useRuleOutcome } from "./RulePlan";
 import RuleWarnings from "./RuleWarnings";
 
 /** Once the rule at `place` is valid: its sentence, and any warnings. */
-export default function RuleReadBack({ form, place, terms: { job, rules }, today }) {
-  const edited = useFormPreview(form, ({ validRules }) => validRules);
-  const firstDay = useRuleOutcome().preview.dates?.rules?.from;
+export default function RuleReadBack({ place, terms: { job, rules }, today }) {
+  const edited = useRuleOutcome(({ validRules }) => validRules);
+  const firstDay = useRuleOutcome(({ preview }) => preview.dates?.rules?.from);
   if (!edited[place]) return null;
 
   const isDated = firstDay !== undefined;

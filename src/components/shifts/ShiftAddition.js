@@ -1,3 +1,4 @@
+import { previewShift } from "../../pay/shifts/preview";
 import { footerTexts } from "../../words/previewWords";
 import Stack from "../ui/Stack";
 import Txt from "../ui/Txt";
@@ -5,7 +6,8 @@ import { useShiftPreview } from "./ShiftPreview";
 
 /** What saving adds to the period, for the editor's footer. */
 export default function ShiftAddition({ isNew }) {
-  const { review, preview } = useShiftPreview();
+  const { review, plan, shiftId } = useShiftPreview();
+  const preview = plan && previewShift(plan, shiftId);
   const { figure, caption } = preview
     ? footerTexts(preview, isNew)
     : { figure: "–", caption: review?.skipped.length > 0 ? "That time is taken" : "No estimate yet" };

@@ -1,3 +1,4 @@
+import { previewShift } from "../../pay/shifts/preview";
 import { knockOnSentence, periodSentence, planSentences } from "../../words/previewWords";
 import PlanEffects from "../forms/PlanEffects";
 import { useAfterFrame } from "../ui/afterFrame";
@@ -25,6 +26,7 @@ function Explanation({ review, preview }) {
 /** The edited shift's real share of its period, and what saving it does to the records around it. */
 export default function ShiftEstimate() {
   // The keyboard covers this, so the footer goes first.
-  const shown = useAfterFrame(useShiftPreview());
-  return shown.preview && <Explanation {...shown} />;
+  const { review, plan, shiftId } = useAfterFrame(useShiftPreview());
+  const preview = plan && previewShift(plan, shiftId, { explain: true });
+  return preview && <Explanation review={review} preview={preview} />;
 }

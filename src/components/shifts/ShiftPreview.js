@@ -1,19 +1,17 @@
-import { createContext, useContext } from "react";
-
 import { withSavedStatus } from "../../pay/planned";
 import { reviewBatch, writesOf } from "../../pay/shifts/clashes";
-import { previewShift } from "../../pay/shifts/preview";
 import { useAppStore } from "../../store/appStore";
 import { loadShiftsOnDates } from "../../store/queries/shiftLookups";
 import { prefetchPlan, usePlan } from "../../store/queries/usePlan";
 import { prefetch, useQuery } from "../../store/queries/useQuery";
 import { dateOf, DAY_MS } from "../../utils/calendar";
-import { useFormPreview } from "../forms/useForm";
+import { sharedValue } from "../forms/sharedValue";
+import { useFormState } from "../forms/useForm";
 
-const PreviewContext = createContext({});
+const [SharedPreview, useSharedPreview] = sharedValue();
 
-/** `{ review, preview }` of the form's shift. Either is null while there is none. */
-export const useShiftPreview = () => useContext(PreviewContext);
+/** The `review` of the form's shift, and the `plan` that saves it as `shiftId`. Either is null while there is none. */
+export const useShiftPreview = useSharedPreview;
 
 // A note changes no figure, so typing one works nothing out.
 const pricedShift = ({ isValid, record }) => (isValid ? { ...record, note: "" } : null);
@@ -32,7 +30,9 @@ export const prefetchShiftPreview = (shift) =>
     prefetchPlan(changeOf(shift, null)),
   ]);
 
-function PlannedShift({ typed, children }) {
+/** Plans the form's shift as it would be saved, once for all the parts that show the result. */
+export default function ShiftPreview({ form, children }) {
+  const typed = useFormState(form, pricedShift);
   const jobs = useAppStore((state) => state.jobs);
   const now = useAppStore((state) => state.now);
   const shift = typed && withSavedStatus(typed, now);
@@ -40,13 +40,7 @@ function PlannedShift({ typed, children }) {
   const review = shift && !near.isStale ? reviewBatch([shift], near.data, jobs) : null;
   const change = changeOf(shift, review);
   const { plan } = usePlan(change);
-  const shiftId = review && change ? shift.id : null;
-  const preview = shiftId && plan ? previewShift(plan, shiftId) : null;
+  const shown = { review, plan: review && change ? plan : null, shiftId: shift?.id };
 
-  return <PreviewContext value={{ review, preview }}>{children}</PreviewContext>;
-}
-
-/** Plans the form's shift as it would be saved, once for all the parts that show the result. */
-export default function ShiftPreview({ form, children }) {
-  return <PlannedShift typed={useFormPreview(form, pricedShift)}>{children}</PlannedShift>;
+  return <SharedPreview value={shown}>{children}</SharedPreview>;
 }

@@ -2,6 +2,7 @@ import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 
 import { THEMES } from "../../constants/tokens";
+import { remembering } from "../../utils/remembering";
 
 export const ThemeContext = createContext(THEMES.light);
 
@@ -13,11 +14,7 @@ export const colorIn = ({ palette, tones }, color) => palette[color] ?? tones[co
 
 /** Returns a hook that gives the sheet for the current theme. Each theme's is made once, on first use. */
 export function themedStyles(describe) {
-  const sheets = new Map();
-  const sheetFor = (theme) => {
-    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
-    return sheets.get(theme);
-  };
+  const sheetFor = remembering((theme) => StyleSheet.create(describe(theme)));
   return function useStyles() {
     return sheetFor(useTheme());
   };

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { figureAhead } from "../../pay/plan/effects";
@@ -10,6 +10,7 @@ import { prefetch, useQuery } from "./useQuery";
 
 const NOTHING = { reach: [] };
 const NOTHING_READ = { stored: {}, ledgers: [] };
+const MOST_SHIFTS_AT_ONCE = 200;
 
 export const usePlanTerms = () => {
   const held = useAppStore(
@@ -27,10 +28,21 @@ function useNeeds(needs) {
   return isStale ? null : data;
 }
 
+const isLong = (read) => read?.ledgers.some(({ shifts }) => shifts.length > MOST_SHIFTS_AT_ONCE);
+
+/** `figure(input, read)`, or null without both. Over years of records, the keystroke is drawn first. */
+function useFigured(figure, input, read) {
+  const wanted = useMemo(() => input && read && { input, read }, [input, read]);
+  const behind = useDeferredValue(isLong(read) ? wanted : null);
+  const due = wanted && isLong(read) ? behind : wanted;
+  return useMemo(() => due && figure(due.input, due.read), [figure, due]);
+}
+
 /** The offers, with those that matter to the recent (or else all) records marked as asked; null while they load. */
 function useProbe(change, offers, terms, isRecent) {
   const read = useNeeds(offers ? probeNeeds(change, unasked(offers), isRecent) : NOTHING);
-  return useMemo(() => offers && read && askedIn(offers, terms, read.ledgers), [offers, terms, read]);
+  const probe = useCallback((open, { ledgers }) => askedIn(open, terms, ledgers), [terms]);
+  return useFigured(probe, offers, read);
 }
 
 /** Reads ahead what the preview of a change like this one usually needs. */
@@ -68,11 +80,11 @@ function usePlanned(change, terms) {
   const dates = useMemo(() => probed && answered(probed, change.from), [probed, change]);
   const dated = useMemo(() => dates && withDates(change, dates), [change, dates]);
   const read = useNeeds(dated ? needsOf(dated, terms) : NOTHING);
-  const plan = useMemo(
-    () => dated && read && planChange(dated, { ...terms, ...read, newId: previewIds() }),
-    [dated, terms, read],
+  const plan = useCallback(
+    (wanted, records) => planChange(wanted, { ...terms, ...records, newId: previewIds() }),
+    [terms],
   );
-  return { dates, plan };
+  return { dates, plan: useFigured(plan, dated, read) };
 }
 
 /**
@@ -84,9 +96,8 @@ export function usePlan(wanted) {
   const [choices, setChoices] = useState({});
   // A caller may build its change anew at each render.
   const text = JSON.stringify(wanted ? withChoices(wanted, choices, terms) : null);
-  const lagging = useDeferredValue(text);
   const planned = usePlanned(
-    useMemo(() => JSON.parse(lagging), [lagging]),
+    useMemo(() => JSON.parse(text), [text]),
     terms,
   );
 
