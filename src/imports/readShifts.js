@@ -11,7 +11,7 @@ import { entryReader } from "./rows/entries";
 import { lengthsOf, rolesInUse } from "./rows/lengthChoice";
 import { readEach } from "./rows/problem";
 import { pairPunches } from "./rows/punches";
-import { recordsOf } from "./rows/records";
+import { recordReader } from "./rows/records";
 import { peopleIn } from "./rows/sorting";
 import { continuesDay, spanReader } from "./rows/times";
 
@@ -104,6 +104,7 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
   const lengths = lengthsOf(entries, file, hasEnds);
   Object.assign(found, { roles: rolesInUse(file, lengths), breakUnit: lengths.breaks?.unit });
 
+  const recordsOf = recordReader(file);
   const dayEnds = new Map();
   const settle = (entry) => {
     if (entry.kind === "bonus") return null;
@@ -114,7 +115,7 @@ export function* readShifts(rows, { locale, today, jobFor, answersFor = () => ({
   found.records = (yield* readEach(
     entries,
     skipped,
-    (entry) => recordsOf(Object.assign(entry, settle(entry)), file),
+    (entry) => recordsOf(Object.assign(entry, settle(entry))),
     [0.6, 1],
   )).flat();
 

@@ -1,6 +1,7 @@
 import moment from "moment";
 
 import { addDays, daysBetween, earlier, isWithin, later, modulo } from "../utils/calendar";
+import { remembering } from "../utils/remembering";
 
 const format = (date) => date.format("YYYY-MM-DD");
 
@@ -9,11 +10,13 @@ const everyDays = (length) => (anchorDate, date) => {
   return { start, end: addDays(start, length - 1) };
 };
 
+const lastDateIn = remembering((month) => format(moment.utc(`${month}01`).endOf("month")));
+
 function semimonthly(_, date) {
   const month = date.slice(0, 8);
   return date <= `${month}15`
     ? { start: `${month}01`, end: `${month}15` }
-    : { start: `${month}16`, end: format(moment.utc(date).endOf("month")) };
+    : { start: `${month}16`, end: lastDateIn(month) };
 }
 
 function monthly(anchorDate, date) {

@@ -4,14 +4,14 @@ import { remembering } from "../utils/remembering";
 import { blanksOf, checksOf, group } from "./fields";
 
 /** A batch has thousands of records, most of whose fields are as in the one before and need no second look. */
-function fieldChecker(checks) {
+function fieldChecker(checks, blanks) {
   const fields = Object.entries(checks).map(([name, check]) => ({ name, check, lastSound: {} }));
   // In the order of `errorsOf`, whose first message is the one that a toast shows.
   fields.reverse();
   return (record) => {
     const errors = {};
     for (const field of fields) {
-      const value = record[field.name];
+      const value = field.name in record ? record[field.name] : blanks[field.name];
       if (value === field.lastSound) continue;
       const { issues } = v.safeParse(field.check, value, { abortPipeEarly: true });
       if (issues) errors[field.name] = issues[0].message;
@@ -32,7 +32,7 @@ function fieldChecker(checks) {
  */
 export function declareRecord({ fields, rest = null, indexes = [], upgrades = {}, ...others }) {
   const blanks = blanksOf(fields);
-  const checkerFor = remembering((currency) => fieldChecker(checksOf(fields, currency)));
+  const checkerFor = remembering((currency) => fieldChecker(checksOf(fields, currency), blanks));
 
   const blank = (values) => ({ ...blanks, ...values });
   const names = Object.keys(fields);
@@ -52,6 +52,6 @@ export function declareRecord({ fields, rest = null, indexes = [], upgrades = {}
     /** The record as its table would give it back. */
     asStored,
     /** The errors of each field taken alone. */
-    fieldErrors: (record, currency) => checkerFor(currency)(blank(record)),
+    fieldErrors: (record, currency) => checkerFor(currency)(record),
   };
 }

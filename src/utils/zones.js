@@ -1,17 +1,20 @@
 import moment from "moment-timezone";
 
 import { DAY_MINUTES, MINUTE_MS, clockOfMinute, dateOf, dayOf, minuteOfClock } from "./calendar";
+import { remembering } from "./remembering";
+
+const zoneNamed = remembering((name) => moment.tz.zone(name));
 
 export const isZone = (name) => moment.tz.zone(name) !== null;
 
 export const zoneLabel = (name) => name.replace(/_/g, " ");
 
-export const zoneAbbreviation = (instant, timezone) => moment.tz.zone(timezone).abbr(instant);
+export const zoneAbbreviation = (instant, timezone) => zoneNamed(timezone).abbr(instant);
 
 /** Reads a zone's clock in epoch minutes. It remembers the last offset, which holds for months on end. */
 export class ZoneClock {
   constructor(timezone) {
-    this.zone = moment.tz.zone(timezone);
+    this.zone = zoneNamed(timezone);
     if (!this.zone) throw new Error(`Unknown time zone: ${timezone}`);
     this.offset = 0;
     this.offsetFrom = 0;
@@ -38,15 +41,19 @@ export class ZoneClock {
 }
 
 /** Minutes that the zone's clock is ahead of UTC. */
-export const offsetAt = (instant, timezone) => Math.round(0 - moment.tz.zone(timezone).utcOffset(instant));
+export const offsetAt = (instant, timezone) => Math.round(0 - zoneNamed(timezone).utcOffset(instant));
+
+const localMinuteAt = (instant, timezone) => Math.floor(instant / MINUTE_MS) + offsetAt(instant, timezone);
+
+const dateOfMinute = (minute) => dateOf(Math.floor(minute / DAY_MINUTES));
 
 /** What a calendar and a clock in the zone read at an instant. */
 export function wallClock(instant, timezone) {
-  const minute = Math.floor(instant / MINUTE_MS) + offsetAt(instant, timezone);
-  return { date: dateOf(Math.floor(minute / DAY_MINUTES)), time: clockOfMinute(minute) };
+  const minute = localMinuteAt(instant, timezone);
+  return { date: dateOfMinute(minute), time: clockOfMinute(minute) };
 }
 
-export const localDate = (instant, timezone) => wallClock(instant, timezone).date;
+export const localDate = (instant, timezone) => dateOfMinute(localMinuteAt(instant, timezone));
 
 /** The instants when the zone's clock reads this: none if the clocks skip it, two if they repeat it. */
 export function instantsAt({ date, time }, timezone) {

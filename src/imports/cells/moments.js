@@ -150,6 +150,7 @@ export function readSpans(cell, names) {
 
 /** The weekday that a cell names, alone or beside its date; null if it names none. */
 export function readWeekday(cell, names) {
+  if (DIGITS_ONLY_DATE.test(cell)) return null;
   const [word] = fold(cell).match(WORDS) ?? [];
   const weekday = word ? names.weekdayOf(word) : null;
   return weekday !== null && names.monthOf(word) ? null : weekday;

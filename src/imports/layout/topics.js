@@ -2,6 +2,7 @@ import { fold } from "../cells/text";
 import { VOCABULARY } from "./vocabulary";
 
 const LONGEST_LABEL = 80;
+const NO_TOPICS = new Set();
 
 // A file that was not saved as Unicode has a placeholder where each accented letter was.
 const patternOf = (word) =>
@@ -23,7 +24,7 @@ export const wordsOf = (label) =>
 
 /** The set of VOCABULARY's topics that a heading or a label touches. */
 export function topicsOf(label) {
-  if (label.length > LONGEST_LABEL || /^[\d\s.,:/-]*$/.test(label)) return new Set();
+  if (label.length > LONGEST_LABEL || /^[\d\s.,:/-]*$/.test(label)) return NO_TOPICS;
   const words = ` ${wordsOf(label).replace(LINKS, " ")} `;
   const topics = new Set(PATTERNS.filter(([, pattern]) => pattern.test(words)).map(([topic]) => topic));
   if (/\/ ?(h|hr|hour|std)\b/i.test(label)) topics.add("hourly");

@@ -1,6 +1,7 @@
 // A "local" minute is a reading of the calendar and the clock, counted from 1970 as if there were no zones.
 
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, clockOfMinute, dateOf, modulo } from "../../utils/calendar";
+import { remembering } from "../../utils/remembering";
 import { instantsAt, offsetAt } from "../../utils/zones";
 
 const HALF_DAY = DAY_MINUTES / 2;
@@ -35,10 +36,21 @@ export function halfDaysOf(pairs, isUsualHere) {
   };
 }
 
+/** Gives a day's offset, or null if the zone's clocks change near it. */
+const steadyOffsetsIn = (timezone) =>
+  remembering((day) => {
+    const before = offsetAt((day - 1) * DAY_MS, timezone);
+    return before === offsetAt((day + 2) * DAY_MS, timezone) ? before : null;
+  });
+
 /** Places a file's clock times on the calendar. */
 export class FileClock {
   constructor(isTwelveHour, earliestHour = USUAL_EARLIEST_HOUR) {
-    Object.assign(this, { isTwelveHour, earliest: earliestHour * 60, steadyOffsets: new Map() });
+    Object.assign(this, {
+      isTwelveHour,
+      earliest: earliestHour * 60,
+      steadyOffsets: remembering(steadyOffsetsIn),
+    });
   }
 
   stepOf(moment) {
@@ -69,12 +81,7 @@ export class FileClock {
   epochMinutes(local, offset, timezone) {
     if (offset !== null) return [local - offset];
     const day = Math.floor(local / DAY_MINUTES);
-    const key = `${timezone}${day}`;
-    if (!this.steadyOffsets.has(key)) {
-      const [before, after] = [day - 1, day + 2].map((edge) => offsetAt(edge * DAY_MS, timezone));
-      this.steadyOffsets.set(key, before === after ? before : null);
-    }
-    const steady = this.steadyOffsets.get(key);
+    const steady = this.steadyOffsets(timezone)(day);
     if (steady !== null) return [local - steady];
     const reading = { date: dateOf(day), time: clockOfMinute(local) };
     return instantsAt(reading, timezone).map((instant) => instant / MINUTE_MS);

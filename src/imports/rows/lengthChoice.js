@@ -27,7 +27,12 @@ export function lengthsOf(entries, file, hasEnds) {
   if (!hasEnds || file.isOwn) return { breaks: breaks[0], hours: hours[0] };
   const chosen = chooseLengths(sample, breaks, hours);
   const rounding = chosen.hours ? roundingOf(sample, chosen.hours) : 0;
-  return { ...chosen, rounding, days: daysOf(entries), trustsHours: file.answers.trust === "hours" };
+  return {
+    ...chosen,
+    rounding,
+    days: chosen.hours && daysOf(entries),
+    trustsHours: file.answers.trust === "hours",
+  };
 }
 
 /** The roles, less those of the columns of breaks and hours that were passed over. */

@@ -28,10 +28,11 @@ function timedBreak(moments, entry, clock) {
 }
 
 function unpaidRows({ cells, breakRows = [] }, { at, columns }) {
-  const heading = columns[at.breakPay[0]]?.topics;
+  if (at.breakPay.length === 0) return [cells, ...breakRows];
+  const heading = columns[at.breakPay[0]].topics;
   const isPaid = (cell = "") =>
     saysPaid(cell) ||
-    (heading?.has("unpaid") ? /^(no?|false)$/i.test(cell) : heading?.has("paid") && isYes(cell));
+    (heading.has("unpaid") ? /^(no?|false)$/i.test(cell) : heading.has("paid") && isYes(cell));
   return [cells, ...breakRows].filter((row) => !isPaid(row[at.breakPay[0]]));
 }
 
@@ -44,13 +45,20 @@ function breakColumn(column, unit, file) {
       file.clock,
     );
   const read = (entry) => {
-    const cells = rowsOf(entry).map((row) => row[column.index]);
-    const unread = cells.find((cell) => !file.read.breaks(cell));
-    if (unread) return unreadable("break", unread);
-    return cells.flatMap(file.read.breaks).map(({ length, start, end }) => {
-      if (!length) return place([start, end], entry);
-      return { start: start ? place([start], entry).start : null, minutes: minutesOf(length, unit) };
-    });
+    const breaks = [];
+    for (const row of rowsOf(entry)) {
+      const written = file.read.breaks(row[column.index]);
+      if (!written) return unreadable("break", row[column.index]);
+      for (const { length, start, end } of written) {
+        if (!length) breaks.push(place([start, end], entry));
+        else
+          breaks.push({
+            start: start ? place([start], entry).start : null,
+            minutes: minutesOf(length, unit),
+          });
+      }
+    }
+    return breaks;
   };
   return { columns: [column.index], unit, read };
 }
@@ -117,7 +125,7 @@ export function breakWays(entries, file) {
     (way, index, all) => !all.slice(0, index).some((earlier) => repeats(earlier, way, entries)),
   );
   if (parts.length === 0) return [];
-  const likeliest = { ...together(parts), times: times[0] };
+  const likeliest = { ...(parts.length > 1 ? together(parts) : parts[0]), times: times[0] };
   return answers.roles && parts.length > 1 ? [likeliest] : [likeliest, ...times, ...inUnits.flat()];
 }
 

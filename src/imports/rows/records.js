@@ -5,6 +5,7 @@ import { SHIFT } from "../../records/shift";
 import { LIMITS } from "../../records/validation";
 import { MINUTE_MS, dateOf } from "../../utils/calendar";
 import { minorPerUnit, parseAmount, parseRate } from "../../utils/money";
+import { remembering } from "../../utils/remembering";
 import { localDate } from "../../utils/zones";
 import { FIELD_CELLS, fromText, listIn } from "../../words/shiftCells";
 import { bestOf, isBlank, withoutExponent } from "../cells/text";
@@ -26,41 +27,65 @@ function amountOf(cell, what, parse, currency, isOwn) {
   return value ?? 0;
 }
 
-function amountIn({ cells, job: { currency } }, index, what, parse, { columns, isOwn }) {
-  const amount = amountOf(cells[index], what, parse, currency, isOwn);
-  return columns[index]?.topics.has("cents") ? Math.round(amount / minorPerUnit(currency)) : amount;
+/** Gives the sum of an entry's cells in these columns. A file repeats its amounts, so each is read once. */
+function amountReader(indexes, what, parse, { columns, isOwn }) {
+  const readIn = remembering((currency) =>
+    remembering((cell) => amountOf(cell, what, parse, currency, isOwn)),
+  );
+  return ({ cells, job: { currency } }) => {
+    let total = 0;
+    for (const index of indexes) {
+      const amount = readIn(currency)(cells[index]);
+      total += columns[index].topics.has("cents") ? Math.round(amount / minorPerUnit(currency)) : amount;
+    }
+    return total;
+  };
 }
 
-function amountsIn(entry, file) {
-  const sum = (role, what = role) =>
-    file.at[role].reduce((total, index) => total + amountIn(entry, index, what, parseAmount, file), 0);
-  const [cash, tipOut, all] = [sum("cashTips", "tips"), sum("tipOut"), sum("allTips", "tips")];
-  const parts = sum("tips");
+function amountReaders(file) {
+  const summing = (role, what = role) => amountReader(file.at[role], what, parseAmount, file);
+  return {
+    cash: summing("cashTips", "tips"),
+    tipOut: summing("tipOut"),
+    all: summing("allTips", "tips"),
+    parts: summing("tips"),
+    bonus: summing("bonus"),
+    rate: amountReader(file.at.rate.slice(0, 1), "rate", parseRate, file),
+  };
+}
+
+function amountsIn(entry, read) {
+  const cash = read.cash(entry);
+  const tipOut = read.tipOut(entry);
+  const all = read.all(entry);
+  const parts = read.parts(entry);
   // A total may have the tip-out already taken off.
   const isNet = tipOut > 0 && all === parts + cash - tipOut;
   return {
     tipsMinor: isNet ? parts : Math.max(parts, all - cash),
     cashTipsMinor: cash,
     tipOutMinor: tipOut,
-    bonusMinor: sum("bonus"),
+    bonusMinor: read.bonus(entry),
   };
 }
 
-function rateIn(entry, periodDate, file) {
-  const rate = amountIn(entry, file.at.rate[0], "rate", parseRate, file);
-  return rate > 0 && (file.isOwn || rate !== rateOn(entry.job, periodDate)) ? rate : null;
+function rateIn(entry, periodDate, read) {
+  const rate = read.rate(entry);
+  return rate > 0 && (entry.isOwn || rate !== rateOn(entry.job, periodDate)) ? rate : null;
 }
 
 const cutTo = (text, most) => (text.length > most ? [...text].slice(0, most).join("") : text);
 
-function textIn({ cells }, { at, isOwn }) {
-  const note = at.note
+const noteIn = ({ cells }, { at }) =>
+  at.note
     .map((index) => fromText(cells[index] ?? ""))
     .filter(Boolean)
     .join(" · ");
-  const tagCell = fromText(cells[at.tags[0]] ?? "");
-  const tags = isOwn ? listIn(tagCell) : tagCell.split(/[;,|]/).map((tag) => cutTo(tag.trim(), LIMITS.name));
-  return { note, tags: [...new Set(tags.filter(Boolean))] };
+
+function tagsIn(cell, isOwn) {
+  const text = fromText(cell);
+  const tags = isOwn ? listIn(text) : text.split(/[;,|]/).map((tag) => cutTo(tag.trim(), LIMITS.name));
+  return [...new Set(tags.filter(Boolean))];
 }
 
 function ownFields({ cells, timezone }, shift, { at }) {
@@ -76,7 +101,7 @@ function ownFields({ cells, timezone }, shift, { at }) {
 
 /** Shares an entry's breaks among its spans. One with no time goes to the longest. */
 function breaksBySpan({ spans, breaks }) {
-  if (breaks.length === 0) return spans.map(() => breaks);
+  if (breaks.every(({ start }) => start === null) && spans.length === 1) return [breaks];
   const [longest] = bestOf(spans, ({ start, end }) => end - start);
   const holderOf = ({ start, minutes }) => {
     const holder =
@@ -88,8 +113,8 @@ function breaksBySpan({ spans, breaks }) {
 }
 
 function breakFields(breaks) {
-  if (breaks.some(({ start, minutes }) => start === null || minutes < 1))
-    return { breakMinutes: Math.round(totalOf(breaks)), breaks: [] };
+  if (breaks.length === 0 || breaks.some(({ start, minutes }) => start === null || minutes < 1))
+    return { breakMinutes: Math.round(totalOf(breaks)) };
   const timed = breaks.map(({ start, minutes }) => ({
     start: start * MINUTE_MS,
     minutes: Math.round(minutes),
@@ -97,11 +122,11 @@ function breakFields(breaks) {
   return { breakMinutes: totalOf(timed), breaks: timed.sort((a, b) => a.start - b.start) };
 }
 
-/** `[{ line, shift }]` or `[{ line, bonus }]`, as yet with no ids, each with its `doubts`. */
-export function recordsOf(entry, file) {
+function recordsOf(entry, file, read) {
   const { line, job, kind, spans, fileMinutes } = entry;
-  const amounts = amountsIn(entry, file);
-  const { note: wholeNote, tags } = textIn(entry, file);
+  const amounts = amountsIn(entry, read);
+  const tags = read.tags(entry.cells[file.at.tags[0]]);
+  const wholeNote = noteIn(entry, file);
   const note = cutTo(wholeNote, LIMITS.note);
   if (kind === "bonus") {
     return [
@@ -121,7 +146,7 @@ export function recordsOf(entry, file) {
     if (start === end) return [];
     const periodDate = localDate(start, job.timezone);
     const isFirst = spans.findIndex((span) => span.end > span.start) === index;
-    const rateMinor = rateIn(entry, periodDate, file);
+    const rateMinor = rateIn(entry, periodDate, read);
     const shift = Object.assign(
       SHIFT.blank({ jobId: job.id, kind, source: "import", periodDate, start, end, rateMinor, tags, note }),
       breakFields(breaks),
@@ -135,4 +160,10 @@ export function recordsOf(entry, file) {
       },
     ];
   });
+}
+
+/** Gives an entry's `[{ line, shift }]` or `[{ line, bonus }]`, as yet with no ids, each with its `doubts`. */
+export function recordReader(file) {
+  const read = { ...amountReaders(file), tags: remembering((cell = "") => tagsIn(cell, file.isOwn)) };
+  return (entry) => recordsOf(entry, file, read);
 }

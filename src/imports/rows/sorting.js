@@ -10,7 +10,7 @@ const OWN_KINDS = new Map(Object.entries(KIND_NAMES).map(([kind, name]) => [name
 
 const ON_CALL = /^(on.?call|stand.?by|rufbereitschaft|astreinte)( (time|hours|pay))?$/i;
 
-export const isYes = (cell = "") => /^(y|yes|true|1|x|ja|oui|si|sim)$/.test(fold(cell));
+export const isYes = (cell) => Boolean(cell) && /^(y|yes|true|1|x|ja|oui|si|sim)$/.test(fold(cell));
 
 /** The people whom a file names, in order. */
 export function peopleIn({ body, headingRow }, { at, read }) {

@@ -10,7 +10,8 @@ import { giveWay, isPlanned } from "../planned";
 function slotsOf({ kind, jobId, periodDate, start, end }) {
   if (kind === "leave") return [`${jobId} ${periodDate}`];
   const slots = [];
-  for (let day = Math.floor(start / DAY_MS); day * DAY_MS < end; day += 1) slots.push(`${kind} ${day}`);
+  for (let day = Math.floor(start / DAY_MS); day * DAY_MS < end; day += 1)
+    slots.push(kind === "work" ? day : `${kind} ${day}`);
   return slots;
 }
 

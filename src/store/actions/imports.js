@@ -80,7 +80,8 @@ export async function previewImport(rows, { jobId, changes, signal, onProgress }
   const reading = step.value;
   if (reading.question) return { reading };
 
-  for (const { shift, bonus } of reading.records) (shift ?? bonus).id = newId();
+  const batchId = newId();
+  reading.records.forEach(({ shift, bonus }, index) => ((shift ?? bonus).id = `${batchId}-${index}`));
   const storedBonuses = await loadBonusesOn(reading.records);
   const review = await reviewShifts(reading.records.flatMap(({ shift }) => shift ?? []));
   return signal.aborted
