@@ -33,8 +33,7 @@ async function open() {
   useAppStore.setState({ failure: null });
   try {
     if (!(await claimRecords())) return useAppStore.setState({ failure: OTHER_TAB });
-    setRegion(deviceRegion());
-    const [opened, flags] = await Promise.all([openRepository(), readFlags()]);
+    const [opened, flags] = await Promise.all([openRepository(), readFlags(), setRegion(deviceRegion())]);
     useAppStore.setState({ repository: withReadsLogged(withRowsCached(opened)), flags });
     await reloadRecords();
   } catch (error) {

@@ -2,4 +2,7 @@ import { openDatabaseAsync } from "expo-sqlite";
 
 import { createSqlRepository } from "./sqlRepository";
 
-export const openRepository = async () => createSqlRepository(await openDatabaseAsync("hourtally.db"));
+export async function openRepository() {
+  const db = await openDatabaseAsync("hourtally.db");
+  return createSqlRepository(db);
+}

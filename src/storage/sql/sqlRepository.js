@@ -1,6 +1,7 @@
 import { migrate } from "./migrate";
 import { tableAccess } from "./tableAccess";
 import { inTransactionMakingRoom } from "./transactions";
+import { turnTaker } from "./turns";
 
 /**
  * The repository over an expo-sqlite database. `list` takes `{ where, range: { field, from, to },
@@ -12,26 +13,20 @@ export async function createSqlRepository(db) {
   const access = tableAccess(db);
   await migrate(db, access);
 
-  // One connection, so one queue: no call may see or join another's unfinished transaction.
-  let queue = Promise.resolve();
-  const enqueue = (work) => {
-    const result = queue.then(work);
-    queue = result.catch(() => {});
-    return result;
-  };
+  const { read, write } = turnTaker();
   const transaction = (work, isDeletion = false) =>
-    enqueue(() => inTransactionMakingRoom(db, access, work, isDeletion));
+    write(() => inTransactionMakingRoom(db, access, work, isDeletion));
 
   return {
     transaction,
-    list: (...args) => enqueue(() => access.list(...args)),
-    get: (...args) => enqueue(() => access.get(...args)),
+    list: (...args) => read(() => access.list(...args)),
+    get: (...args) => read(() => access.get(...args)),
     put: (...args) => transaction((tx) => tx.put(...args)),
     delete: (...args) => transaction((tx) => tx.delete(...args)),
     async deleteAll() {
       await transaction((tx) => tx.clear(), true);
       // secure_delete has zeroed the rows; this only gives the space back, and a full disk may refuse.
-      await enqueue(() => db.execAsync("VACUUM")).catch(() => {});
+      await write(() => db.execAsync("VACUUM")).catch(() => {});
     },
   };
 }
