@@ -34,6 +34,11 @@ export default function App() {
     else openApp();
   }, [isOpen]);
   useEffect(() => {
+    // While the database opens, there is time to read the code that comes next.
+    require("./src/storage/sql/tables");
+    setTimeout(() => require("./src/navigation/MainStack"));
+  }, []);
+  useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 

@@ -1,36 +1,44 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect, useState } from "react";
 
+import { openShift } from "../components/shifts/openShift";
+import ShiftEditor from "../components/shifts/ShiftEditor";
 import { afterFrame } from "../components/ui/afterFrame";
-import { usualJobId } from "../store/appStore";
+import PeriodDetailScreen from "../screens/PeriodDetailScreen";
+import { jobById, usualJobId } from "../store/appStore";
+import { prefetchHomePeriod } from "../store/queries/homeFigures";
 import { prefetchShiftList } from "../store/queries/shiftLists";
+import { loadLastShift } from "../store/queries/shiftLookups";
+import Rehearsal from "./Rehearsal";
 
 const STEPS = [
-  () => require("../screens/PeriodDetailScreen"),
-  () => require("../screens/ShiftEditorScreen"),
-  () => usualJobId() && require("../components/shifts/openShift").openShift({ jobId: usualJobId() }),
-  () => require("../screens/ShiftsScreen"),
+  async ({ job, rehearse }) => {
+    const { start } = await prefetchHomePeriod(job);
+    await rehearse(<PeriodDetailScreen route={{ params: { jobId: job.id, date: start } }} />);
+  },
   prefetchShiftList,
-  (tabs) => tabs.preload("Shifts"),
+  ({ tabs }) => tabs.preload("Shifts"),
+  async ({ job, rehearse }) => {
+    const last = await loadLastShift(job.id);
+    await rehearse(<ShiftEditor {...await openShift({ shiftId: last?.id, jobId: job.id })} />);
+  },
 ];
 
-/** Readies the likeliest next screens: a step to a frame, so that a tap can get in, and only while the tabs show. */
+/** Readies the likeliest next screens after launch: a step to a frame, so that a tap can get in. */
 export default function LookAhead({ tabs }) {
-  const isShown = useIsFocused();
-  const taken = useRef(0);
+  const [rehearsal, setRehearsal] = useState(null);
   useEffect(() => {
-    let isOn = isShown;
+    let isOn = true;
+    const rehearse = (children) =>
+      new Promise((onDone) => setRehearsal({ children, onDone })).then(() => setRehearsal(null));
     async function takeSteps() {
-      while (isOn && taken.current < STEPS.length) {
-        const step = STEPS[taken.current];
-        taken.current += 1;
-        await step(tabs);
+      for (const step of STEPS) {
         await new Promise(afterFrame);
+        if (isOn && usualJobId()) await step({ tabs, job: jobById(usualJobId()), rehearse });
       }
     }
     // A screen reports its own failure when it is opened.
-    afterFrame(() => takeSteps().catch(() => {}));
+    takeSteps().catch(() => {});
     return () => void (isOn = false);
-  }, [tabs, isShown]);
-  return null;
+  }, [tabs]);
+  return rehearsal && <Rehearsal {...rehearsal} />;
 }

@@ -5,6 +5,23 @@ import { enableScreens } from "react-native-screens";
 
 import { useTheme } from "../components/ui/themedStyles";
 import { APP_NAME } from "../constants/disclaimer";
+import AppSettingsScreen from "../screens/AppSettingsScreen";
+import BackPayScreen from "../screens/BackPayScreen";
+import BonusEditorScreen from "../screens/BonusEditorScreen";
+import ComparisonScreen from "../screens/ComparisonScreen";
+import ExportScreen from "../screens/ExportScreen";
+import ImportScreen from "../screens/ImportScreen";
+import JobEditorScreen from "../screens/JobEditorScreen";
+import OpenStubsScreen from "../screens/OpenStubsScreen";
+import PastPeriodsScreen from "../screens/PastPeriodsScreen";
+import PayrollQueryScreen from "../screens/PayrollQueryScreen";
+import PeriodDetailScreen from "../screens/PeriodDetailScreen";
+import RotaScreen from "../screens/RotaScreen";
+import RuleChooserScreen from "../screens/RuleChooserScreen";
+import RuleEditorScreen from "../screens/RuleEditorScreen";
+import ShiftEditorScreen from "../screens/ShiftEditorScreen";
+import StubCaptureScreen from "../screens/StubCaptureScreen";
+import StubReviewScreen from "../screens/StubReviewScreen";
 import MainTabs from "./MainTabs";
 
 // On by default on a phone. In the browser it hides the tabs behind, so the Tab key cannot reach them.
@@ -31,49 +48,23 @@ export default function MainStack() {
     <NavigationContainer theme={navigationTheme(theme)} documentTitle={{ formatter: () => APP_NAME }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={MainTabs} />
-        <Stack.Screen name="JobEditor" getComponent={() => require("../screens/JobEditorScreen").default} />
-        <Stack.Screen
-          name="RuleChooser"
-          getComponent={() => require("../screens/RuleChooserScreen").default}
-        />
-        <Stack.Screen name="RuleEditor" getComponent={() => require("../screens/RuleEditorScreen").default} />
-        <Stack.Screen
-          name="ShiftEditor"
-          getComponent={() => require("../screens/ShiftEditorScreen").default}
-        />
-        <Stack.Screen name="Rota" getComponent={() => require("../screens/RotaScreen").default} />
-        <Stack.Screen
-          name="BonusEditor"
-          getComponent={() => require("../screens/BonusEditorScreen").default}
-        />
-        <Stack.Screen
-          name="PeriodDetail"
-          getComponent={() => require("../screens/PeriodDetailScreen").default}
-        />
-        <Stack.Screen
-          name="StubCapture"
-          getComponent={() => require("../screens/StubCaptureScreen").default}
-          options={NO_SWIPE_BACK}
-        />
-        <Stack.Screen
-          name="StubReview"
-          getComponent={() => require("../screens/StubReviewScreen").default}
-          options={NO_SWIPE_BACK}
-        />
-        <Stack.Screen name="Comparison" getComponent={() => require("../screens/ComparisonScreen").default} />
-        <Stack.Screen
-          name="PayrollQuery"
-          getComponent={() => require("../screens/PayrollQueryScreen").default}
-        />
-        <Stack.Screen name="BackPay" getComponent={() => require("../screens/BackPayScreen").default} />
-        <Stack.Screen name="OpenStubs" getComponent={() => require("../screens/OpenStubsScreen").default} />
-        <Stack.Screen name="Import" getComponent={() => require("../screens/ImportScreen").default} />
-        <Stack.Screen name="Export" getComponent={() => require("../screens/ExportScreen").default} />
-        <Stack.Screen
-          name="PastPeriods"
-          getComponent={() => require("../screens/PastPeriodsScreen").default}
-        />
-        <Stack.Screen name="Settings" getComponent={() => require("../screens/AppSettingsScreen").default} />
+        <Stack.Screen name="JobEditor" getComponent={() => JobEditorScreen} />
+        <Stack.Screen name="RuleChooser" getComponent={() => RuleChooserScreen} />
+        <Stack.Screen name="RuleEditor" getComponent={() => RuleEditorScreen} />
+        <Stack.Screen name="ShiftEditor" getComponent={() => ShiftEditorScreen} />
+        <Stack.Screen name="Rota" getComponent={() => RotaScreen} />
+        <Stack.Screen name="BonusEditor" getComponent={() => BonusEditorScreen} />
+        <Stack.Screen name="PeriodDetail" getComponent={() => PeriodDetailScreen} />
+        <Stack.Screen name="StubCapture" getComponent={() => StubCaptureScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="StubReview" getComponent={() => StubReviewScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Comparison" getComponent={() => ComparisonScreen} />
+        <Stack.Screen name="PayrollQuery" getComponent={() => PayrollQueryScreen} />
+        <Stack.Screen name="BackPay" getComponent={() => BackPayScreen} />
+        <Stack.Screen name="OpenStubs" getComponent={() => OpenStubsScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        <Stack.Screen name="PastPeriods" getComponent={() => PastPeriodsScreen} />
+        <Stack.Screen name="Settings" getComponent={() => AppSettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 
 import HomeScreen from "../screens/HomeScreen";
+import JobsScreen from "../screens/JobsScreen";
+import ShiftsScreen from "../screens/ShiftsScreen";
 import { appState } from "../store/appStore";
 import LookAhead from "./LookAhead";
 import TabBar from "./TabBar";
@@ -26,9 +28,9 @@ export default function MainTabs() {
       screenOptions={SCREEN_OPTIONS}
       tabBar={renderTabBar}
     >
-      <Tabs.Screen name="Jobs" getComponent={() => require("../screens/JobsScreen").default} />
+      <Tabs.Screen name="Jobs" getComponent={() => JobsScreen} />
       <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Shifts" getComponent={() => require("../screens/ShiftsScreen").default} />
+      <Tabs.Screen name="Shifts" getComponent={() => ShiftsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -30,6 +30,11 @@ export default function ListRow({
   const Row = onPress ? Tappable : View;
   const arrowName = expanded === undefined ? "chevron-forward" : expanded ? "chevron-up" : "chevron-down";
   const arrow = onPress ? <Icon name={arrowName} size={16} /> : null;
+  const heading = (
+    <Txt variant="strong" style={styles.title}>
+      {title}
+    </Txt>
+  );
   return (
     <Row
       {...props}
@@ -38,19 +43,19 @@ export default function ListRow({
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : null}
       <Stack grow gap={2}>
-        <Inline>
-          <Inline spread wrap style={styles.headline}>
-            <Txt variant="strong" style={styles.title}>
-              {title}
-            </Txt>
-            {value ? (
+        {value ? (
+          <Inline>
+            <Inline spread wrap style={styles.headline}>
+              {heading}
               <Txt variant="heading" figures>
                 {value}
               </Txt>
-            ) : null}
+            </Inline>
+            {arrow}
           </Inline>
-          {value ? arrow : null}
-        </Inline>
+        ) : (
+          heading
+        )}
         {detail ? <Txt variant="small">{detail}</Txt> : null}
         {children}
       </Stack>

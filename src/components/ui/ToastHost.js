@@ -49,7 +49,14 @@ const LAYOUTS = { messages: ({ isVisible, props }) => isVisible && <Messages {..
 
 export default function ToastHost() {
   const { top, bottom } = useSafeAreaInsets();
-  return <Toast config={LAYOUTS} topOffset={top + TOP_CLEARANCE} bottomOffset={bottom + BOTTOM_CLEARANCE} />;
+  return (
+    <Toast
+      type="messages"
+      config={LAYOUTS}
+      topOffset={top + TOP_CLEARANCE}
+      bottomOffset={bottom + BOTTOM_CLEARANCE}
+    />
+  );
 }
 
 const useStyles = themedStyles(({ palette }) => ({

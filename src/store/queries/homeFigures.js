@@ -3,15 +3,18 @@ import { statementsOf } from "../../pay/statements";
 import { earlier, isWithin, later } from "../../utils/calendar";
 import { localDate } from "../../utils/zones";
 import { appState, jobById } from "../appStore";
-import { loadLedger } from "./ledgers";
+import { loadLedger, loadStatement } from "./ledgers";
 import { prefetch } from "./useQuery";
+
+function loadHomeLedger(job, date, today) {
+  const paid = paidRange(job, today);
+  return loadLedger(job.id, earlier(date, paid.start), later(date, paid.end));
+}
 
 /** The job's period around `date`, with its `ledger` and the next `payday` from `today` on; null if the job is gone. */
 export async function loadHomeFigures(jobId, date, today) {
   const job = jobById(jobId);
-  if (!job) return null;
-  const paid = paidRange(job, today);
-  const ledger = await loadLedger(job.id, earlier(date, paid.start), later(date, paid.end));
+  const ledger = job && (await loadHomeLedger(job, date, today));
   if (!ledger) return null;
   const statements = statementsOf(ledger);
   return {
@@ -27,8 +30,16 @@ export function homeDates({ clock, now }, job) {
   return [clock?.stoppedAt === null && clock.shift.jobId === job.id ? clock.shift.periodDate : today, today];
 }
 
-export function prefetchHome() {
+/** Reads the period that a job's card on Home opens. */
+export async function prefetchHomePeriod(job) {
+  const figures = await prefetch(loadHomeFigures, job.id, ...homeDates(appState(), job));
+  return figures && prefetch(loadStatement, job.id, figures.statement.start);
+}
+
+export async function prefetchHome() {
   const state = appState();
   const jobs = state.jobs.filter(({ archived }) => !archived);
-  return Promise.all(jobs.map((job) => prefetch(loadHomeFigures, job.id, ...homeDates(state, job))));
+  // Loads take turns, so every job's rows are fetched side by side first.
+  await Promise.allSettled(jobs.map((job) => loadHomeLedger(job, ...homeDates(state, job))));
+  await Promise.all(jobs.map((job) => prefetch(loadHomeFigures, job.id, ...homeDates(state, job))));
 }
