@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
 // A DOM component is compiled with its absolute path, so two checkouts must not share a cache.
 config.cacheVersion = __dirname;
-// A module imported by name is evaluated when it is first used. A default import is not, so screens are required.
+// A library's module is evaluated when it is first used. babel.config.js does the same for the app's own.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

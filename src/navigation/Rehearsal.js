@@ -1,9 +1,22 @@
-import { Activity, useInsertionEffect } from "react";
+import { Activity, Component, useInsertionEffect } from "react";
 
 function End({ onReached }) {
   // The one kind of effect that runs while hidden.
   useInsertionEffect(() => void onReached(), [onReached]);
   return null;
+}
+
+/** A screen that fails is left to say so when it is really opened. */
+class Quietly extends Component {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    return this.state.hasFailed ? null : this.props.children;
+  }
 }
 
 /**
@@ -13,7 +26,7 @@ function End({ onReached }) {
 export default function Rehearsal({ onDone, children }) {
   return (
     <Activity mode="hidden">
-      {children}
+      <Quietly>{children}</Quietly>
       <End onReached={onDone} />
     </Activity>
   );

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import HourlyPay from "../components/periods/HourlyPay";
 import PeriodStatus from "../components/periods/PeriodStatus";
 import YearSummary from "../components/periods/YearSummary";
+import { useAfterFrame } from "../components/ui/afterFrame";
 import Inline from "../components/ui/Inline";
 import ListRow from "../components/ui/ListRow";
 import Page from "../components/ui/Page";
@@ -64,6 +65,8 @@ export default function PastPeriodsScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const [chosenYear, setYear] = useState(null);
   const { data } = useQuery(loadYear, jobId, chosenYear, date, today);
+  // The total and the chart fill the screen, so they go first.
+  const isWhole = useAfterFrame(Boolean(data), false);
   const statements = data?.periods.map(({ statement }) => statement);
   const open = (start) => navigation.push("PeriodDetail", { jobId, date: start });
   const exportYear = data && {
@@ -81,13 +84,15 @@ export default function PastPeriodsScreen({ navigation, route }) {
         onLater={data.hasLater ? () => setYear(data.year + 1) : null}
       />
       <YearSummary year={data.year} statements={statements} today={today} />
-      <HourlyPay
-        job={job}
-        year={data.year}
-        today={today}
-        statements={statements}
-        hasOtherJobs={hasOtherJobs}
-      />
+      {isWhole && (
+        <HourlyPay
+          job={job}
+          year={data.year}
+          today={today}
+          statements={statements}
+          hasOtherJobs={hasOtherJobs}
+        />
+      )}
     </Stack>
   );
 
@@ -95,7 +100,7 @@ export default function PastPeriodsScreen({ navigation, route }) {
     <Page scrolls={false} tag={job.name} title="Past periods" action={exportYear}>
       {data ? (
         <FlatList
-          data={[...data.periods].reverse()}
+          data={isWhole ? [...data.periods].reverse() : []}
           keyExtractor={({ statement }) => statement.start}
           renderItem={({ item }) => <PeriodRow period={item} today={today} onOpen={open} />}
           initialNumToRender={4}

@@ -3,8 +3,8 @@ import { useEffect } from "react";
 import { View } from "react-native";
 
 import { corner, space } from "../../constants/tokens";
-import { loadStatement } from "../../store/queries/ledgers";
-import { prefetch, useFailedReads } from "../../store/queries/useQuery";
+import { prefetchHomePeriod } from "../../store/queries/homeFigures";
+import { useFailedReads } from "../../store/queries/useQuery";
 import { formatMoney } from "../../utils/money";
 import {
   CLOCK_IN_ENDED_PERIOD,
@@ -38,8 +38,8 @@ export default function JobEstimate({ job, children }) {
   const { error } = useFailedReads();
   // The card's own period is the likeliest next tap.
   useEffect(() => {
-    if (figures) return afterFrame(() => prefetch(loadStatement, job.id, figures.statement.start));
-  }, [figures, job.id]);
+    if (figures) return afterFrame(() => prefetchHomePeriod(job));
+  }, [figures, job]);
   const open = ({ start }) => navigation.navigate("PeriodDetail", { jobId: job.id, date: start });
 
   function card({ ledger, statement, payday, today }) {

@@ -1,12 +1,10 @@
+import { restoreBackup, saveBackup } from "../../store/actions/backup";
 import { showDone } from "../ui/toasts";
 
-// The zip code is loaded only by someone who uses it.
-const backupActions = () => require("../../store/actions/backup");
-
 export async function saveAndTell() {
-  if ((await backupActions().saveBackup()) === "saved") showDone("Backup saved.");
+  if ((await saveBackup()) === "saved") showDone("Backup saved.");
 }
 
 export async function restoreAndTell() {
-  if (await backupActions().restoreBackup()) showDone("Backup restored.");
+  if (await restoreBackup()) showDone("Backup restored.");
 }

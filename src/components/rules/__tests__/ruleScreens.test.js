@@ -10,9 +10,10 @@ import {
 import { act, screen } from "@testing-library/react-native";
 
 import { blankRule } from "../../../store/actions/rules";
+import { blankShift } from "../../../store/actions/shifts";
 import { appState } from "../../../store/appStore";
 import { commit, repository } from "../../../store/records";
-import { addDays } from "../../../utils/calendar";
+import { HOUR_MS, addDays } from "../../../utils/calendar";
 import Field from "../../forms/Field";
 import Page from "../../ui/Page";
 
@@ -99,4 +100,23 @@ test("a rule that replaces an ended one is not said to double it", async () => {
   await choose("Weekends");
   await type("Extra per hour", "2");
   await expectText(/paid twice/);
+});
+
+test("a preview over a year of shifts follows each keystroke too", async () => {
+  await launchWithJob();
+  const jobId = appState().jobs[0].id;
+  const shifts = Array.from({ length: 365 }, (_, index) => {
+    const periodDate = addDays("2026-06-16", -index);
+    const start = Date.parse(`${periodDate}T23:00Z`);
+    return { ...blankShift(jobId), periodDate, start, end: start + HOUR_MS };
+  });
+  await act(() => commit((tx) => tx.putAll("shifts", shifts)));
+  await openJob();
+  await tap("Add a rule");
+  await choose("Evenings");
+  await type("Extra per hour", "2");
+  await expectText("Jun 15 – 21, 2026: $40.00 → $44.00");
+  await type("Extra per hour", "25");
+  await expectText("Jun 15 – 21, 2026: $40.00 → $90.00");
+  await expectText("Jun 16 – 22, 2025 (ended)");
 });
