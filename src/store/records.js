@@ -41,8 +41,11 @@ const HELD = {
   clock: readClock,
 };
 
-const readHeld = async (reader, names) =>
-  Object.fromEntries(await Promise.all(names.map(async (name) => [name, await HELD[name](reader)])));
+async function readHeld(reader, names) {
+  const held = {};
+  for (const name of names) held[name] = await HELD[name](reader);
+  return held;
+}
 
 /** What has not changed keeps its identity, so its screens do not redraw. Returns the names of what has. */
 function publish(held) {

@@ -1,7 +1,6 @@
 import { migrate } from "./migrate";
 import { tableAccess } from "./tableAccess";
 import { inTransactionMakingRoom } from "./transactions";
-import { turnTaker } from "./turns";
 
 /**
  * The repository over an expo-sqlite database. `list` takes `{ where, range: { field, from, to },
@@ -13,20 +12,27 @@ export async function createSqlRepository(db) {
   const access = tableAccess(db);
   await migrate(db, access);
 
-  const { read, write } = turnTaker();
+  // One connection, so one queue: no call may see or join another's unfinished transaction. Reads take turns
+  // too, since on Android a statement can fail if it is made while another is under way.
+  let queue = Promise.resolve();
+  const enqueue = (work) => {
+    const result = queue.then(work);
+    queue = result.catch(() => {});
+    return result;
+  };
   const transaction = (work, isDeletion = false) =>
-    write(() => inTransactionMakingRoom(db, access, work, isDeletion));
+    enqueue(() => inTransactionMakingRoom(db, access, work, isDeletion));
 
   return {
     transaction,
-    list: (...args) => read(() => access.list(...args)),
-    get: (...args) => read(() => access.get(...args)),
+    list: (...args) => enqueue(() => access.list(...args)),
+    get: (...args) => enqueue(() => access.get(...args)),
     put: (...args) => transaction((tx) => tx.put(...args)),
     delete: (...args) => transaction((tx) => tx.delete(...args)),
     async deleteAll() {
       await transaction((tx) => tx.clear(), true);
       // secure_delete has zeroed the rows; this only gives the space back, and a full disk may refuse.
-      await write(() => db.execAsync("VACUUM")).catch(() => {});
+      await enqueue(() => db.execAsync("VACUUM")).catch(() => {});
     },
   };
 }

@@ -6,15 +6,12 @@ import { appState, jobById } from "../appStore";
 import { loadLedger, loadStatement } from "./ledgers";
 import { prefetch } from "./useQuery";
 
-function loadHomeLedger(job, date, today) {
-  const paid = paidRange(job, today);
-  return loadLedger(job.id, earlier(date, paid.start), later(date, paid.end));
-}
-
 /** The job's period around `date`, with its `ledger` and the next `payday` from `today` on; null if the job is gone. */
 export async function loadHomeFigures(jobId, date, today) {
   const job = jobById(jobId);
-  const ledger = job && (await loadHomeLedger(job, date, today));
+  if (!job) return null;
+  const paid = paidRange(job, today);
+  const ledger = await loadLedger(job.id, earlier(date, paid.start), later(date, paid.end));
   if (!ledger) return null;
   const statements = statementsOf(ledger);
   return {
@@ -36,10 +33,8 @@ export async function prefetchHomePeriod(job) {
   return figures && prefetch(loadStatement, job.id, figures.statement.start);
 }
 
-export async function prefetchHome() {
+export function prefetchHome() {
   const state = appState();
   const jobs = state.jobs.filter(({ archived }) => !archived);
-  // Loads take turns, so every job's rows are fetched side by side first.
-  await Promise.allSettled(jobs.map((job) => loadHomeLedger(job, ...homeDates(state, job))));
-  await Promise.all(jobs.map((job) => prefetch(loadHomeFigures, job.id, ...homeDates(state, job))));
+  return Promise.all(jobs.map((job) => prefetch(loadHomeFigures, job.id, ...homeDates(state, job))));
 }

@@ -10,11 +10,8 @@ const yearOf = (date) => Number(date.slice(0, 4));
 /** The date of the job's first (or with `latest`, last) shift, bonus or period with a paystub. */
 async function loadRecordEdge(jobId, latest) {
   const query = { where: { jobId }, orderBy: "start", descending: latest, limit: 1 };
-  const [stubbed, edge] = await Promise.all([
-    repository().list("periods", query),
-    loadEdgeDate(jobId, { latest }),
-  ]);
-  const dates = [edge, stubbed[0]?.start].filter(Boolean);
+  const stubbed = (await repository().list("periods", query)).map(({ start }) => start);
+  const dates = [await loadEdgeDate(jobId, { latest }), ...stubbed].filter(Boolean);
   return dates.length > 0 ? dates.reduce(latest ? later : earlier) : null;
 }
 
