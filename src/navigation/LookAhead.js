@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { openShift } from "../components/shifts/openShift";
@@ -23,8 +24,23 @@ const STEPS = [
   },
 ];
 
+// These are only read. On any other screen the user is typing, or waiting for something.
+const QUIET_SCREENS = ["Tabs", "PeriodDetail"];
+
+const untilQuiet = (stack) =>
+  new Promise((resolve) => {
+    const check = () => {
+      if (!QUIET_SCREENS.includes(stack.getState().routes.at(-1).name)) return;
+      stop();
+      resolve();
+    };
+    const stop = stack.addListener("state", check);
+    check();
+  });
+
 /** Readies the likeliest next screens after launch: a step to a frame, so that a tap can get in. */
 export default function LookAhead({ tabs }) {
+  const stack = useNavigation();
   const [rehearsal, setRehearsal] = useState(null);
   useEffect(() => {
     let isOn = true;
@@ -33,12 +49,13 @@ export default function LookAhead({ tabs }) {
     async function takeSteps() {
       for (const step of STEPS) {
         await new Promise(afterFrame);
+        await untilQuiet(stack);
         if (isOn && usualJobId()) await step({ tabs, job: jobById(usualJobId()), rehearse });
       }
     }
     // A screen reports its own failure when it is opened.
     takeSteps().catch(() => {});
     return () => void (isOn = false);
-  }, [tabs]);
+  }, [stack, tabs]);
   return rehearsal && <Rehearsal {...rehearsal} />;
 }
